@@ -1,0 +1,70 @@
+import * as z from 'zod';
+
+import type {Day} from './calendar';
+import {isOpen, type Status} from './moves';
+import {readingKey} from './names';
+
+export const dailyLimit = 3;
+export const openLimit = 10;
+
+export const allowanceSchema = z.object({
+  today: z.string(),
+  leftToday: z.number(),
+  leftOpen: z.number(),
+});
+export type Allowance = z.infer<typeof allowanceSchema>;
+
+interface Counted {
+  status: Status<'test'>;
+  createdOn: Day;
+}
+
+interface Person {
+  personName: string;
+  age: number;
+}
+
+interface Booking extends Person {
+  preferredDate: Day;
+}
+
+/** A cancelled registration frees its place, since cancelling is the only way to mend a typo. */
+export function allowanceOf(registrations: readonly Counted[], today: Day): Allowance {
+  const open = registrations.filter(({status}) => isOpen('test', status));
+  const openToday = open.filter(({createdOn}) => createdOn === today);
+  return {
+    today,
+    leftToday: Math.max(0, dailyLimit - openToday.length),
+    leftOpen: Math.max(0, openLimit - open.length),
+  };
+}
+
+/** The open limit comes first, because with both reached "try tomorrow" would be false. */
+export function limitReached(allowance: Allowance): 'open_limit' | 'daily_limit' | null {
+  if (allowance.leftOpen === 0) return 'open_limit';
+  return allowance.leftToday === 0 ? 'daily_limit' : null;
+}
+
+export function isSamePerson(one: Person, other: Person): boolean {
+  return one.age === other.age && readingKey(one.personName) === readingKey(other.personName);
+}
+
+export type RegistrationRefusal<Earlier> =
+  {code: 'duplicate'; earlier: Earlier} | {code: 'open_limit' | 'daily_limit'};
+
+/** `earlier` are the same account's registrations: two accounts never collide. */
+export function refusalOfRegistration<Earlier extends Counted & Booking>(
+  booking: Booking,
+  earlier: readonly Earlier[],
+  today: Day,
+): RegistrationRefusal<Earlier> | null {
+  const twin = earlier.find(
+    other =>
+      other.status !== 'cancelled' &&
+      other.preferredDate === booking.preferredDate &&
+      isSamePerson(other, booking),
+  );
+  if (twin) return {code: 'duplicate', earlier: twin};
+  const limit = limitReached(allowanceOf(earlier, today));
+  return limit && {code: limit};
+}

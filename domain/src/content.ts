@@ -1,0 +1,77 @@
+import * as z from 'zod';
+
+import {
+  blankable,
+  idField,
+  line,
+  orderField,
+  paragraph,
+  titleField,
+  wholeNumber,
+  yesNoField,
+} from './fields';
+import {phoneField} from './phones';
+
+export const maxImageBytes = 5 * 1024 * 1024;
+
+export const districtInput = z.object({
+  name: titleField,
+  code: line(20),
+  active: yesNoField.optional(),
+  isolationDays: wholeNumber(1, 60, 'isolation_days_range').optional(),
+});
+export const districtSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  code: z.string(),
+  active: z.boolean(),
+  isolationDays: z.number(),
+});
+export type District = z.infer<typeof districtSchema>;
+
+export const contactInput = z.object({
+  districtId: idField,
+  label: titleField,
+  phone: phoneField,
+  order: blankable(orderField),
+});
+export const contactSchema = z.object({
+  id: z.string(),
+  districtId: z.string(),
+  label: z.string(),
+  phone: z.string(),
+  order: z.number(),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+export const faqInput = z.object({
+  category: titleField,
+  question: paragraph(500),
+  answer: paragraph(5000),
+  order: blankable(orderField),
+  published: yesNoField,
+});
+export const faqSchema = z.object({
+  id: z.string(),
+  category: z.string(),
+  question: z.string(),
+  answer: z.string(),
+  order: z.number(),
+  published: z.boolean(),
+});
+export type Faq = z.infer<typeof faqSchema>;
+
+export const articleInput = z.object({
+  title: titleField,
+  body: paragraph(20_000),
+  published: yesNoField,
+});
+export const articleSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  imageKey: z.string().nullable(),
+  published: z.boolean(),
+  publishedAt: z.string().nullable(),
+});
+export type Article = z.infer<typeof articleSchema>;

@@ -1,0 +1,76 @@
+import * as z from 'zod';
+
+import {addDays, dayField, type Day} from './calendar';
+import {raising, raisingAt} from './faults';
+import {addressField, ageField, idField, line, oneOf, someOf, yesNoField} from './fields';
+import {statuses} from './moves';
+import {personNameField} from './names';
+import {mobileField} from './phones';
+import {changeFields, requestSchema} from './request';
+
+export const comorbidities = [
+  'diabetes',
+  'hypertension',
+  'heart_disease',
+  'lung_disease',
+  'kidney_disease',
+  'liver_disease',
+  'cancer',
+  'weak_immunity',
+  'other',
+] as const;
+
+export const defaultIsolationDays = 14;
+
+export function earliestPositiveDate(today: Day): Day {
+  return addDays(today, -10);
+}
+
+export const declarationFields = z.object({
+  patientName: personNameField,
+  age: ageField,
+  labRef: line(60),
+  positiveDate: dayField,
+  addressText: addressField,
+  districtId: idField,
+  caregiverName: personNameField,
+  caregiverMobile: mobileField,
+  separateRoom: yesNoField,
+  comorbidities: someOf(comorbidities),
+  consent: z.literal(true, raising('consent_needed')),
+});
+export type DeclarationInput = z.output<typeof declarationFields>;
+
+export function declarationInputOn(today: Day): typeof declarationFields {
+  const firstDay = earliestPositiveDate(today);
+  return declarationFields
+    .refine(form => form.positiveDate <= today, raisingAt('positiveDate', 'day_future'))
+    .refine(form => form.positiveDate >= firstDay, raisingAt('positiveDate', 'positive_too_old'));
+}
+
+export const declarationChangeInput = changeFields.extend({status: oneOf(statuses.declaration)});
+
+export function isolationEnd(positiveDate: Day, isolationDays: number): Day {
+  return addDays(positiveDate, isolationDays);
+}
+
+export function needsReview(patient: {age: number; comorbidities: readonly string[]}): boolean {
+  return patient.age >= 60 || patient.comorbidities.length > 0;
+}
+
+export const declarationSchema = requestSchema.extend({
+  patientName: z.string(),
+  age: z.number(),
+  labRef: z.string(),
+  positiveDate: z.string(),
+  addressText: z.string(),
+  caregiverName: z.string(),
+  caregiverMobile: z.string(),
+  separateRoom: z.boolean(),
+  comorbidities: z.array(z.enum(comorbidities)),
+  consent: z.boolean(),
+  status: z.enum(statuses.declaration),
+  endDate: z.string(),
+  needsReview: z.boolean(),
+});
+export type Declaration = z.infer<typeof declarationSchema>;

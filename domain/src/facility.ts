@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+import {bedCountSchema, bedListField} from './beds';
+import {raisingAt, type FaultCode} from './faults';
+import {addressField, decimalNumber, idField, oneOf, titleField, yesNoField} from './fields';
+import {phoneField} from './phones';
+
+export const facilityTypes = ['test', 'ccc', 'dchc'] as const;
+export type FacilityType = (typeof facilityTypes)[number];
+
+export function bedListFault(type: FacilityType, count: number): FaultCode | null {
+  if (type === 'test') return count > 0 ? 'beds_unwanted' : null;
+  return count === 0 ? 'beds_needed' : null;
+}
+
+export const facilityFields = z.object({
+  districtId: idField,
+  type: oneOf(facilityTypes),
+  name: titleField,
+  addressText: addressField,
+  lat: decimalNumber(-90, 90, 'latitude_range'),
+  lng: decimalNumber(-180, 180, 'longitude_range'),
+  phone: phoneField,
+  hours: titleField,
+  active: yesNoField.optional(),
+  beds: bedListField.nullish(),
+});
+
+export const facilityInput = facilityFields.check(
+  ...(['beds_needed', 'beds_unwanted'] as const).map(fault =>
+    z.refine<z.output<typeof facilityFields>>(
+      ({type, beds}) => bedListFault(type, beds?.length ?? 0) !== fault,
+      raisingAt('beds', fault, ['type']),
+    ),
+  ),
+);
+
+/** What a registration shows of its centre, even once that is deactivated. */
+export const centreSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  addressText: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  phone: z.string(),
+  hours: z.string(),
+  active: z.boolean(),
+});
+export type Centre = z.infer<typeof centreSchema>;
+
+export const facilitySchema = centreSchema.extend({
+  districtId: z.string(),
+  type: z.enum(facilityTypes),
+  createdBy: z.string(),
+  updatedAt: z.string(),
+  beds: z.array(bedCountSchema),
+});
+export type Facility = z.infer<typeof facilitySchema>;
+
+/** Changes whenever the district's public facility list does, so phones fetch only those. */
+export const facilityRevisionSchema = z.object({districtId: z.string(), revision: z.string()});
+export type FacilityRevision = z.infer<typeof facilityRevisionSchema>;

@@ -1,0 +1,103 @@
+import type {z} from 'zod';
+
+/** What can be wrong with one field. Schemas raise the code; the app translates by it. */
+export const faultMessages = {
+  required: 'Fill this in.',
+  choose: 'Choose one.',
+  invalid: 'This value is not one that is allowed here.',
+  too_long: 'This is too long. Shorten it.',
+  too_many: 'There are too many here. Send fewer at a time.',
+  control_characters: 'This has a hidden control character. Clear it and type it again.',
+  name_too_short: 'Enter a name of at least 2 characters.',
+  name_too_long: 'Use 60 characters or fewer.',
+  name_needs_letter: 'A name needs at least one letter.',
+  title_too_long: 'Use 150 characters or fewer.',
+  note_too_long: 'Use 1,000 characters or fewer.',
+  text_too_short: 'Write at least 10 characters.',
+  age_range: 'Enter the age in whole years, from 0 to 120. For a baby under one, enter 0.',
+  mobile_format: 'Enter a 10-digit mobile number that starts with 6, 7, 8 or 9.',
+  code_format: 'Enter the 6 digits from the text message.',
+  phone_format: 'Enter a number that can be dialled, such as 108 or 0141-2000000.',
+  phone_several: 'This holds two numbers. Enter only one.',
+  day_format: 'Enter a real date as YYYY-MM-DD.',
+  day_past: 'That day has passed. Choose today or a later day.',
+  day_future: 'That day has not come yet. Choose today or an earlier day.',
+  preferred_too_far: 'Choose a day within the next 7 days.',
+  onset_too_old: 'Choose a day within the past year.',
+  onset_needs_symptom: 'Choose a symptom, or clear this date.',
+  positive_too_old: 'The result must be from the last 10 days.',
+  slot_unwanted: 'A day can only be given when scheduling or moving a test.',
+  consent_needed: 'Tick the box to agree before you submit.',
+  centre_unavailable: 'This centre is not taking tests now. Choose another centre.',
+  facility_unknown: 'This facility is not listed in that district. Choose another.',
+  district_unavailable: 'This district is not available. Choose another.',
+  unchangeable: 'This cannot be changed once it is saved.',
+  taken: 'This is already in use. Enter a different one.',
+  admin_mobile: 'This is the administrator’s number. Enter a different one.',
+  bed_range: 'Enter a whole number from 0 to 5,000.',
+  occupied_over_total: 'Occupied cannot exceed total',
+  beds_needed: 'Enter the counts for at least one type of bed.',
+  beds_unwanted: 'A test centre has no beds.',
+  bed_type_twice: 'Give each type of bed only once.',
+  latitude_range: 'Enter a latitude from -90 to 90, such as 26.9124.',
+  longitude_range: 'Enter a longitude from -180 to 180, such as 75.7873.',
+  isolation_days_range: 'Enter a whole number of days from 1 to 60.',
+  order_range: 'Enter a whole number from 0 to 9,999.',
+  limit_range: 'Ask for 1 to 200 rows.',
+  wait_range: 'Wait for 0 to 25 seconds.',
+} as const;
+
+export type FaultCode = keyof typeof faultMessages;
+
+export interface Fault {
+  field: string;
+  code: FaultCode;
+  message: string;
+}
+
+export function faultAt(field: string, code: FaultCode): Fault {
+  return {field, code, message: faultMessages[code]};
+}
+
+export function faultCodeOf(message: string | undefined): FaultCode {
+  return message && Object.hasOwn(faultMessages, message) ? (message as FaultCode) : 'invalid';
+}
+
+/** The first fault of each field. A fault in a list of plain values belongs to the list. */
+export function faultsOf(issues: readonly z.core.$ZodIssue[]): Fault[] {
+  const byField = new Map<string, Fault>();
+  for (const {path, message} of issues) {
+    const field = (typeof path.at(-1) === 'number' ? path.slice(0, -1) : path).join('.');
+    if (!byField.has(field)) byField.set(field, faultAt(field, faultCodeOf(message)));
+  }
+  return [...byField.values()];
+}
+
+export function raising(code: FaultCode): {error: FaultCode} {
+  return {error: code};
+}
+
+/** For a value of the wrong type, which is most often a value left out. */
+export function raisingUnlessEmpty(
+  code: FaultCode,
+  empty: FaultCode = 'required',
+): {error: (issue: {input?: unknown}) => FaultCode} {
+  return {error: ({input}) => (input == null || input === '' ? empty : code)};
+}
+
+/**
+ * For a rule across fields. Zod skips such rules when any field is faulty; this one runs whenever
+ * the fields that it reads are sound, so that every fault is reported at once.
+ */
+export function raisingAt(
+  field: string,
+  code: FaultCode,
+  alsoReads: string[] = [],
+): z.core.$ZodCustomParams {
+  const reads: unknown[] = [field, ...alsoReads];
+  return {
+    error: code,
+    path: [field],
+    when: ({issues}) => !issues.some(({path}) => !path?.length || reads.includes(path[0])),
+  };
+}

@@ -1,0 +1,118 @@
+import * as z from 'zod';
+
+import {toAsciiDigits, withoutInvisibles} from './digits';
+import {raising, raisingUnlessEmpty, type FaultCode} from './faults';
+
+export type Typed = z.ZodType<string, string>;
+export type TypedNumber = z.ZodType<number, number | string>;
+
+// Direction overrides can make text read as something else, and a lone surrogate cannot be stored.
+const unsafeInLine = /[\p{Cc}\p{Cs}\u2028-\u202e\u2066-\u2069]/u;
+
+function isSafeParagraph(text: string): boolean {
+  return !unsafeInLine.test(text.replace(/[\t\n\r\u2028\u2029]/g, ''));
+}
+
+export function codePoints(text: string): number {
+  return [...text].length;
+}
+
+export function typedText(): z.ZodString {
+  return z.string(raisingUnlessEmpty('invalid'));
+}
+
+function text(max: number, tooLong: FaultCode): z.ZodString {
+  return (
+    typedText()
+      .trim()
+      // Normalising a long run of combining marks takes quadratic time, so what is sure to be
+      // refused is cut short first.
+      .overwrite(value => value.slice(0, max * 8 + 8).normalize('NFC'))
+      .refine(value => codePoints(value) <= max, raising(tooLong))
+      .refine(value => withoutInvisibles(value).trim() !== '', raising('required'))
+  );
+}
+
+export function line(max: number, tooLong: FaultCode = 'too_long'): z.ZodString {
+  return text(max, tooLong).refine(
+    value => !unsafeInLine.test(value),
+    raising('control_characters'),
+  );
+}
+
+export function paragraph(max: number, tooLong: FaultCode = 'too_long'): z.ZodString {
+  return text(max, tooLong).refine(isSafeParagraph, raising('control_characters'));
+}
+
+export const titleField = line(150, 'title_too_long');
+export const addressField = paragraph(500);
+export const noteField = paragraph(1000, 'note_too_long');
+
+function typedNumber(shape: RegExp, min: number, max: number, fault: FaultCode): TypedNumber {
+  const read = (value: number | string): number => {
+    const typed = toAsciiDigits(withoutInvisibles(String(value)))
+      .trim()
+      .replace('\u2212', '-');
+    return shape.test(typed) ? Number(typed.replace(/,/g, '')) : NaN;
+  };
+  return z
+    .union([z.number(), z.string()], raisingUnlessEmpty(fault))
+    .refine(value => String(value).trim() !== '', raising('required'))
+    .refine(value => read(value) >= min && read(value) <= max, raising(fault))
+    .transform(read);
+}
+
+/** A JSON number, or one as typed in any Indian script. Empty is never 0. */
+export function wholeNumber(min: number, max: number, fault: FaultCode): TypedNumber {
+  return typedNumber(/^(\d+|[1-9],\d{3})$/, min, max, fault);
+}
+
+export function decimalNumber(min: number, max: number, fault: FaultCode): TypedNumber {
+  return typedNumber(/^[+-]?\d+(\.\d+)?(e-\d+)?$/, min, max, fault);
+}
+
+export const ageField = wholeNumber(0, 120, 'age_range');
+export const orderField = wholeNumber(0, 9999, 'order_range');
+export const idField = z.guid(raisingUnlessEmpty('invalid', 'choose')).toLowerCase();
+export const yesNoField = z.boolean(raisingUnlessEmpty('invalid', 'choose'));
+
+export function oneOf<const Value extends string>(
+  values: readonly Value[],
+): z.ZodEnum<{[Key in Value]: Key}> {
+  return z.enum(values, raisingUnlessEmpty('invalid', 'choose'));
+}
+
+/** An overlong list is refused without checking all of its items. */
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+  max: number,
+  tooMany: FaultCode = 'too_many',
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess(
+    (list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
+    z.array(item, raisingUnlessEmpty('invalid')).max(max, raising(tooMany)),
+  );
+}
+
+/** Each value once, in the list's own order. */
+export function someOf<const Value extends string>(
+  values: readonly Value[],
+): z.ZodType<Value[], Value[]> {
+  const item: z.ZodType<Value, Value> = z.enum(values, raising('invalid'));
+  return listOf(item, values.length * 4).transform(chosen =>
+    values.filter(value => chosen.includes(value)),
+  );
+}
+
+/** An optional field: missing, null and blank all mean that there is no value. */
+export function blankable<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodOptional<z.ZodType<z.output<Schema> | null, z.input<Schema> | '' | null>> {
+  return z
+    .preprocess(
+      (value: z.input<Schema> | '' | null) =>
+        typeof value === 'string' && value.trim() === '' ? null : value,
+      schema.nullable(),
+    )
+    .optional();
+}

@@ -1,0 +1,51 @@
+import {compactNumber} from './digits';
+import {raising, type FaultCode} from './faults';
+import {line, typedText, type Typed} from './fields';
+
+const longestTyping = 64;
+
+/** The ten digits of a mobile number, however it was typed or pasted. */
+export function readMobile(typed: string): string | null {
+  return /^(?:\+?91|0091)?0?([6-9]\d{9})$/.exec(compactNumber(typed))?.[1] ?? null;
+}
+
+function digitsField(read: (typed: string) => string | null, fault: FaultCode): Typed {
+  return typedText()
+    .refine(typed => typed.length <= longestTyping && read(typed) !== null, raising(fault))
+    .transform(typed => read(typed) ?? typed);
+}
+
+export const mobileField = digitsField(readMobile, 'mobile_format');
+
+export const signInCodeField = digitsField(
+  typed => /^\d{6}$/.exec(compactNumber(typed))?.[0] ?? null,
+  'code_format',
+);
+
+const shortCode = /^1\d{2,5}$/;
+const tollFree = /^(\+91)?1(800|860)\d{3,9}$/;
+const localLandline = /^[2-9]\d{5,7}$/;
+const nationalNumber = /^(\+?91|0091)?0?[1-9]\d{9}$/;
+
+export function dialDigits(phone: string): string {
+  return compactNumber(phone);
+}
+
+function isDialable(typed: string): boolean {
+  const digits = dialDigits(typed);
+  return [shortCode, tollFree, localLandline, nationalNumber].some(shape => shape.test(digits));
+}
+
+function holdsTwoNumbers(typed: string): boolean {
+  if (/\d\D*([,;/&|]|or|and|या)\D*\d/i.test(dialDigits(typed))) return true;
+  // "108 102" has a short code's six digits, so short codes are tried in halves too.
+  if (isDialable(typed) && !shortCode.test(dialDigits(typed))) return false;
+  return [...typed.matchAll(/[\s-]/g)].some(
+    ({index}) => isDialable(typed.slice(0, index)) && isDialable(typed.slice(index)),
+  );
+}
+
+/** One dialable number, kept as typed. */
+export const phoneField = line(longestTyping, 'phone_format')
+  .refine(typed => !holdsTwoNumbers(typed), raising('phone_several'))
+  .refine(isDialable, raising('phone_format'));

@@ -1,0 +1,84 @@
+import * as z from 'zod';
+
+import {genders} from './account';
+import {addDays, dayField, daysFrom, type Day} from './calendar';
+import {centreSchema} from './facility';
+import {raisingAt} from './faults';
+import {ageField, blankable, idField, oneOf, someOf, yesNoField} from './fields';
+import {statuses} from './moves';
+import {personNameField} from './names';
+import {requestSchema} from './request';
+
+export const relations = ['self', 'family', 'other'] as const;
+
+export const symptoms = [
+  'fever',
+  'cough',
+  'sore_throat',
+  'breathlessness',
+  'loss_of_taste_or_smell',
+  'fatigue',
+  'body_ache',
+  'headache',
+  'runny_nose',
+  'diarrhoea',
+] as const;
+export type Symptom = (typeof symptoms)[number];
+
+const daysAhead = 7;
+
+export function bookableDays(today: Day): Day[] {
+  return daysFrom(today, daysAhead + 1);
+}
+
+export function earliestOnset(today: Day): Day {
+  return addDays(today, -365);
+}
+
+/** The rules that hold on any day, which is what a retried send is compared by. */
+export const registrationFields = z
+  .object({
+    personName: personNameField,
+    age: ageField,
+    gender: oneOf(genders),
+    relation: oneOf(relations),
+    symptoms: someOf(symptoms),
+    onsetDate: blankable(dayField),
+    contactWithPositive: yesNoField,
+    facilityId: idField,
+    preferredDate: dayField,
+  })
+  .refine(
+    form => !form.onsetDate || form.symptoms.length > 0,
+    raisingAt('onsetDate', 'onset_needs_symptom', ['symptoms']),
+  );
+export type RegistrationInput = z.output<typeof registrationFields>;
+
+export function registrationInputOn(today: Day): typeof registrationFields {
+  const lastDay = addDays(today, daysAhead);
+  const firstOnset = earliestOnset(today);
+  return registrationFields
+    .refine(form => form.preferredDate >= today, raisingAt('preferredDate', 'day_past'))
+    .refine(form => form.preferredDate <= lastDay, raisingAt('preferredDate', 'preferred_too_far'))
+    .refine(form => (form.onsetDate ?? today) <= today, raisingAt('onsetDate', 'day_future'))
+    .refine(
+      form => (form.onsetDate ?? today) >= firstOnset,
+      raisingAt('onsetDate', 'onset_too_old'),
+    );
+}
+
+export const registrationSchema = requestSchema.extend({
+  personName: z.string(),
+  age: z.number(),
+  gender: z.enum(genders),
+  relation: z.enum(relations),
+  symptoms: z.array(z.enum(symptoms)),
+  onsetDate: z.string().nullable(),
+  contactWithPositive: z.boolean(),
+  facilityId: z.string(),
+  preferredDate: z.string(),
+  slotDate: z.string().nullable(),
+  status: z.enum(statuses.test),
+  facility: centreSchema,
+});
+export type Registration = z.infer<typeof registrationSchema>;

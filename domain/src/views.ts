@@ -1,0 +1,72 @@
+import * as z from 'zod';
+
+import {allowanceSchema} from './allowance';
+import {declarationSchema, type Declaration} from './declaration';
+import type {RequestKind} from './moves';
+import {registrationSchema, type Registration} from './registration';
+import {pushSchema, timelineEntrySchema, type TimelineEntry} from './request';
+import {ticketSchema, type Ticket} from './ticket';
+
+interface RequestRecords {
+  test: Registration;
+  declaration: Declaration;
+  ticket: Ticket;
+}
+export type RequestRecord<Kind extends RequestKind = RequestKind> = RequestRecords[Kind];
+
+export const requestPaths: Record<RequestKind, string> = {
+  test: '/test-registrations',
+  declaration: '/declarations',
+  ticket: '/tickets',
+};
+
+/** The kind's field in `GET /requests/mine` and `GET /dashboard`. */
+export const listNames = {test: 'tests', declaration: 'declarations', ticket: 'tickets'} as const;
+
+/** A queue row adds the account's mobile. */
+export const queueRowFields = {mobile: z.string()};
+export type QueueRow<Kind extends RequestKind = RequestKind> = RequestRecord<Kind> & {
+  mobile: string;
+};
+
+export const detailFields = {...queueRowFields, timeline: z.array(timelineEntrySchema)};
+export type RequestDetail<Kind extends RequestKind = RequestKind> = QueueRow<Kind> & {
+  timeline: TimelineEntry[];
+};
+
+export interface QueuePage<Kind extends RequestKind = RequestKind> {
+  items: QueueRow<Kind>[];
+  next: string | null;
+}
+
+export const maxPageSize = 200;
+export const maxWaitSeconds = 25;
+
+export const myRequestsSchema = z.object({
+  tests: z.array(registrationSchema),
+  declarations: z.array(declarationSchema),
+  tickets: z.array(ticketSchema),
+  allowance: allowanceSchema,
+  pushes: z.array(pushSchema),
+  cursor: z.string(),
+});
+export type MyRequests = z.infer<typeof myRequestsSchema>;
+
+export const dashboardSchema = z.object({
+  tests: z.number(),
+  declarations: z.number(),
+  tickets: z.number(),
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
+
+/** How many rows of each open status match a queue's filters. */
+export const queueCountsSchema = z.record(z.string(), z.number());
+export type QueueCounts = z.infer<typeof queueCountsSchema>;
+
+/** Scheduled tests at one centre on one day. */
+export const dueCountSchema = z.object({
+  facilityId: z.string(),
+  day: z.string(),
+  count: z.number(),
+});
+export type DueCount = z.infer<typeof dueCountSchema>;
