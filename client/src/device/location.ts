@@ -1,0 +1,9 @@
+import {Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync} from 'expo-location';
+
+import {positionInTime, type Position} from './positionInTime';
+
+/** Asks for permission. Null when refused, or when no position comes within ten seconds of a grant. */
+export async function currentPosition(): Promise<Position | null> {
+  const {granted} = await requestForegroundPermissionsAsync();
+  return granted ? positionInTime(getCurrentPositionAsync({accuracy: Accuracy.Balanced})) : null;
+}

@@ -1,0 +1,11 @@
+// Not NetInfo: in Chromium it listens to `navigator.connection` and misses these two events.
+export function watchNetwork(handler: (online: boolean) => void): () => void {
+  const report = (): void => handler(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  report();
+  return () => {
+    window.removeEventListener('online', report);
+    window.removeEventListener('offline', report);
+  };
+}

@@ -1,0 +1,36 @@
+import {Directory, File, Paths} from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+
+export type PickedPhoto = {uri: string; size: number};
+
+// The picker leaves its copy in the cache, which the system may empty under a draft.
+const folder = new Directory(Paths.document, 'picked-photos');
+
+export async function pickPhoto(): Promise<PickedPhoto | null> {
+  const {assets} = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    // JPEG in place of HEIC, which the server cannot decode.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  if (!assets?.[0]) return null;
+  const picked = new File(assets[0].uri);
+  const kept = new File(folder, picked.name);
+  folder.create({idempotent: true});
+  await picked.move(kept, {overwrite: true});
+  return {uri: kept.uri, size: kept.size};
+}
+
+/** Rejects when the photo is gone, and must be picked again. */
+export async function photoPart({uri}: PickedPhoto): Promise<Blob> {
+  // Found by name, because an iOS update moves the app's folders.
+  const file = new File(folder, Paths.basename(uri));
+  if (!file.exists) throw new Error('The picked photo is gone.');
+  return file;
+}
+
+export async function erasePickedPhotos(): Promise<void> {
+  if (folder.exists) folder.delete();
+}

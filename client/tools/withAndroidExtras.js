@@ -1,0 +1,30 @@
+const {withDangerousMod, withGradleProperties, withPlugins} = require('expo/config-plugins');
+const {cp} = require('node:fs/promises');
+const path = require('node:path');
+
+// The default of 6 MB is too little for a large state's facilities.
+function withRoomyStorage(config) {
+  return withGradleProperties(config, mod => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    const others = mod.modResults.filter(item => item.key !== key);
+    mod.modResults = [...others, {type: 'property', key, value: '50'}];
+    return mod;
+  });
+}
+
+// Notifee has no config plugin, and finds its small icon by resource name.
+function withNotificationIcon(config) {
+  return withDangerousMod(config, [
+    'android',
+    async mod => {
+      const {projectRoot, platformProjectRoot} = mod.modRequest;
+      await cp(
+        path.join(projectRoot, 'assets/notification-icon.png'),
+        path.join(platformProjectRoot, 'app/src/main/res/drawable-xxxhdpi/notification_icon.png'),
+      );
+      return mod;
+    },
+  ]);
+}
+
+module.exports = config => withPlugins(config, [withRoomyStorage, withNotificationIcon]);
