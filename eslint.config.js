@@ -53,7 +53,8 @@ export default defineConfig(
     languageOptions: {ecmaVersion: 'latest'},
     settings: {react: {version: '19.2'}, 'import/ignore': ['node_modules']},
     rules: {
-      'no-void': ['warn', {allowAsStatement: true}],
+      // `void` marks a promise that is not awaited on purpose.
+      'no-void': 'off',
       'promise/always-return': ['error', {ignoreLastCallback: true}],
       // Takes any function whose first parameter is `error` for a Node callback.
       'promise/no-promise-in-callback': 'off',

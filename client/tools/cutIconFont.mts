@@ -4,6 +4,7 @@ import {join} from 'node:path';
 
 const require = createRequire(import.meta.url);
 const subsetFont: (font: Buffer, text: string) => Promise<Buffer> = require('subset-font');
+
 const {iconNames}: {iconNames: string[]} = require('../src/device/iconNames');
 
 const vendor = '@expo/vector-icons/build/vendor/react-native-vector-icons';

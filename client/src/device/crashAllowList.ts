@@ -4,13 +4,13 @@ export type CrashUser = {id: string; role: string};
 
 const SCRIPT_FILE = /\.(js|bundle|jsbundle)$/;
 
-// A message of several lines can be misread as frames, so only places in our scripts pass.
-function allowedFrames(frames: StackFrame[] = []): StackFrame[] {
+// Lines of a message can be misread as frames: pass only our scripts, and no name from the message.
+function allowedFrames(frames: StackFrame[] = [], message = ''): StackFrame[] {
   return frames
     .filter(({filename = '', lineno}) => SCRIPT_FILE.test(filename) && lineno !== undefined)
     .map(frame => ({
       filename: frame.filename,
-      function: frame.function,
+      function: message.includes(frame.function ?? '') ? undefined : frame.function,
       lineno: frame.lineno,
       colno: frame.colno,
       in_app: frame.in_app,
@@ -28,9 +28,9 @@ export function allowedReport(event: ErrorEvent, user: CrashUser | null): ErrorE
     // Names the bundle's source map.
     debug_meta: event.debug_meta,
     exception: {
-      values: event.exception?.values?.map(({type, stacktrace}) => ({
+      values: event.exception?.values?.map(({type, stacktrace, value}) => ({
         type,
-        stacktrace: {frames: allowedFrames(stacktrace?.frames)},
+        stacktrace: {frames: allowedFrames(stacktrace?.frames, value)},
       })),
     },
     ...(user && {user: {id: user.id}, tags: {role: user.role}}),

@@ -1,22 +1,24 @@
 import {Component, type ReactElement, type ReactNode} from 'react';
 
 import type {CrashUser} from './crashAllowList';
+import {reportUncaughtErrors} from './uncaughtErrors';
 
 type Reporter = (error: unknown) => void;
+
+const dsn: string | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN;
 
 let user: CrashUser | null = null;
 let reporter: Promise<Reporter | null> | undefined;
 
-async function loadReporter(dsn: string): Promise<Reporter> {
-  const {startSentry, captureException} = await import('./sentry');
-  startSentry(dsn, () => user);
-  return captureException;
+function loadReporter(): Promise<Reporter | null> {
+  reporter ??= import('./sentry')
+    .then(({startSentry}) => startSentry(dsn, () => user))
+    .catch(() => null);
+  return reporter;
 }
 
 export function startCrashReports(): void {
-  const dsn: string | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  // On the web Sentry is a download of its own, and the app carries on without it.
-  if (dsn) reporter ??= loadReporter(dsn).catch(() => null);
+  if (dsn) reportUncaughtErrors({load: loadReporter, report: reportCrash});
 }
 
 export function setCrashUser(signedIn: CrashUser | null): void {
@@ -24,7 +26,7 @@ export function setCrashUser(signedIn: CrashUser | null): void {
 }
 
 export function reportCrash(error: unknown): void {
-  void reporter?.then(report => report?.(error));
+  if (dsn) void loadReporter().then(report => report?.(error));
 }
 
 type Props = {fallback: (retry: () => void) => ReactElement; children: ReactNode};

@@ -1,0 +1,35 @@
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@notifee',
+  '@sentry',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+];
+
+function project(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    testEnvironment: '<rootDir>/spec/support/environment.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/spec/support/installFakes.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/spec/support/resetBetweenTests.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [project('android'), project('ios')],
+  testTimeout: 30_000,
+};
