@@ -1,3 +1,5 @@
+const unusedSentryPackages = require('./tools/unusedSentryPackages');
+
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -22,6 +24,9 @@ function project(platform) {
       '<rootDir>/spec/support/installFakes.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/spec/support/resetBetweenTests.ts'],
+    moduleNameMapper: {
+      [unusedSentryPackages.source]: '<rootDir>/spec/support/fakes/emptyModule.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
