@@ -26,6 +26,7 @@ function setTimeZone(zone = realTimeZone) {
 /** React Native's environment, plus a way back to what jest-expo replaces with stubs. */
 module.exports = class PhoneEnvironment extends TestEnvironment {
   customExportConditions = ['require', 'react-native'];
+  #timers = [];
 
   constructor(config, context) {
     super(config, context);
@@ -33,9 +34,19 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
       webApis: Object.fromEntries(WEB_APIS.map(name => [name, globalThis[name]])),
       setTimeZone,
     };
+    for (const name of ['setTimeout', 'setInterval']) {
+      const start = this.global[name];
+      this.global[name] = (...args) => {
+        const timer = start(...args);
+        this.#timers.push(timer);
+        return timer;
+      };
+    }
   }
 
   async teardown() {
+    // Animations and cache expiry leave timers that would fire into a finished test file.
+    for (const timer of this.#timers) clearTimeout(timer);
     setTimeZone();
     await super.teardown();
   }
