@@ -40,9 +40,15 @@ export function defaultSlot({preferredDate}: Pick<Scheduled, 'preferredDate'>, t
   return preferredDate < today ? today : preferredDate;
 }
 
-export function isOverdue({status, preferredDate, slotDate}: Scheduled, today: Day): boolean {
-  if (status === 'submitted') return preferredDate < today;
-  return status === 'scheduled' && slotDate !== null && slotDate < today;
+/** The day that a waiting test is late after. */
+export const dueDayFields: Partial<Record<Status, 'preferredDate' | 'slotDate'>> = {
+  submitted: 'preferredDate',
+  scheduled: 'slotDate',
+};
+
+export function isOverdue(test: Scheduled, today: Day): boolean {
+  const field = dueDayFields[test.status];
+  return field !== undefined && (test[field] ?? today) < today;
 }
 
 export type TestChangePlan =

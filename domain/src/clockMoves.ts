@@ -1,0 +1,14 @@
+import {addDays, type Day} from './calendar';
+import type {Status} from './moves';
+import {reopenWindowMs} from './ticket';
+
+/** When the clock will move on a request that has just reached this status; null if it never will. */
+export function clockMoveDueMs(
+  {status, endDate}: {status: Status; endDate?: Day},
+  nowMs: number,
+  startOfDayMs: (day: Day) => number,
+): number | null {
+  if (status === 'resolved') return nowMs + reopenWindowMs;
+  if (status === 'accepted' && endDate) return Math.max(nowMs, startOfDayMs(addDays(endDate, 1)));
+  return null;
+}

@@ -1,0 +1,67 @@
+import * as z from 'zod';
+
+import {dayField} from './calendar';
+import {raising} from './faults';
+import {blankable, idField, oneOf, someOf, typedText, wholeNumber} from './fields';
+import {statuses, type RequestKind, type Status} from './moves';
+import {readingKey} from './names';
+import {readMobile} from './phones';
+import {readReference} from './references';
+import {maxPageSize} from './views';
+
+export const defaultPageSize = 50;
+
+/** A yes or no in a query string. */
+export const flagField = blankable(oneOf(['true', 'false']).transform(flag => flag === 'true'));
+
+export const districtFilter = z.object({districtId: blankable(idField)});
+export const placeFilters = districtFilter.extend({facilityId: blankable(idField)});
+
+const searchFilter = {q: blankable(typedText().max(200, raising('too_long')))};
+
+export const queueFilters = {
+  test: placeFilters.extend({
+    ...searchFilter,
+    preferredDate: blankable(dayField),
+    slotDate: blankable(dayField),
+    overdue: flagField,
+  }),
+  declaration: districtFilter.extend(searchFilter),
+  ticket: placeFilters.extend(searchFilter),
+};
+export type QueueFilters = z.output<typeof queueFilters.test>;
+
+export interface QueueQuery extends QueueFilters {
+  status?: Status[] | null;
+  cursor?: string | null;
+  limit?: number | null;
+}
+
+export function queueQueryOf(kind: RequestKind): z.ZodType<QueueQuery> {
+  const statusList = typedText()
+    .transform(list => list.split(',').map(status => status.trim() as Status))
+    .pipe(someOf<Status>(statuses[kind]));
+  return z.object({
+    ...queueFilters[kind].shape,
+    status: blankable(statusList),
+    cursor: blankable(typedText().regex(/^\d{1,15}$/, raising('invalid'))),
+    limit: blankable(wholeNumber(1, maxPageSize, 'limit_range')),
+  });
+}
+
+export const dayListQuery = z.object({facilityId: idField, slotDate: dayField});
+
+export interface Search {
+  by: 'ref' | 'mobile' | 'nameStart';
+  value: string;
+}
+
+/** Null when the text holds nothing that a reference, a mobile or a name could match. */
+export function readSearch(kind: RequestKind, typed: string): Search | null {
+  const ref = readReference(kind, typed);
+  if (ref) return {by: 'ref', value: ref};
+  const mobile = readMobile(typed);
+  if (mobile) return {by: 'mobile', value: mobile};
+  const nameStart = readingKey(typed);
+  return nameStart ? {by: 'nameStart', value: nameStart} : null;
+}

@@ -1,0 +1,42 @@
+import {dayAt, minuteMs, type Day} from '@covid-health/domain';
+
+export interface Moment {
+  ms: number;
+  iso: string;
+  today: Day;
+  utcOffsetMinutes: number;
+}
+
+/** The server's only source of time. SQL and the domain are told it. */
+export interface Clock {
+  now: () => Moment;
+  startOfDayMs: (day: Day) => number;
+}
+
+export function clockIn(timeZone: string, readMs: () => number = () => Date.now()): Clock {
+  const zoneNamer = new Intl.DateTimeFormat('en', {timeZone, timeZoneName: 'longOffset'});
+  const offsetAt = (ms: number): number => {
+    const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):(\d\d)/.exec(zoneNamer.format(ms)) ?? [];
+    return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  };
+
+  // Intl is slow, and a zone's day and offset only ever change on the minute.
+  let known = {minute: NaN, today: '', utcOffsetMinutes: 0};
+  return {
+    now: () => {
+      const ms = readMs();
+      const minute = Math.floor(ms / minuteMs);
+      if (minute !== known.minute) {
+        const utcOffsetMinutes = offsetAt(ms);
+        known = {minute, utcOffsetMinutes, today: dayAt(ms, utcOffsetMinutes)};
+      }
+      const {today, utcOffsetMinutes} = known;
+      return {ms, iso: new Date(ms).toISOString(), today, utcOffsetMinutes};
+    },
+    startOfDayMs: day => {
+      const utcMidnight = Date.parse(day);
+      const nearly = utcMidnight - offsetAt(utcMidnight) * minuteMs;
+      return utcMidnight - offsetAt(nearly) * minuteMs;
+    },
+  };
+}

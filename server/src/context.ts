@@ -1,0 +1,16 @@
+import type {Logger} from 'pino';
+
+import type {SendText} from './gateways/sms';
+import type {Wakeups} from './gateways/wakeups';
+import type {Store} from './models/store';
+import type {Settings} from './settings';
+
+/** What controllers and jobs work with. */
+export interface Context {
+  settings: Settings;
+  store: Store;
+  wakeups: Wakeups;
+  /** Absent while no SMS gateway is set. */
+  sendText?: SendText;
+  log: Logger;
+}

@@ -1,0 +1,86 @@
+import {
+  blankable,
+  maxWaitSeconds,
+  myRequestsSchema,
+  typedText,
+  wholeNumber,
+} from '@covid-health/domain';
+import type {ServerResponse} from 'node:http';
+import * as z from 'zod';
+
+import type {Context} from '../context';
+import {tokenOf} from '../http/access';
+import {noContent, type Api} from '../http/api';
+import {checkForNews, readCursor, readMyRequests} from '../models/requests/mine';
+
+const pollQuery = z.object({
+  since: blankable(typedText()),
+  wait: blankable(wholeNumber(0, maxWaitSeconds, 'wait_range')),
+});
+
+interface Hold {
+  userId: string;
+  seconds: number;
+  response: ServerResponse;
+  hasNews: () => Promise<boolean>;
+}
+
+/**
+ * Resolves to whether news came in time. It subscribes before it reads, so that no change falls
+ * between the two, and it always ends on a read, which checks the token again.
+ */
+async function holdForNews({wakeups}: Context, hold: Hold): Promise<boolean> {
+  let isOver = hold.response.closed;
+  let resume = (): void => {};
+  const end = (): void => {
+    isOver = true;
+    resume();
+  };
+  const unsubscribe = wakeups.subscribe(hold.userId, () => resume());
+  const timer = setTimeout(end, hold.seconds * 1000);
+  hold.response.once('close', end);
+  try {
+    for (;;) {
+      const isLastLook = isOver || wakeups.isReleased();
+      const woken = new Promise<void>(resolve => (resume = resolve));
+      if (await hold.hasNews()) return true;
+      if (isLastLook) return false;
+      await woken;
+    }
+  } finally {
+    clearTimeout(timer);
+    unsubscribe();
+  }
+}
+
+export function myRequestRoutes(api: Api, context: Context): void {
+  const {store} = context;
+
+  api.get(
+    '/requests/mine',
+    {
+      config: {access: 'token'},
+      schema: {
+        summary: 'My requests, and the pushes since a cursor; 204 when nothing is new',
+        querystring: pollQuery,
+        response: {200: myRequestsSchema, 204: noContent},
+      },
+    },
+    async (request, reply) => {
+      const token = tokenOf(request);
+      const since = readCursor(request.query.since);
+      if (since) {
+        const seconds = request.query.wait ?? 0;
+        const {userId, hasNews: hadNews} = await checkForNews(store, token, since);
+        const hasNews = async (): Promise<boolean> =>
+          (await checkForNews(store, token, since)).hasNews;
+        const isNew =
+          hadNews ||
+          (seconds > 0 &&
+            (await holdForNews(context, {userId, seconds, response: reply.raw, hasNews})));
+        if (!isNew) return reply.code(204).send();
+      }
+      return readMyRequests(store, token, since);
+    },
+  );
+}

@@ -1,0 +1,63 @@
+import {articleSchema, detailFields, ticketSchema} from '@covid-health/domain';
+
+import type {Context} from '../context';
+import {viewerOf} from '../http/access';
+import {fileOf, idParams, type Api} from '../http/api';
+import {acceptUploads, receivePicture} from '../http/uploads';
+import {readArticle, setArticleImage} from '../models/articles';
+import {readImage} from '../models/images';
+import {attachPhoto, readPhoto} from '../models/requests/photos';
+import {Refusal} from '../refusal';
+
+const jpeg = 'image/jpeg';
+
+export async function pictureRoutes(api: Api, {store}: Context): Promise<void> {
+  await acceptUploads(api);
+  const onePicture = {params: idParams, response: {200: fileOf(jpeg)}};
+
+  api.post(
+    '/tickets/:id/photo',
+    {
+      config: {access: 'signedIn', fileFields: ['photo']},
+      schema: {
+        summary: 'Add the photo to my ticket',
+        params: idParams,
+        response: {200: ticketSchema.extend(detailFields)},
+      },
+    },
+    request => attachPhoto(store, request.caller, request.params.id, () => receivePicture(request)),
+  );
+
+  api.get(
+    '/tickets/:id/photo',
+    {config: {access: 'signedIn'}, schema: {summary: "A ticket's photo", ...onePicture}},
+    async ({caller, params}, reply) =>
+      reply.type(jpeg).send(await readPhoto(store, caller, params.id)),
+  );
+
+  api.post(
+    '/articles/:id/image',
+    {
+      config: {access: 'admin', fileFields: ['image', 'photo']},
+      schema: {summary: "Set an article's image", params: idParams, response: {200: articleSchema}},
+    },
+    async request => setArticleImage(store, request.params.id, await receivePicture(request)),
+  );
+
+  api.get(
+    '/articles/:id/image',
+    {config: {access: 'anyone'}, schema: {summary: "A published article's image", ...onePicture}},
+    async (request, reply) => {
+      const {published, imageKey} = await readArticle(store.db, request.params.id);
+      if (!published && (await viewerOf(store, request))?.role !== 'admin') {
+        throw new Refusal('not_found');
+      }
+      const image = await readImage(store.db, imageKey);
+      // An address that names the image's key can never show another image.
+      if (published && request.url.endsWith(`?v=${imageKey}`)) {
+        reply.header('cache-control', 'public, max-age=2592000, immutable');
+      }
+      return reply.type(jpeg).send(image);
+    },
+  );
+}

@@ -1,0 +1,20 @@
+import type {PgDatabase, PgQueryResultHKT} from 'drizzle-orm/pg-core';
+
+/** Either database, or a transaction on it. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export interface Listener {
+  onMessage: (payload: string) => void;
+  /** Messages may have been missed while the connection was down. */
+  onReconnect: () => void;
+}
+
+export interface Database {
+  db: Db;
+  /** Use only `tx` inside: the embedded database has one connection, and would wait for ever. */
+  transaction: <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+  listen: (channel: string, listener: Listener) => Promise<void>;
+  /** Housekeeping that this database does not do for itself. */
+  maintain?: () => Promise<void>;
+  close: () => Promise<void>;
+}

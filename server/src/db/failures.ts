@@ -1,0 +1,23 @@
+import {DrizzleQueryError} from 'drizzle-orm';
+
+function sqlStateOf(error: unknown): string | null {
+  const cause = error instanceof DrizzleQueryError ? error.cause : null;
+  return cause && 'severity' in cause && 'code' in cause ? String(cause.code) : null;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return sqlStateOf(error) === '23505';
+}
+
+export function isMissingReference(error: unknown): boolean {
+  return sqlStateOf(error) === '23503';
+}
+
+// Connection, read-only standby, sign-in, missing database, resources, shutdown and disk.
+const outageStates = /^(08|25006|28|3D|53|57|58)/;
+
+/** The database did not answer, or answered that it cannot serve now. */
+export function isOutage(error: unknown): boolean {
+  const state = sqlStateOf(error);
+  return state ? outageStates.test(state) : error instanceof DrizzleQueryError;
+}

@@ -1,0 +1,69 @@
+import type {Push, RequestKind, Role, Status, TimelineEntry} from '@covid-health/domain';
+import {isNotNull} from 'drizzle-orm';
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import {instant, keyText} from '../columns';
+
+const happening = {
+  entityType: text().$type<RequestKind>().notNull(),
+  entityId: uuid().notNull(),
+  from: text().$type<Status>(),
+  to: text().$type<Status>(),
+  slotDate: date(),
+  at: instant().notNull(),
+};
+
+/** Every request's timeline: its submission, its moves and its replies. */
+export const statusEvents = pgTable(
+  'status_events',
+  {
+    ...happening,
+    /** The request's version that this event made. */
+    version: integer().notNull(),
+    kind: text().$type<TimelineEntry['kind']>().notNull(),
+    note: text(),
+    byUserId: uuid(),
+    byRole: text().$type<Role>(),
+    idempotencyKey: keyText(),
+    bodyDigest: text(),
+  },
+  table => [
+    primaryKey({columns: [table.entityId, table.version]}),
+    uniqueIndex().on(table.byUserId, table.idempotencyKey).where(isNotNull(table.idempotencyKey)),
+  ],
+);
+
+export const pushes = pgTable(
+  'pushes',
+  {
+    ...happening,
+    id: uuid().notNull(),
+    userId: uuid().notNull(),
+    accountVersion: integer().notNull(),
+    kind: text().$type<Push['kind']>().notNull(),
+    ref: text().notNull(),
+  },
+  table => [primaryKey({columns: [table.userId, table.accountVersion]})],
+);
+
+/** A test whose latest push no phone has received yet. */
+export const smsAlerts = pgTable(
+  'sms_alerts',
+  {
+    registrationId: uuid().primaryKey(),
+    userId: uuid().notNull(),
+    accountVersion: integer().notNull(),
+    dueAt: instant().notNull(),
+    tries: integer().notNull(),
+  },
+  table => [index().on(table.dueAt), index().on(table.userId)],
+);

@@ -1,0 +1,82 @@
+import {sql} from 'drizzle-orm';
+import type {Logger} from 'pino';
+
+import type {Database} from '../db/database';
+import {given, prepared} from '../db/statements';
+
+/** Tells held polls, on every server, that an account has something new. */
+export interface Wakeups {
+  announce: (userIds: string[]) => void;
+  /** Calls `wake` at each change to the account, until the returned function is called. */
+  subscribe: (userId: string, wake: () => void) => () => void;
+  /** Ends all holding, now and from now on, so that the server can stop. */
+  release: () => void;
+  isReleased: () => boolean;
+  flush: () => Promise<void>;
+}
+
+const channel = 'account_changed';
+const batchMs = 15;
+const retryMs = 500;
+// A payload holds 8,000 bytes.
+const idsPerPayload = 200;
+
+const notify = prepared(
+  'notify',
+  sql`select pg_notify(${channel}, payload) from unnest(${given('payloads')}::text[]) payload`,
+);
+
+function payloadsOf(userIds: string[]): string[] {
+  return Array.from({length: Math.ceil(userIds.length / idsPerPayload)}, (_, index) =>
+    userIds.slice(index * idsPerPayload, (index + 1) * idsPerPayload).join(),
+  );
+}
+
+/** NOTIFY is sent after the commit and in batches: inside each write it costs a third of them. */
+export async function startWakeups(database: Database, log: Logger): Promise<Wakeups> {
+  const subscribers = new Map<string, Set<() => void>>();
+  const unsent = new Set<string>();
+  let timer: NodeJS.Timeout | undefined;
+  let released = false;
+
+  const wake = (userIds: Iterable<string>): void => {
+    for (const userId of userIds) subscribers.get(userId)?.forEach(subscriber => subscriber());
+  };
+  const sendLater = (userIds: string[], delayMs: number): void => {
+    for (const userId of userIds) unsent.add(userId);
+    if (!released) timer ??= setTimeout(() => void flush(), delayMs);
+  };
+  const flush = async (): Promise<void> => {
+    clearTimeout(timer);
+    timer = undefined;
+    const userIds = [...unsent];
+    unsent.clear();
+    if (userIds.length === 0) return;
+    await notify(database.db, {payloads: payloadsOf(userIds)}).catch((error: unknown) => {
+      log.warn({error}, 'Held polls could not be woken');
+      sendLater(userIds, retryMs);
+    });
+  };
+
+  await database.listen(channel, {
+    onMessage: payload => wake(payload.split(',')),
+    onReconnect: () => wake(subscribers.keys()),
+  });
+  return {
+    announce: userIds => sendLater(userIds, batchMs),
+    subscribe: (userId, subscriber) => {
+      const ofAccount = subscribers.get(userId) ?? new Set();
+      subscribers.set(userId, ofAccount.add(subscriber));
+      return () => {
+        ofAccount.delete(subscriber);
+        if (ofAccount.size === 0) subscribers.delete(userId);
+      };
+    },
+    release: () => {
+      released = true;
+      wake(subscribers.keys());
+    },
+    isReleased: () => released,
+    flush,
+  };
+}

@@ -1,0 +1,64 @@
+import compress from '@fastify/compress';
+import Fastify, {type FastifyInstance} from 'fastify';
+
+import {guardRoutes} from './access';
+import type {Api} from './api';
+import {setHeaders} from './headers';
+import {problemSender} from './problems';
+import {documentRoutes} from './reference';
+import {applySchemas} from './schemas';
+import {webApp} from './webApp';
+import type {Context} from '../context';
+import {accountRoutes} from '../controllers/account';
+import {facilityRoutes} from '../controllers/facilities';
+import {keptListRoutes} from '../controllers/keptLists';
+import {myRequestRoutes} from '../controllers/myRequests';
+import {pictureRoutes} from '../controllers/pictures';
+import {requestRoutes} from '../controllers/requests';
+import {schedulingRoutes} from '../controllers/scheduling';
+import {serviceRoutes} from '../controllers/service';
+import {signInRoutes} from '../controllers/signIn';
+import {Refusal} from '../refusal';
+
+const controllers: ((api: Api, context: Context) => void | Promise<void>)[] = [
+  serviceRoutes,
+  signInRoutes,
+  accountRoutes,
+  requestRoutes,
+  schedulingRoutes,
+  myRequestRoutes,
+  facilityRoutes,
+  keptListRoutes,
+  pictureRoutes,
+];
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const sendProblem = problemSender(context.log);
+  // Fastify's own log stays off: its lines hold addresses, and so searches.
+  const app = Fastify({
+    bodyLimit: 256 * 1024,
+    requestTimeout: 120_000,
+    trustProxy: context.settings.trustedProxies ?? false,
+    return503OnClosing: false,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+  applySchemas(app);
+  setHeaders(app, context);
+  await documentRoutes(app);
+
+  await app.register(async (api: Api) => {
+    guardRoutes(api, context.store);
+    await api.register(compress, {globalDecompression: false, encodings: ['br', 'gzip']});
+    for (const addRoutes of controllers) {
+      await api.register(async (scope: Api) => addRoutes(scope, context));
+    }
+  });
+  await app.register(webApp, {prefix: '/app', folder: context.settings.webFolder});
+  app.get('/', (_request, reply) => reply.redirect('/app/'));
+  await app.ready();
+  return app;
+}

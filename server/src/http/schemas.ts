@@ -1,0 +1,43 @@
+import {faultsOf} from '@covid-health/domain';
+import fastJson, {type Schema} from 'fast-json-stringify';
+import type {FastifyInstance, FastifySchemaCompiler} from 'fastify';
+import * as z from 'zod';
+
+import {Refusal, invalid} from '../refusal';
+
+const checkPart: FastifySchemaCompiler<unknown> =
+  ({schema, httpPart}) =>
+  (sent: unknown) => {
+    const {success, data, error} = (schema as z.ZodType).safeParse(sent ?? {});
+    if (!success) {
+      return {
+        error: httpPart === 'params' ? new Refusal('not_found') : invalid(faultsOf(error.issues)),
+      };
+    }
+    return {value: httpPart === 'headers' ? Object.assign(sent as object, data) : data};
+  };
+
+/** For a route whose model takes a `Form`. Its body's schema then serves only the reference. */
+export const leaveBodyToModel: FastifySchemaCompiler<unknown> = part =>
+  part.httpPart === 'body' ? (sent: unknown) => ({value: sent ?? {}}) : checkPart(part);
+
+/** A reply holds its schema's fields and no others, without the cost of parsing it. */
+function writerFor(schema: z.ZodType): (reply: unknown) => string {
+  // This dialect marks a value nullable; the others offer a choice, which is slow to write.
+  const jsonSchema = z.toJSONSchema(schema, {target: 'openapi-3.0', unrepresentable: 'any'});
+  return fastJson(jsonSchema as Schema);
+}
+
+export function applySchemas(app: FastifyInstance): void {
+  app.setValidatorCompiler(checkPart);
+  app.setSerializerCompiler<z.ZodType>(({schema}) => writerFor(schema));
+
+  // Many clients name JSON on every call, even one with no body.
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}

@@ -1,0 +1,45 @@
+import {maxImageBytes} from '@covid-health/domain';
+import multipart from '@fastify/multipart';
+import type {FastifyRequest} from 'fastify';
+
+import type {Api} from './api';
+import {reducedPicture} from '../gateways/pictures';
+import {Refusal, invalidAt} from '../refusal';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The names that the file may be sent under, the usual one first. */
+    fileFields?: [string, ...string[]];
+  }
+}
+
+const roomForFormParts = 64 * 1024;
+
+function tooLarge(): Refusal {
+  return new Refusal('too_large', {detail: 'Choose a picture of 5 MB or less.'});
+}
+
+export async function acceptUploads(api: Api): Promise<void> {
+  const limits = {fileSize: maxImageBytes, files: 1, fields: 10, fieldSize: 1024};
+  await api.register(multipart, {limits});
+}
+
+async function uploadIn(request: FastifyRequest, fields: string[]): Promise<Buffer | undefined> {
+  if (Number(request.headers['content-length']) > maxImageBytes + roomForFormParts)
+    throw tooLarge();
+  try {
+    const file = await request.file();
+    const upload = await file?.toBuffer();
+    return file && fields.includes(file.fieldname) ? upload : undefined;
+  } catch (error) {
+    if ((error as {statusCode?: number}).statusCode === 413) throw tooLarge();
+    throw new Refusal('unreadable', {detail: 'Send the picture as multipart/form-data.'});
+  }
+}
+
+export async function receivePicture(request: FastifyRequest): Promise<Buffer> {
+  const {fileFields = ['file']} = request.routeOptions.config;
+  const upload = await uploadIn(request, fileFields);
+  if (!upload) throw invalidAt(fileFields[0], 'required');
+  return reducedPicture(upload);
+}

@@ -1,0 +1,163 @@
+import {
+  bedListFault,
+  bedListField,
+  bedsInput,
+  facilityFields,
+  facilityInput,
+  faultAt,
+  freeBeds,
+  managesDistrict,
+  type Actor,
+  type Facility,
+  type FacilityRevision,
+  type FacilityType,
+  type Fault,
+} from '@covid-health/domain';
+import {and, eq, sql} from 'drizzle-orm';
+import type * as z from 'zod';
+
+import {districtFaults, findDistrict, inActiveDistrict} from './districts';
+import {accept, faultIf, soundField, soundId, type Form} from './forms';
+import {byName, updateRow, type Listing, type ListView} from './lists';
+import {districtInScope, requireDistrict} from './scope';
+import type {Store} from './store';
+import type {Db} from '../db/database';
+import {districts} from '../db/schema/districts';
+import {facilities, type StoredBedCount} from '../db/schema/reference';
+import {onlyRow} from '../db/statements';
+import {Refusal, found} from '../refusal';
+
+type StoredFacility = typeof facilities.$inferSelect;
+
+const facilityChange = facilityFields.partial();
+const isListed = and(eq(facilities.active, true), inActiveDistrict(facilities.districtId));
+
+function withFreeBeds(facility: StoredFacility): Facility {
+  return {...facility, beds: facility.beds.map(bed => ({...bed, free: freeBeds(bed)}))};
+}
+
+async function findFacility(db: Db, id: string): Promise<StoredFacility> {
+  const [facility] = await db.select().from(facilities).where(eq(facilities.id, id));
+  return found(facility);
+}
+
+function readRevisions(
+  db: Db,
+  id?: string | null,
+): Promise<(FacilityRevision & {active: boolean})[]> {
+  return db
+    .select({
+      districtId: districts.id,
+      revision: districts.facilityRevision,
+      active: districts.active,
+    })
+    .from(districts)
+    .where(id ? eq(districts.id, id) : undefined)
+    .orderBy(districts.id);
+}
+
+export async function listFacilityRevisions({db}: Store): Promise<Listing<FacilityRevision>> {
+  const items = (await readRevisions(db)).filter(({active}) => active);
+  return {revision: JSON.stringify(items), load: () => Promise.resolve(items)};
+}
+
+export async function listFacilities(
+  {db}: Store,
+  {staff, type, ...asked}: ListView & {type?: FacilityType | null},
+): Promise<Listing<Facility>> {
+  const districtId = staff ? await districtInScope(db, staff, asked) : asked.districtId;
+  const isShown = and(
+    staff ? undefined : isListed,
+    districtId ? eq(facilities.districtId, districtId) : undefined,
+    type ? eq(facilities.type, type) : undefined,
+  );
+  return {
+    revision: JSON.stringify(await readRevisions(db, districtId)),
+    load: async () =>
+      byName(await db.select().from(facilities).where(isShown).orderBy(facilities.id)).map(
+        withFreeBeds,
+      ),
+  };
+}
+
+export async function readFacility(
+  {db}: Store,
+  viewer: Actor | null,
+  id: string,
+): Promise<Facility> {
+  const facility = await findFacility(db, id);
+  const isVisible =
+    (viewer && managesDistrict(viewer, facility.districtId)) ||
+    (facility.active && (await findDistrict(db, facility.districtId))?.active);
+  if (!isVisible) throw new Refusal('not_found');
+  return withFreeBeds(facility);
+}
+
+function reviseFacilities(
+  store: Store,
+  districtId: string,
+  write: (tx: Db) => Promise<StoredFacility>,
+): Promise<Facility> {
+  return store.transaction(async tx => {
+    await tx
+      .update(districts)
+      .set({facilityRevision: sql`default`})
+      .where(eq(districts.id, districtId));
+    return withFreeBeds(await write(tx));
+  });
+}
+
+function stamped(beds: z.output<typeof bedListField>, by: Actor, at: string): StoredBedCount[] {
+  return beds.map(bed => ({...bed, updatedAt: at, updatedBy: by.id}));
+}
+
+export async function createFacility(store: Store, caller: Actor, form: Form): Promise<Facility> {
+  const districtId = soundId(form, 'districtId');
+  if (districtId) requireDistrict(caller, districtId);
+  const input = accept(facilityInput, form, await districtFaults(store.db, form));
+  const updatedAt = store.clock.now().iso;
+  const beds = stamped(input.beds ?? [], caller, updatedAt);
+  const facility = {...input, beds, createdBy: caller.id, updatedAt};
+  return reviseFacilities(store, input.districtId, async tx =>
+    onlyRow(await tx.insert(facilities).values(facility).returning()),
+  );
+}
+
+function changeFaults(facility: StoredFacility, form: Form): Fault[] {
+  const beds = soundField(form, 'beds', bedListField);
+  const bedFault = beds && bedListFault(facility.type, beds.length);
+  return [
+    ...(['districtId', 'type'] as const).flatMap(field => {
+      const sent = soundField<string>(form, field, facilityFields.shape[field]);
+      return faultIf(sent && sent !== facility[field], field, 'unchangeable');
+    }),
+    ...(bedFault ? [faultAt('beds', bedFault)] : []),
+  ];
+}
+
+/** Saving unchanged counts stamps them anew: it says that they still hold. */
+export async function changeFacility(
+  store: Store,
+  caller: Actor,
+  id: string,
+  form: Form,
+  schema: z.ZodType<z.output<typeof facilityChange>> = facilityChange,
+): Promise<Facility> {
+  const facility = await findFacility(store.db, id);
+  requireDistrict(caller, facility.districtId);
+  const change = accept(schema, form, changeFaults(facility, form));
+  const updatedAt = store.clock.now().iso;
+  const beds = change.beds ? stamped(change.beds, caller, updatedAt) : undefined;
+  return reviseFacilities(store, facility.districtId, tx =>
+    updateRow(tx, facilities, id, {...change, beds, updatedAt}),
+  );
+}
+
+export function replaceBeds(
+  store: Store,
+  caller: Actor,
+  id: string,
+  form: Form,
+): Promise<Facility> {
+  return changeFacility(store, caller, id, form, bedsInput);
+}

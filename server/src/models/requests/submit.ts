@@ -1,0 +1,153 @@
+import {
+  readingKey,
+  referenceCount,
+  referenceOf,
+  statuses,
+  type Day,
+  type Fault,
+  type RequestKind,
+  type RequestRecord,
+} from '@covid-health/domain';
+import {getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {randomInt, randomUUID} from 'node:crypto';
+import type * as z from 'zod';
+
+import {readRequest} from './details';
+import {bodyDigestOf, keyUseColumn, requireSameBody, retryingClashes, type KeyUse} from './retries';
+import {requestTables} from './tables';
+import {countAction} from './tally';
+import {statusEvents} from '../../db/schema/history';
+import {columnList, given, givenRows, prepared, type Statement} from '../../db/statements';
+import {accept, soundId, type Form} from '../forms';
+import {callerRead, type Caller} from '../sessions';
+import type {Store} from '../store';
+
+type Assigned = 'id' | 'ref' | 'userId' | 'status' | 'version' | 'createdAt';
+
+export interface ChosenIds {
+  districtId: string | null;
+  facilityId: string | null;
+}
+
+/** What sets one kind's submission apart. */
+export interface SubmissionRules<Kind extends RequestKind, Input, Facts> {
+  kind: Kind;
+  /** The rules that hold on any day, by which a retry is compared with its first send. */
+  fields: z.ZodType<Input>;
+  inputOn: (today: Day) => z.ZodType<Input>;
+  /** Read with the caller. They may use `users`, and the given `today` and chosen ids. */
+  factColumns: SQL[];
+  faultsIn: (facts: Facts, chosen: ChosenIds) => Fault[];
+  /** The record's own fields, and the name that a search finds it by. It may refuse. */
+  decide: (
+    input: Input,
+    facts: Facts & Caller,
+    today: Day,
+  ) => Omit<RequestRecord<Kind>, Assigned> & {searchName: string};
+}
+
+export interface Submission {
+  token: string;
+  form: Form;
+  idempotencyKey?: string | null;
+}
+
+export type Submit<Kind extends RequestKind = RequestKind> = (
+  store: Store,
+  submission: Submission,
+) => Promise<RequestRecord<Kind>>;
+
+/** A version 7 UUID. Ids that follow the clock fill their indexes at one end. */
+function timeOrderedId(nowMs: number): string {
+  const time = nowMs.toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
+/** Writes nothing, and returns no row, if the account has changed since it was read. */
+function guardedInsert(kind: RequestKind): Statement<object> {
+  const table = requestTables[kind];
+  const columns = Object.keys(getTableColumns(table)).filter(name => name !== 'arrival');
+  return prepared(
+    `insert_${kind}`,
+    sql`with account as (
+        update users set version = version + 1, tally = ${given('tally')}::jsonb
+        where id = ${given('userId')} and version = ${given('accountVersion')} returning id
+      ), request as (
+        insert into ${table} (${columnList(columns)})
+        select ${columnList(columns, 'new')} from account, ${givenRows(table, 'records')} new
+      )
+      insert into ${statusEvents} select new.* from account, ${givenRows(statusEvents, 'events')} new
+      returning version`,
+  );
+}
+
+/**
+ * Two round trips and no transaction: one read of all that the rules need, then one write that is
+ * guarded by the account's version. Of parallel calls one wins, and the others start again.
+ */
+export function submitter<Kind extends RequestKind, Input, Facts>(
+  rules: SubmissionRules<Kind, Input, Facts>,
+): Submit<Kind> {
+  const {kind} = rules;
+  const insert = guardedInsert(kind);
+  const readFacts = callerRead<Facts & {keyUse: KeyUse | null}>(
+    `read_before_${kind}`,
+    keyUseColumn(sql`users.id`),
+    ...rules.factColumns,
+  );
+  // Building a schema costs far more than using one.
+  let known = {today: '', schema: rules.fields};
+
+  const attempt: Submit<Kind> = async (store, submission) => {
+    const {token, form, idempotencyKey = null} = submission;
+    const {ms, iso, today} = store.clock.now();
+    const chosen = {
+      districtId: soundId(form, 'districtId'),
+      facilityId: soundId(form, 'facilityId'),
+    };
+    const facts = await readFacts(store, token, {...chosen, today, idempotencyKey});
+    if (facts.keyUse) {
+      requireSameBody(facts.keyUse, bodyDigestOf(kind, rules.fields.safeParse(form).data));
+      return readRequest(store, facts, kind, facts.keyUse.entityId);
+    }
+
+    if (known.today !== today) known = {today, schema: rules.inputOn(today)};
+    const input = accept(known.schema, form, rules.faultsIn(facts, chosen));
+    const own = rules.decide(input, facts, today);
+    const tally = countAction(store, facts, 'requests');
+    const record = {
+      ...own,
+      id: timeOrderedId(ms),
+      ref: referenceOf(kind, randomInt(referenceCount)),
+      userId: facts.id,
+      status: statuses[kind][0],
+      version: 1,
+      createdAt: iso,
+      createdOn: today,
+      nameKey: readingKey(own.searchName),
+    };
+    const event: typeof statusEvents.$inferInsert = {
+      entityType: kind,
+      entityId: record.id,
+      version: record.version,
+      kind: 'status',
+      to: record.status,
+      at: iso,
+      byUserId: facts.id,
+      byRole: 'citizen',
+      idempotencyKey,
+      bodyDigest: idempotencyKey && bodyDigestOf(kind, input),
+    };
+    const written = await insert(store.db, {
+      userId: facts.id,
+      accountVersion: facts.version,
+      tally: JSON.stringify(tally),
+      records: JSON.stringify([record]),
+      events: JSON.stringify([event]),
+    });
+    if (written.length === 0) return attempt(store, submission);
+    store.afterChange([facts.id]);
+    return record as unknown as RequestRecord<Kind>;
+  };
+  return (store, submission) => retryingClashes(() => attempt(store, submission));
+}

@@ -1,0 +1,84 @@
+import {sessionLifeMs, type Actor, type DailyTally, type SignedIn} from '@covid-health/domain';
+import {eq, sql, type SQL} from 'drizzle-orm';
+import {randomBytes} from 'node:crypto';
+
+import {digestOf} from './digest';
+import type {Store} from './store';
+import {toIso} from '../db/columns';
+import type {Db} from '../db/database';
+import {sessions, users} from '../db/schema/accounts';
+import {given, onlyRow, prepared, type Values} from '../db/statements';
+import {Refusal} from '../refusal';
+
+export interface Caller extends Actor {
+  name: string | null;
+  version: number;
+  tally: DailyTally | null;
+}
+
+interface Session {
+  byStandInCode: boolean;
+  startedAt: string;
+  expiresAt: string;
+}
+
+export type CallerRead<More> = (
+  store: Store,
+  token: string,
+  values?: Values,
+) => Promise<Caller & More>;
+
+/** The present role counts too, so a citizen's long session does not become an officer's. */
+function isLive(store: Store, session: Session & Caller): boolean {
+  const endOfRoleLife = Date.parse(session.startedAt) + sessionLifeMs(session.role);
+  const endMs = Math.min(Date.parse(session.expiresAt), endOfRoleLife);
+  return store.clock.now().ms < endMs && (store.acceptsStandInCode || !session.byStandInCode);
+}
+
+/**
+ * Reads whose token this is, or refuses it. Nothing is cached, so a sign-out or a change of role
+ * works at once. A busy route adds its own columns, which may refer to `users`, to the same read.
+ */
+export function callerRead<More>(name: string, ...columns: SQL[]): CallerRead<More> {
+  const own = sql`users.id, users.role, users."officerDistrictId", users.name, users.version,
+    users.tally, sessions."byStandInCode", sessions."startedAt", sessions."expiresAt"`;
+  const read = prepared<Session & Caller & More>(
+    name,
+    sql`select ${sql.join([own, ...columns], sql`, `)}
+      from sessions join users on users.id = sessions."userId"
+      where sessions."tokenHash" = ${given('tokenHash')}`,
+  );
+  return async (store, token, values) => {
+    const [caller] = await read(store.db, {...values, tokenHash: digestOf(token)});
+    if (!caller || !isLive(store, caller)) throw new Refusal('signed_out');
+    return caller;
+  };
+}
+
+export const readCaller = callerRead<object>('caller');
+
+/** A mobile's first sign-in makes its account. */
+export async function openSession(store: Store, tx: Db, mobile: string): Promise<SignedIn> {
+  const now = store.clock.now();
+  const user = onlyRow(
+    await tx
+      .insert(users)
+      .values({mobile, createdAt: now.iso})
+      .onConflictDoUpdate({target: users.mobile, set: {mobile}})
+      .returning(),
+  );
+  const token = randomBytes(32).toString('base64url');
+  await tx.insert(sessions).values({
+    tokenHash: digestOf(token),
+    userId: user.id,
+    byStandInCode: store.acceptsStandInCode,
+    startedAt: now.iso,
+    expiresAt: toIso(now.ms + sessionLifeMs(user.role)),
+  });
+  return {token, user};
+}
+
+export async function closeSession(store: Store, caller: Actor, token: string): Promise<void> {
+  await store.db.delete(sessions).where(eq(sessions.tokenHash, digestOf(token)));
+  store.afterChange([caller.id]);
+}

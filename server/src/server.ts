@@ -1,0 +1,54 @@
+import type {Logger} from 'pino';
+
+import type {Clock} from './clock';
+import type {Context} from './context';
+import type {Database} from './db/database';
+import {smsGateway} from './gateways/sms';
+import {startWakeups} from './gateways/wakeups';
+import {buildApp} from './http/app';
+import {appointAdministrator} from './models/users';
+import type {Settings} from './settings';
+import {refuseStart} from './startRefusal';
+
+export interface Parts {
+  settings: Settings;
+  database: Database;
+  clock: Clock;
+  log: Logger;
+}
+
+export interface Listening {
+  url: string;
+  /** Releases held polls and finishes the calls under way. The database stays open. */
+  close: () => Promise<void>;
+}
+
+export async function createContext({settings, database, clock, log}: Parts): Promise<Context> {
+  const wakeups = await startWakeups(database, log);
+  const store = {
+    ...database,
+    clock,
+    acceptsStandInCode: !settings.smsGateway,
+    smsAlerts: settings.smsAlerts,
+    afterChange: wakeups.announce,
+  };
+  await appointAdministrator(store, settings.adminMobile);
+  const sendText = settings.smsGateway && smsGateway(settings.smsGateway, log);
+  return {settings, store, wakeups, sendText, log};
+}
+
+export async function listen(context: Context): Promise<Listening> {
+  const {host, port} = context.settings;
+  const app = await buildApp(context);
+  const url = await app
+    .listen({host, port, backlog: 4096})
+    .catch(error => refuseStart(`HOST ${host} and PORT ${port} cannot be listened on`, error));
+  return {
+    url,
+    close: async () => {
+      context.wakeups.release();
+      await app.close();
+      await context.wakeups.flush();
+    },
+  };
+}
