@@ -13,8 +13,8 @@ export function isMissingReference(error: unknown): boolean {
   return sqlStateOf(error) === '23503';
 }
 
-// Connection, read-only standby, sign-in, missing database, resources, shutdown and disk.
-const outageStates = /^(08|25006|28|3D|53|57|58)/;
+// Connection, read-only standby, sign-in, missing or closed database, resources, shutdown and disk.
+const outageStates = /^(08|25006|28|3D|53|55000|57|58)/;
 
 /** The database did not answer, or answered that it cannot serve now. */
 export function isOutage(error: unknown): boolean {

@@ -5,7 +5,8 @@ import type {SmsGatewaySettings} from '../settings';
 /** Resolves to whether the gateway accepted the text. */
 export type SendText = (mobile: string, text: string) => Promise<boolean>;
 
-export function smsGateway({url, token, timeoutMs}: SmsGatewaySettings, log: Logger): SendText {
+export function smsGateway(settings: SmsGatewaySettings, log: Logger): SendText {
+  const {url, token} = settings;
   const headers = {
     'content-type': 'application/json',
     ...(token && {authorization: `Bearer ${token}`}),
@@ -18,7 +19,7 @@ export function smsGateway({url, token, timeoutMs}: SmsGatewaySettings, log: Log
         body: JSON.stringify({mobile, text}),
         // A redirect would carry a sign-in code to an address that nobody chose.
         redirect: 'manual',
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.timeout(settings.timeoutMs),
       });
       await response.body?.cancel();
       if (!response.ok) log.warn({status: response.status}, 'The SMS gateway refused a text');

@@ -1,0 +1,36 @@
+// The real server on an empty in-memory database, for the app's tests. Run it with tsx.
+// It prints {"url": …} when ready. Over IPC it takes {advanceMs} and {reset: true}, and answers
+// each with the same message plus {done: true}. It ends when its parent does.
+import {resetDatabase} from './reset';
+import {clockIn} from '../../src/clock';
+import {openInMemory} from '../../src/db/embedded';
+import {startJobs} from '../../src/jobs/schedule';
+import {createLog} from '../../src/log';
+import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
+import {createContext, listen} from '../../src/server';
+import {readDemoSettings} from '../../src/settings';
+
+let aheadMs = 0;
+const settings = readDemoSettings({PORT: '0', ...process.env, HOST: '127.0.0.1'});
+const log = createLog(process.stderr);
+log.level = 'warn';
+const context = await createContext({
+  settings,
+  log,
+  database: await openInMemory(),
+  clock: clockIn(settings.timeZone, () => Date.now() + aheadMs),
+});
+const {url} = await listen(context);
+startJobs(context);
+
+process.on('disconnect', () => process.exit());
+process.on('message', async (message: {advanceMs?: number; reset?: boolean}) => {
+  if (message.reset) {
+    aheadMs = 0;
+    await resetDatabase(context);
+  }
+  aheadMs += message.advanceMs ?? 0;
+  await makeAllClockMoves(context.store);
+  process.send?.({...message, done: true});
+});
+process.stdout.write(`${JSON.stringify({url})}\n`);
