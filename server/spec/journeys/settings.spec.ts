@@ -1,0 +1,46 @@
+import {expect, test} from 'vitest';
+
+import {readDemoSettings, readSettings} from '../../src/settings';
+import {runCommand} from '../support/processes';
+
+const gateway = {SMS_GATEWAY_URL: 'https://sms.example/send', ADMIN_MOBILE: '+91 98765 00000'};
+
+test.each([
+  ['PORT', {PORT: '80a'}],
+  ['PORT', {PORT: '65536'}],
+  ['HOST', {HOST: '0.0.0.0'}],
+  ['HOST', {HOST: '127.0.0.1.example'}],
+  ['DATABASE_URL', {DATABASE_URL: 'mysql://db'}],
+  ['ADMIN_MOBILE', {ADMIN_MOBILE: '12345'}],
+  ['ADMIN_MOBILE', {...gateway, ADMIN_MOBILE: ''}],
+  ['STATE_TIME_ZONE', {STATE_TIME_ZONE: 'India'}],
+  ['SMS_GATEWAY_URL', {...gateway, SMS_GATEWAY_URL: 'sms.example'}],
+  ['SMS_GATEWAY_TOKEN', {...gateway, SMS_GATEWAY_TOKEN: 'two\nlines'}],
+  ['SMS_ALERTS', {...gateway, SMS_ALERTS: 'yes'}],
+  ['SMS_ALERTS', {SMS_ALERTS: 'on'}],
+  ['TRUST_PROXY', {TRUST_PROXY: 'true'}],
+])('a wrong %s is named in one sentence: %j', (name, env) => {
+  expect(() => readSettings(env)).toThrow(new RegExp(`^${name}[^\n]*\\.$`));
+});
+
+test('with a gateway, the server may listen anywhere', () => {
+  const env = {...gateway, HOST: '0.0.0.0', SMS_ALERTS: 'on', TRUST_PROXY: '10.0.0.0/8, ::1'};
+  expect(readSettings(env)).toMatchObject({
+    adminMobile: '9876500000',
+    smsAlerts: true,
+    trustedProxies: ['10.0.0.0/8', '::1'],
+  });
+});
+
+test('the demo may listen anywhere, and ignores real databases and gateways', () => {
+  const env = {...gateway, HOST: '0.0.0.0', SMS_ALERTS: 'on', DATABASE_URL: 'postgres://db'};
+  expect(readDemoSettings(env)).toEqual({...readDemoSettings({}), host: '0.0.0.0'});
+});
+
+test('a wrong setting stops the start with that sentence and nothing else', async () => {
+  expect(await runCommand('start', {PORT: 'eighty'}).ended).toEqual({
+    exitCode: 1,
+    stdout: '',
+    stderr: 'PORT must be a number from 0 to 65535.\n',
+  });
+});
