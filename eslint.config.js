@@ -117,7 +117,7 @@ export default defineConfig(
         {
           selector: [
             'JSXText[value=/[A-Za-z]/]',
-            'JSXAttribute[name.name=/^(title|placeholder)$|[lL]abel$|Hint$/] > Literal[value=/[A-Za-z]/]',
+            'JSXAttribute[name.name=/^(title|placeholder)$|[lL]abel$|^accessibilityHint$/] > Literal[value=/[A-Za-z]/]',
           ].join(),
           message: 'Text that people read comes from the translations.',
         },

@@ -6,7 +6,9 @@ const secure = {
 /** In AsyncStorage, unencrypted but for the phone's own disk encryption. */
 const notSecure = {
   settings: 'settings',
-  account: 'account',
+  session: 'session',
+  myRequests: 'my-requests',
+  drafts: 'drafts',
   reference: 'reference',
   facilitiesPrefix: 'facilities:',
   notificationsAsked: 'notifications-asked',

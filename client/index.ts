@@ -1,0 +1,13 @@
+import {registerRootComponent} from 'expo';
+import {createElement} from 'react';
+
+import {App} from './App';
+import {pollInBackground} from './src/app/backgroundPoll';
+import {makeStore} from './src/app/store';
+import {defineBackgroundTask} from './src/device/backgroundTask';
+import {startCrashReports} from './src/device/crashReports';
+
+startCrashReports();
+const store = makeStore();
+defineBackgroundTask(() => pollInBackground(store));
+registerRootComponent(() => createElement(App, {store}));

@@ -1,0 +1,44 @@
+import {facilityTypes, requestKinds, ticketKinds} from '@covid-health/domain';
+
+import type {Paths} from './Navigation';
+
+const adminResources = ['districts', 'officers', 'contacts', 'faqs', 'articles'];
+
+// An address with any other value opens the first screen.
+const oneOf = (name: string, values: readonly string[]): string => `:${name}(${values.join('|')})`;
+const kind = oneOf('kind', requestKinds);
+const resource = oneOf('resource', adminResources);
+
+export const residentPaths: Paths = {
+  Home: 'home',
+  Account: 'account',
+  Profile: 'account/profile',
+  Register: 'register',
+  Declare: 'isolation',
+  Ticket: `ask/${oneOf('kind', ticketKinds)}`,
+  MyRequests: {
+    path: 'requests',
+    screens: {test: 'tests', declaration: 'declarations', ticket: 'tickets'},
+  } as Paths['MyRequests'],
+  Request: `requests/${kind}/:id`,
+  Finder: `find/${oneOf('type', facilityTypes)}`,
+  Facility: 'facility/:id',
+  Contacts: 'contacts',
+  Faqs: 'faqs',
+  Articles: 'awareness',
+  Article: 'awareness/:id',
+};
+
+export const staffPaths: Paths = {
+  Dashboard: 'dashboard',
+  Queue: `queue/${kind}`,
+  QueueItem: `queue/${kind}/:id`,
+  Facilities: 'facilities',
+  FacilityForm: 'facilities/form',
+  Beds: 'facilities/:id/beds',
+};
+
+export const adminPaths: Paths = {
+  AdminList: `admin/${resource}`,
+  AdminForm: `admin/${resource}/form`,
+};

@@ -1,0 +1,99 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import {layout, radius, touchTarget} from './layout';
+import {useAppTheme} from '../utils/appTheme';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+interface ChoiceProps extends Omit<Option<unknown>, 'value'> {
+  role: 'radio' | 'checkbox';
+  chosen: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Choice({role, label, detail, chosen, onPress, style}: ChoiceProps): ReactElement {
+  const {colors} = useAppTheme();
+  const ink = chosen ? colors.onPrimary : colors.onSurface;
+  const box = chosen ? 'checkbox-marked' : 'checkbox-blank-outline';
+  return (
+    <TouchableRipple
+      role={role}
+      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-checked={chosen}
+      borderless
+      onPress={onPress}
+      style={[
+        styles.chip,
+        chosen
+          ? {backgroundColor: colors.primary, borderColor: colors.primary}
+          : {backgroundColor: colors.surface, borderColor: colors.outline},
+        style,
+      ]}>
+      <View style={[styles.content, detail !== undefined && styles.twoLines]}>
+        {role === 'checkbox' && <Icon source={box} size={20} color={ink} />}
+        <View style={layout.shrink}>
+          <Text variant="labelLarge" style={[{color: ink}, role === 'radio' && layout.centred]}>
+            {label}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="bodySmall" style={[layout.centred, {color: ink}]}>
+              {detail}
+            </Text>
+          )}
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Equal columns, for a run of days. */
+  grid?: boolean;
+}
+
+export function Choices<Value>(props: ChoicesProps<Value>): ReactElement {
+  const {label, options, value, onChange, grid} = props;
+  return (
+    <View role="radiogroup" aria-label={label} style={[layout.wrap, styles.group]}>
+      {options.map(option => (
+        <Choice
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          detail={option.detail}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={grid && styles.cell}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {alignItems: 'stretch'},
+  chip: {borderRadius: radius, borderWidth: 1, maxWidth: '100%', justifyContent: 'center'},
+  cell: {flexGrow: 1, minWidth: '22%'},
+  content: {
+    minHeight: touchTarget - 2,
+    minWidth: touchTarget + 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  twoLines: {paddingHorizontal: 6},
+});

@@ -1,0 +1,87 @@
+import {faultCodeOf} from '@covid-health/domain';
+import {use, useEffect, useRef, type ReactElement, type RefObject} from 'react';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import {RevealContext} from './Screen';
+import {Muted} from './Words';
+import {layout} from './layout';
+import {announce} from '../device/announce';
+import {focusOn} from '../device/focus';
+import {useAppTheme} from '../utils/appTheme';
+
+export interface FieldProps {
+  /** The field's path in the surrounding form. */
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+interface Control<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  onBlur: () => void;
+  fault: string | undefined;
+}
+
+interface Props<Value> extends FieldProps {
+  /** What takes the focus when this is the form's first fault, if not the field as a whole. */
+  input?: RefObject<{focus: () => void} | null>;
+  /** The control says the label itself. */
+  labelHidden?: boolean;
+  children: (control: Control<Value>) => ReactElement;
+}
+
+export function FaultText({text}: {text: string}): ReactElement {
+  const {colors} = useAppTheme();
+  useEffect(() => announce(text), [text]);
+  return (
+    <View style={layout.row}>
+      <Icon source="alert-circle" size={18} color={colors.error} />
+      <Text variant="bodyMedium" style={[layout.fill, {color: colors.error}]}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** A label, a control and its fault, joined to the form in context. */
+export function Field<Value>({
+  name,
+  label,
+  hint,
+  input,
+  labelHidden,
+  children,
+}: Props<Value>): ReactElement {
+  const {t} = useTranslation();
+  const {field, fieldState} = useController({name});
+  const {ref: register, value, onChange, onBlur} = field;
+  const reveal = use(RevealContext);
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    register({
+      focus: () => {
+        if (input) input.current?.focus();
+        else focusOn(frame.current);
+        reveal(frame.current);
+      },
+    });
+  }, [register, reveal, input]);
+
+  const fault = fieldState.error && t(`fault.${faultCodeOf(fieldState.error.message)}`);
+  return (
+    <View ref={frame} collapsable={false} style={layout.snug}>
+      {!labelHidden && (
+        <View>
+          <Text variant="titleSmall">{label}</Text>
+          {hint && <Muted>{hint}</Muted>}
+        </View>
+      )}
+      {children({value, onChange, onBlur, fault})}
+      {fault && <FaultText text={fault} />}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Icon, TouchableRipple} from 'react-native-paper';
+
+import {touchTarget} from './layout';
+import type {IconName} from '../device/Icon';
+import {useAppTheme} from '../utils/appTheme';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  colour?: string;
+  /** Makes it a checkbox. */
+  checked?: boolean;
+}
+
+export function IconAction({icon, label, onPress, colour, checked}: Props): ReactElement {
+  const {colors} = useAppTheme();
+  return (
+    <TouchableRipple
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={checked}
+      borderless
+      onPress={() => void onPress()}
+      style={styles.target}>
+      <Icon source={icon} size={24} color={colour ?? colors.primary} />
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    width: touchTarget,
+    height: touchTarget,
+    borderRadius: touchTarget / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

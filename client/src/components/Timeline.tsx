@@ -1,0 +1,99 @@
+import type {Status, TimelineEntry} from '@covid-health/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import {statusLooks} from './Badge';
+import {Card} from './Card';
+import {Body, Heading, Muted} from './Words';
+import {layout} from './layout';
+import type {IconName} from '../device/Icon';
+import {useAppTheme, type Tone} from '../utils/appTheme';
+import {useDates} from '../utils/dates';
+
+interface StepProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail?: string;
+  note?: string | null;
+  last: boolean;
+}
+
+function Step({tone, icon, title, detail, note, last}: StepProps): ReactElement {
+  const {colors, tones} = useAppTheme();
+  return (
+    <View role="listitem" style={styles.step}>
+      <View style={styles.rail}>
+        <View style={[styles.dot, {backgroundColor: tones[tone].ground}]}>
+          <Icon source={icon} size={18} color={tones[tone].ink} />
+        </View>
+        {!last && <View style={[styles.line, {backgroundColor: colors.outlineVariant}]} />}
+      </View>
+      <View style={[layout.fill, styles.words, last && styles.lastWords]}>
+        <Text variant="titleSmall">{title}</Text>
+        {detail ? <Muted>{detail}</Muted> : null}
+        {note ? <Body selectable>{note}</Body> : null}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  entries: readonly TimelineEntry[];
+  /** What the citizen can expect now. */
+  next?: {title: string; text: string};
+}
+
+export function Timeline({entries, next}: Props): ReactElement {
+  const {t} = useTranslation();
+  const dates = useDates();
+
+  const lookOf = ({
+    kind,
+    from,
+    to,
+    slotDate,
+  }: TimelineEntry): Pick<StepProps, 'tone' | 'icon' | 'title'> => {
+    if (kind === 'reply')
+      return {tone: 'neutral', icon: 'comment-text', title: t('timeline.reply')};
+    const status = to as Status;
+    const day = slotDate && dates.day(slotDate);
+    if (from === to)
+      return {tone: 'info', icon: 'calendar-edit', title: t('timeline.moved', {day})};
+    const look = statusLooks[status];
+    if (from === null) return {...look, title: t('status.submitted')};
+    if (status === 'scheduled') return {...look, title: t('timeline.scheduled', {day})};
+    return {...look, title: status === 'open' ? t('timeline.reopened') : t(`status.${status}`)};
+  };
+
+  return (
+    <Card>
+      <Heading>{t('timeline.title')}</Heading>
+      <View role="list">
+        {entries.map((entry, index) => (
+          <Step
+            key={index}
+            {...lookOf(entry)}
+            detail={`${dates.instant(entry.at)} · ${t(`timeline.by.${entry.byRole ?? 'clock'}`)}`}
+            note={entry.note}
+            last={!next && index === entries.length - 1}
+          />
+        ))}
+        {next && (
+          <Step tone="neutral" icon="circle-outline" title={next.title} detail={next.text} last />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: {flexDirection: 'row', gap: 12},
+  rail: {alignItems: 'center'},
+  dot: {width: 32, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center'},
+  line: {flex: 1, width: 2},
+  words: {paddingTop: 4, paddingBottom: 18, gap: 2},
+  lastWords: {paddingBottom: 0},
+});

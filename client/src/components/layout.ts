@@ -1,0 +1,27 @@
+import {StyleSheet, useWindowDimensions} from 'react-native';
+
+export const gutter = 16;
+export const touchTarget = 48;
+export const radius = 12;
+
+const deskWidth = 900;
+
+export function useIsDesk(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return width / fontScale >= deskWidth;
+}
+
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  shrink: {flexShrink: 1},
+  column: {width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: gutter},
+  wideColumn: {width: '100%', maxWidth: 1200, alignSelf: 'center', paddingHorizontal: gutter},
+  stack: {gap: gutter},
+  tight: {gap: 4},
+  snug: {gap: 8},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
+  spread: {justifyContent: 'space-between'},
+  centred: {textAlign: 'center'},
+  strong: {fontWeight: '700'},
+});

@@ -1,0 +1,51 @@
+import {listNames, requestKinds, type Dashboard, type RequestKind} from '@covid-health/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from 'react-native-paper';
+
+import {Card} from '../../components/Card';
+import {Muted} from '../../components/Words';
+import {layout} from '../../components/layout';
+import type {IconName} from '../../device/Icon';
+import {useAppTheme} from '../../utils/appTheme';
+import {useAppNavigation} from '../../utils/routes';
+
+const icons: Record<RequestKind, IconName> = {
+  test: 'test-tube',
+  declaration: 'home-heart',
+  ticket: 'comment-text',
+};
+
+export function OpenCounts({counts}: {counts: Dashboard}): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.cards}>
+      {requestKinds.map(kind => (
+        <Card key={kind} style={styles.card} onPress={() => navigation.navigate('Queue', {kind})}>
+          <View style={layout.row}>
+            <Icon source={icons[kind]} size={26} color={colors.primary} />
+            <Text variant="titleMedium" style={layout.fill}>
+              {t(`queue.title.${kind}`)}
+            </Text>
+            <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
+          </View>
+          <View style={[layout.wrap, styles.count]}>
+            <Text variant="displaySmall" style={[layout.strong, {color: colors.primary}]}>
+              {counts[listNames[kind]]}
+            </Text>
+            <Muted>{t('dashboard.open')}</Muted>
+          </View>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+  card: {flexGrow: 1, flexShrink: 1, flexBasis: 260},
+  count: {alignItems: 'baseline'},
+});

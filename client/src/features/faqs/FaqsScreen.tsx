@@ -1,0 +1,79 @@
+import {matchesSearch, readingKey, type Faq} from '@covid-health/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {useSelector} from 'react-redux';
+
+import {Card} from '../../components/Card';
+import {SyncedList} from '../../components/SyncedList';
+import {Body, Heading} from '../../components/Words';
+import {gutter, layout} from '../../components/layout';
+import {useAppTheme} from '../../utils/appTheme';
+import {selectFaqs} from '../../utils/referenceSlice';
+
+function byCategory(faqs: Faq[]): (Faq & {opensCategory: boolean})[] {
+  const groups = new Map<string, Faq[]>();
+  for (const faq of faqs) {
+    const key = readingKey(faq.category);
+    groups.set(key, [...(groups.get(key) ?? []), faq]);
+  }
+  return [...groups.values()].flatMap(group =>
+    group.map((faq, index) => ({...faq, opensCategory: index === 0})),
+  );
+}
+
+export function FaqsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const [search, setSearch] = useState('');
+  const [expanded, setExpanded] = useState<Record<string, boolean>>({});
+  const found = useSelector(selectFaqs).filter(faq =>
+    matchesSearch(search, faq.category, faq.question, faq.answer),
+  );
+  return (
+    <SyncedList
+      name="faqs"
+      search={{label: t('faqs.search'), value: search, onChange: setSearch}}
+      empty={{
+        icon: 'frequently-asked-questions',
+        title: t('faqs.none'),
+        hint: t('common.checkLater'),
+      }}
+      items={byCategory(found)}
+      renderItem={({id, category, question, answer, opensCategory}) => (
+        <View style={layout.snug}>
+          {opensCategory && <Heading style={styles.category}>{category}</Heading>}
+          <Card bare>
+            <TouchableRipple
+              role="button"
+              aria-expanded={expanded[id] ?? false}
+              onPress={() => setExpanded({...expanded, [id]: !expanded[id]})}>
+              <View style={[layout.row, styles.question]}>
+                <Text variant="titleSmall" style={layout.fill}>
+                  {question}
+                </Text>
+                <Icon
+                  source={expanded[id] ? 'chevron-up' : 'chevron-down'}
+                  size={22}
+                  color={colors.primary}
+                />
+              </View>
+            </TouchableRipple>
+            {expanded[id] && (
+              <Body selectable style={styles.answer}>
+                {answer}
+              </Body>
+            )}
+          </Card>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  category: {paddingTop: 8},
+  question: {padding: gutter},
+  answer: {paddingHorizontal: gutter, paddingBottom: gutter},
+});

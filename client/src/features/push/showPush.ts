@@ -1,0 +1,37 @@
+import type {Push, Status} from '@covid-health/domain';
+import type {TFunction} from 'i18next';
+
+import {pushAnnounced} from './pushSlice';
+import {announce} from '../../device/announce';
+import {reportCrash} from '../../device/crashReports';
+import {showNotification} from '../../device/notifications';
+import {formatDay} from '../../utils/dates';
+import {i18n} from '../../utils/i18n';
+import type {AppThunk} from '../../utils/thunks';
+
+/** The reference, status and day, and never a person or a symptom: lock screens are public. */
+export function describePush({kind, ref, to, slotDate}: Push, t: TFunction): string {
+  if (kind === 'reply') return t('push.reply', {ref});
+  const day = slotDate && formatDay(slotDate, t);
+  if (kind === 'moved') return t('push.moved', {ref, day});
+  if (to === 'scheduled') return t('push.scheduled', {ref, day});
+  return t('request.nowIs', {ref, status: t(`status.${to as Status}`)});
+}
+
+export function showPush(push: Push): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const {t} = i18n;
+    const {id, entityType, entityId} = push;
+    const body = describePush(push, t);
+    dispatch(pushAnnounced(push));
+    announce(body);
+    // The change still shows inside the app if the phone fails to notify.
+    await showNotification({
+      id,
+      title: t('push.title'),
+      body,
+      channelName: t('push.channel'),
+      target: {entityType, entityId},
+    }).catch(reportCrash);
+  };
+}

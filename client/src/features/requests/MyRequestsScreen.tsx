@@ -1,0 +1,60 @@
+import {requestKinds, type RequestKind} from '@covid-health/domain';
+import {createMaterialTopTabNavigator} from '@react-navigation/material-top-tabs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {RequestList} from './RequestList';
+import {Frame} from '../../components/Screen';
+import {useAppTheme} from '../../utils/appTheme';
+import {selectMyList, selectUnseenIds} from '../../utils/myRequestsSlice';
+import type {ScreenProps} from '../../utils/routes';
+import type {SharedState} from '../../utils/thunks';
+
+const Tabs = createMaterialTopTabNavigator<Record<RequestKind, undefined>>();
+
+function selectUnseenCounts(state: SharedState): number[] {
+  const unseen = selectUnseenIds(state);
+  return requestKinds.map(
+    kind => selectMyList(state, kind).filter(({id}) => unseen.includes(id)).length,
+  );
+}
+
+export function MyRequestsScreen({route}: ScreenProps<'MyRequests'>): ReactElement {
+  const {t} = useTranslation();
+  const {colors, fonts} = useAppTheme();
+  const unseenCounts = useSelector(selectUnseenCounts, shallowEqual);
+  return (
+    <Frame>
+      <Tabs.Navigator
+        initialRouteName={route.params?.kind}
+        backBehavior="none"
+        screenOptions={{
+          lazy: true,
+          tabBarActiveTintColor: colors.primary,
+          tabBarInactiveTintColor: colors.onSurfaceVariant,
+          tabBarLabelStyle: fonts.labelLarge,
+          tabBarItemStyle: styles.tab,
+        }}>
+        {requestKinds.map((kind, index) => {
+          const count = unseenCounts[index] ?? 0;
+          const name = t(`myRequests.tab.${kind}`);
+          const tabBarLabel = count > 0 ? t('myRequests.tabWithNew', {name, new: count}) : name;
+          return (
+            <Tabs.Screen
+              key={kind}
+              name={kind}
+              options={{title: t('title.MyRequests'), tabBarLabel}}>
+              {() => <RequestList kind={kind} sentId={route.params?.sentId} />}
+            </Tabs.Screen>
+          );
+        })}
+      </Tabs.Navigator>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {paddingHorizontal: 2},
+});

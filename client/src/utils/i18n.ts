@@ -1,0 +1,32 @@
+import {faultMessages, type FaultCode} from '@covid-health/domain';
+import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+
+import {languages, type Language} from './settingsSlice';
+import {deviceLanguages} from '../device/language';
+import en from '../locales/en.json';
+import hi from '../locales/hi.json';
+
+// English field messages are the server's own, so the two never disagree.
+const english = {...en, fault: faultMessages as Record<FaultCode, string>};
+
+export const catalogues: Record<Language, typeof english> = {en: english, hi};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof english};
+  }
+}
+
+export function phoneLanguage(): Language {
+  return deviceLanguages().flatMap(code => languages.filter(known => known === code))[0] ?? 'en';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: {en: {translation: catalogues.en}, hi: {translation: catalogues.hi}},
+  lng: phoneLanguage(),
+  initAsync: false,
+  interpolation: {escapeValue: false},
+});

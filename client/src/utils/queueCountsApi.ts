@@ -1,0 +1,25 @@
+import {requestPaths, type Day, type QueueCounts, type RequestKind} from '@covid-health/domain';
+
+import {api} from './api';
+
+export interface QueueFilter {
+  kind: RequestKind;
+  status?: string;
+  districtId?: string;
+  facilityId?: string;
+  preferredDate?: Day;
+  slotDate?: Day;
+  overdue?: true;
+  q?: string;
+}
+
+export const countsRefreshMs = 10_000;
+
+export const {useQueueCountsQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    queueCounts: build.query<QueueCounts, QueueFilter>({
+      query: ({kind, ...query}) => ({path: `${requestPaths[kind]}/counts`, query}),
+      providesTags: ['Queue'],
+    }),
+  }),
+});

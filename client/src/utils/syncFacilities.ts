@@ -1,0 +1,66 @@
+import type {Facility, FacilityRevision} from '@covid-health/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import {askIfChanged} from './askIfChanged';
+import {
+  facilitiesMatched,
+  facilitiesReceived,
+  selectFacilityCache,
+  type DistrictFacilities,
+} from './facilitiesSlice';
+import {selectUser} from './sessionSlice';
+import type {AppThunk} from './thunks';
+import {storageKeys} from '../device/storageKeys';
+
+// One stored value per district: Android cannot read back a value over 2 MB, and one changed bed
+// count then rewrites one district, not the state.
+const keyOf = (districtId: string): string => storageKeys.facilitiesPrefix + districtId;
+
+const districtsAtOnce = 5;
+
+export function loadStoredFacilities(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const keys = await AsyncStorage.getAllKeys();
+    const stored = await AsyncStorage.multiGet(
+      keys.filter(key => key.startsWith(storageKeys.facilitiesPrefix)),
+    );
+    dispatch(facilitiesReceived(stored.flatMap(([, json]) => (json ? JSON.parse(json) : []))));
+  };
+}
+
+function fetchDistrict({
+  districtId,
+  revision,
+}: FacilityRevision): AppThunk<Promise<DistrictFacilities>> {
+  return async dispatch => {
+    const reply = await dispatch(askIfChanged<Facility>(`/facilities?districtId=${districtId}`));
+    return {districtId, revision, items: reply?.items ?? []};
+  };
+}
+
+/** Fetches only the districts that changed, home first, so a cut sync resumes where it stopped. */
+export function syncFacilities(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const {byDistrict, etag} = selectFacilityCache(getState());
+    const reply = await dispatch(askIfChanged<FacilityRevision>('/facilities/revisions', etag));
+    if (!reply) return;
+
+    const home = selectUser(getState())?.homeDistrictId;
+    const changed = reply.items
+      .filter(({districtId, revision}) => byDistrict[districtId]?.revision !== revision)
+      .sort((one, other) => Number(other.districtId === home) - Number(one.districtId === home));
+    while (changed.length > 0) {
+      const next = changed.splice(0, districtsAtOnce);
+      const batch = await Promise.all(next.map(district => dispatch(fetchDistrict(district))));
+      dispatch(facilitiesReceived(batch));
+      await AsyncStorage.multiSet(
+        batch.map(each => [keyOf(each.districtId), JSON.stringify(each)]),
+      );
+    }
+
+    const listed = new Set(reply.items.map(({districtId}) => districtId));
+    const gone = Object.keys(byDistrict).filter(districtId => !listed.has(districtId));
+    dispatch(facilitiesMatched({etag: reply.etag, gone}));
+    await Promise.all(gone.map(districtId => AsyncStorage.removeItem(keyOf(districtId))));
+  };
+}
