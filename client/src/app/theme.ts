@@ -5,24 +5,27 @@ import type {AppTheme} from '../utils/appTheme';
 
 // No letter spacing, which breaks the headline that joins Devanagari letters, and lines tall enough
 // for its vowel signs.
+function face(
+  fontSize: number,
+  lineHeight: number,
+  fontWeight: '400' | '500' | '600' = '400',
+): Partial<MD3Theme['fonts']['bodyLarge']> {
+  return {fontSize, lineHeight, fontWeight, letterSpacing: 0};
+}
+
 const fonts = configureFonts({
-  config: Object.fromEntries(
-    Object.entries({
-      headlineMedium: [28, 38],
-      headlineSmall: [24, 34],
-      titleLarge: [21, 30],
-      titleMedium: [17, 25],
-      titleSmall: [15, 22],
-      labelLarge: [15, 22],
-      labelMedium: [13, 19],
-      bodyLarge: [16, 24],
-      bodyMedium: [14, 21],
-      bodySmall: [13, 19],
-    }).map(([variant, [fontSize, lineHeight]]) => [
-      variant,
-      {fontSize, lineHeight, letterSpacing: 0},
-    ]),
-  ),
+  config: {
+    headlineMedium: face(28, 38),
+    headlineSmall: face(24, 34),
+    titleLarge: face(21, 30),
+    titleMedium: face(17, 25, '600'),
+    titleSmall: face(15, 22, '600'),
+    labelLarge: face(15, 22, '500'),
+    labelMedium: face(13, 19, '500'),
+    bodyLarge: face(16, 24),
+    bodyMedium: face(14, 21),
+    bodySmall: face(13, 19),
+  },
 });
 
 function themeOf(

@@ -24,7 +24,7 @@ export function BedFreshness({beds}: {beds: readonly BedCount[]}): ReactElement 
 export function BedSummary({beds}: {beds: readonly BedCount[]}): ReactElement | null {
   const {t} = useTranslation();
   if (beds.length === 0) return null;
-  const counts = beds.map(({bedType, free}) => `${t(`bedType.${bedType}`)} ${free}`);
+  const counts = beds.map(({bedType, free}) => `${t(`bedType.${bedType}`)}\u00a0${free}`);
   return (
     <>
       <Text variant="titleSmall">{t('beds.freeList', {counts: counts.join(' · ')})}</Text>

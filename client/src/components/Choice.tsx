@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
-import {layout, radius, touchTarget} from './layout';
+import {layout, radius, touchTarget, useTextWidth} from './layout';
 import {useAppTheme} from '../utils/appTheme';
 
 export interface Option<Value> {
@@ -25,7 +25,7 @@ export function Choice({role, label, detail, chosen, onPress, style}: ChoiceProp
   return (
     <TouchableRipple
       role={role}
-      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-label={[...label.split('\n'), detail].filter(Boolean).join(', ')}
       aria-checked={chosen}
       borderless
       onPress={onPress}
@@ -39,7 +39,9 @@ export function Choice({role, label, detail, chosen, onPress, style}: ChoiceProp
       <View style={[styles.content, detail !== undefined && styles.twoLines]}>
         {role === 'checkbox' && <Icon source={box} size={20} color={ink} />}
         <View style={layout.shrink}>
-          <Text variant="labelLarge" style={[{color: ink}, role === 'radio' && layout.centred]}>
+          <Text
+            variant={detail === undefined ? 'labelLarge' : 'labelMedium'}
+            style={[{color: ink}, role === 'radio' && layout.centred]}>
             {label}
           </Text>
           {detail !== undefined && (
@@ -53,6 +55,8 @@ export function Choice({role, label, detail, chosen, onPress, style}: ChoiceProp
   );
 }
 
+const fourColumnWidth = 360;
+
 interface ChoicesProps<Value> {
   label: string;
   options: readonly Option<Value>[];
@@ -64,6 +68,7 @@ interface ChoicesProps<Value> {
 
 export function Choices<Value>(props: ChoicesProps<Value>): ReactElement {
   const {label, options, value, onChange, grid} = props;
+  const cell = useTextWidth() >= fourColumnWidth ? styles.quarter : styles.half;
   return (
     <View role="radiogroup" aria-label={label} style={[layout.wrap, styles.group]}>
       {options.map(option => (
@@ -74,7 +79,7 @@ export function Choices<Value>(props: ChoicesProps<Value>): ReactElement {
           detail={option.detail}
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
-          style={grid && styles.cell}
+          style={grid && cell}
         />
       ))}
     </View>
@@ -84,7 +89,8 @@ export function Choices<Value>(props: ChoicesProps<Value>): ReactElement {
 const styles = StyleSheet.create({
   group: {alignItems: 'stretch'},
   chip: {borderRadius: radius, borderWidth: 1, maxWidth: '100%', justifyContent: 'center'},
-  cell: {flexGrow: 1, minWidth: '22%'},
+  quarter: {flexGrow: 1, flexBasis: '21%'},
+  half: {flexGrow: 1, flexBasis: '45%'},
   content: {
     minHeight: touchTarget - 2,
     minWidth: touchTarget + 8,
@@ -95,5 +101,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 6,
   },
-  twoLines: {paddingHorizontal: 6},
+  twoLines: {minWidth: 0, paddingHorizontal: 0},
 });

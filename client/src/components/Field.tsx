@@ -38,7 +38,7 @@ export function FaultText({text}: {text: string}): ReactElement {
   const {colors} = useAppTheme();
   useEffect(() => announce(text), [text]);
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, layout.snug]}>
       <Icon source="alert-circle" size={18} color={colors.error} />
       <Text variant="bodyMedium" style={[layout.fill, {color: colors.error}]}>
         {text}

@@ -10,7 +10,7 @@ import {Body, Heading, Muted} from './Words';
 import {layout} from './layout';
 import type {IconName} from '../device/Icon';
 import {useAppTheme, type Tone} from '../utils/appTheme';
-import {useDates} from '../utils/dates';
+import {formatDay, useDates} from '../utils/dates';
 
 interface StepProps {
   tone: Tone;
@@ -59,7 +59,7 @@ export function Timeline({entries, next}: Props): ReactElement {
     if (kind === 'reply')
       return {tone: 'neutral', icon: 'comment-text', title: t('timeline.reply')};
     const status = to as Status;
-    const day = slotDate && dates.day(slotDate);
+    const day = slotDate && formatDay(slotDate, t);
     if (from === to)
       return {tone: 'info', icon: 'calendar-edit', title: t('timeline.moved', {day})};
     const look = statusLooks[status];

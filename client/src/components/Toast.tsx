@@ -71,7 +71,7 @@ export function ToastHost({children}: {children: ReactNode}): ReactElement {
             }
           }
           wrapperStyle={styles.aboveFooter}
-          style={styles.toast}>
+          style={[styles.toast, !retry && styles.untouchable]}>
           {toast.text}
         </Snackbar>
       )}
@@ -82,5 +82,6 @@ export function ToastHost({children}: {children: ReactNode}): ReactElement {
 const styles = StyleSheet.create({
   aboveFooter: {bottom: 72, alignItems: 'center', paddingHorizontal: 12},
   toast: {width: '100%', maxWidth: 560},
+  untouchable: {pointerEvents: 'none'},
   action: {minHeight: touchTarget},
 });

@@ -6,9 +6,14 @@ export const radius = 12;
 
 const deskWidth = 900;
 
-export function useIsDesk(): boolean {
+/** The window's width as text sees it: large text makes a phone narrower. */
+export function useTextWidth(): number {
   const {width, fontScale} = useWindowDimensions();
-  return width / fontScale >= deskWidth;
+  return width / fontScale;
+}
+
+export function useIsDesk(): boolean {
+  return useTextWidth() >= deskWidth;
 }
 
 export const layout = StyleSheet.create({

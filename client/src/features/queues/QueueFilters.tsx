@@ -1,7 +1,7 @@
 import {openStatuses, statuses, type QueueCounts, type Status} from '@covid-health/domain';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {useCentres} from './useCentres';
@@ -95,12 +95,17 @@ export function QueueFilters({
       />
       {!filter.q && (
         <>
-          <Choices
-            label={t('queue.status')}
-            options={options}
-            value={chosen.status}
-            onChange={status => choose({status})}
-          />
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}>
+            <Choices
+              label={t('queue.status')}
+              options={options}
+              value={chosen.status}
+              onChange={status => choose({status})}
+            />
+          </ScrollView>
           {hasMore && !desk && (
             <Action
               icon={unfolded ? 'chevron-up' : 'filter-variant'}

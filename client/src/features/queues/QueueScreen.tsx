@@ -1,5 +1,5 @@
 import type {QueueRow} from '@covid-health/domain';
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
@@ -26,6 +26,8 @@ import {useDates} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/routes';
 import {useAppDispatch} from '../../utils/thunks';
 
+const doubleTapMs = 600;
+
 export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactElement {
   const {kind} = route.params;
   const {t} = useTranslation();
@@ -46,9 +48,15 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
     (row: QueueRow) => navigation.navigate('QueueItem', {kind, id: row.id}),
     [navigation, kind],
   );
+  const lastSampledAt = useRef(-Infinity);
   const takeStep = useCallback(
-    (row: QueueRow, step: Step) =>
-      step === 'sampled' ? void move(row, {status: step}) : setIntent({row, step}),
+    (row: QueueRow, step: Step) => {
+      if (step !== 'sampled') return setIntent({row, step});
+      // The row leaves the list at once, and a double tap would mark the next person too.
+      if (performance.now() - lastSampledAt.current < doubleTapMs) return;
+      lastSampledAt.current = performance.now();
+      void move(row, {status: step});
+    },
     [move],
   );
 
@@ -57,14 +65,18 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
     ? statuses.filter(status => counts?.[status])
     : [...selection.marked.values()].map(({status}) => status);
   const selectionBar = selected > 0 && (
-    <View style={layout.wrap}>
-      <IconAction icon="close" label={t('queue.clearSelection')} onPress={clear} />
-      <Text variant="titleSmall">{t('queue.selected', {selected})}</Text>
-      <View style={layout.fill} />
-      <StepButtons
-        steps={stepsFrom(kind, selectedStatuses)}
-        onStep={step => setBulk({step, filter, selection, shown: rows, total: selected})}
-      />
+    <View style={[layout.wrap, layout.spread]}>
+      <View style={layout.wrap}>
+        <IconAction icon="close" label={t('queue.clearSelection')} onPress={clear} />
+        <Text variant="titleSmall">{t('queue.selected', {selected})}</Text>
+      </View>
+      <View style={[layout.wrap, layout.shrink]}>
+        {' '}
+        <StepButtons
+          steps={stepsFrom(kind, selectedStatuses)}
+          onStep={step => setBulk({step, filter, selection, shown: rows, total: selected})}
+        />
+      </View>
     </View>
   );
 
