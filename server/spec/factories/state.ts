@@ -46,7 +46,7 @@ export async function aState(url: string, signIn = withStandInCode) {
 }
 
 /** A fresh one before each test. */
-export function useDistrict(server: {url: string}, signIn?: SignIn) {
+export function setUpDistrict(server: {url: string}, signIn?: SignIn) {
   const state = {} as Awaited<ReturnType<typeof aState>>;
   beforeEach(async () => {
     Object.assign(state, await aState(server.url, signIn));

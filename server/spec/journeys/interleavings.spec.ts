@@ -2,12 +2,12 @@ import {addDays, dayMs, isOpen} from '@covid-health/domain';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 
-import {tests, useDistrict} from '../factories/state';
+import {tests, setUpDistrict} from '../factories/state';
 import {pluck, type Answer, type Client} from '../support/client';
-import {useServer} from '../support/testServer';
+import {setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 
 const step = fc.record({
   action: fc.constantFrom('submit', 'submit', 'submit', 'submit', 'retry', 'cancel', 'schedule'),

@@ -58,7 +58,8 @@ test.skipIf(postgresUrl)(
       expect(sync).toHaveBeenCalled();
     }
 
-    expect(fs.statSync(dataDir).mode & 0o777).toBe(0o700);
+    for (const folder of [dataDir, `${dataDir}/postgres`])
+      expect(fs.statSync(folder).mode & 0o777).toBe(0o700);
     expect(await runCommand('start', {DATA_DIR: dataDir}).ended).toMatchObject({
       exitCode: 1,
       stderr: `Another server is already using DATA_DIR (${dataDir}).\n`,

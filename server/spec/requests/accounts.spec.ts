@@ -2,12 +2,12 @@ import {dayMs} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
 import {aMobile, districtForm} from '../factories/forms';
-import {useDistrict} from '../factories/state';
+import {setUpDistrict} from '../factories/state';
 import {faultsIn, outcomeOf, pluck} from '../support/client';
-import {useServer} from '../support/testServer';
+import {setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 
 describe('a profile', () => {
   test('takes any of its fields, keeps the rest, and ignores what is not its own to set', async () => {

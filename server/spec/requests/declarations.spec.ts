@@ -1,12 +1,12 @@
 import {expect, test} from 'vitest';
 
 import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
-import {useDistrict} from '../factories/state';
+import {setUpDistrict} from '../factories/state';
 import {faultsIn, outcomeOf, pluck, times} from '../support/client';
-import {tomorrow, useServer} from '../support/testServer';
+import {tomorrow, setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 const declare = (overrides = {}) =>
   here.citizen.post('/declarations', here.formOf('declaration', overrides));
 

@@ -2,12 +2,12 @@ import {bedFreshness, dayMs, facilitySchema} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
 import {facilityForm} from '../factories/forms';
-import {aDistrict, useDistrict} from '../factories/state';
+import {aDistrict, setUpDistrict} from '../factories/state';
 import {faultsIn, outcomeOf, pluck, tallyOf, times} from '../support/client';
-import {useServer} from '../support/testServer';
+import {setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 const general = (total: number, occupied: number) => [{bedType: 'general', total, occupied}];
 const add = (overrides = {}) =>
   here.officer.post('/facilities', facilityForm(here.district.id, overrides));

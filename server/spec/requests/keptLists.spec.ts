@@ -2,12 +2,12 @@ import {describe, expect, test} from 'vitest';
 
 import {districtForm} from '../factories/forms';
 import {aPicture} from '../factories/pictures';
-import {useDistrict} from '../factories/state';
+import {setUpDistrict} from '../factories/state';
 import {faultsIn, outcomeOf, pluck, tallyOf, times} from '../support/client';
-import {useServer} from '../support/testServer';
+import {setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 const contact = (overrides = {}) => ({
   districtId: here.district.id,
   label: 'Ambulance',

@@ -1,12 +1,12 @@
 import {myRequestsSchema} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
-import {useDistrict} from '../factories/state';
+import {setUpDistrict} from '../factories/state';
 import {faultsIn, outcomeOf, pluck} from '../support/client';
-import {tomorrow, useServer} from '../support/testServer';
+import {tomorrow, setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 const poll = (since = '', more = '') => here.citizen.get(`/requests/mine?since=${since}${more}`);
 const cursorNow = async () => (await poll()).body.cursor;
 

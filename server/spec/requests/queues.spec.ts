@@ -2,12 +2,12 @@ import {dayMs, requestKinds, requestPaths} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
 import {facilityForm} from '../factories/forms';
-import {aDistrict, tests, useDistrict} from '../factories/state';
+import {aDistrict, tests, setUpDistrict} from '../factories/state';
 import {faultsIn, outcomeOf, pluck, tallyOf} from '../support/client';
-import {today, tomorrow, useServer} from '../support/testServer';
+import {today, tomorrow, setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 const idsIn = async (query: string, path = tests) =>
   pluck(await here.officer.items(`${path}?${query}`), 'id');
 const search = (text: string, path = tests) => idsIn(`q=${encodeURIComponent(text)}`, path);

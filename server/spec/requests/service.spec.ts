@@ -5,9 +5,9 @@ import {describe, expect, test} from 'vitest';
 
 import {outcomeOf, tallyOf} from '../support/client';
 import {scratchPath} from '../support/databases';
-import {useServer} from '../support/testServer';
+import {setUpServer} from '../support/testServer';
 
-const server = useServer(() => ({webFolder: scratchPath()}));
+const server = setUpServer(() => ({webFolder: scratchPath()}));
 
 test('a fresh database lists no centres, nor anything else', async () => {
   for (const list of ['/facilities', '/districts', '/contacts', '/faqs', '/articles']) {

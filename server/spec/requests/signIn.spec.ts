@@ -2,9 +2,9 @@ import {dayMs, hourMs, minuteMs} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
 import {Client, faultsIn, outcomeOf, tallyOf, times} from '../support/client';
-import {useServer} from '../support/testServer';
+import {setUpServer} from '../support/testServer';
 
-const server = useServer();
+const server = setUpServer();
 const mobile = '9000000001';
 const send = (to = mobile, headers = {}) => server.nobody.post('/auth/code', {mobile: to}, headers);
 const verify = (code = '123456') => server.nobody.post('/auth/verify', {mobile, code});

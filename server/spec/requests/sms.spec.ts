@@ -2,14 +2,14 @@ import {hourMs, minuteMs} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
 import {sendDueAlerts} from '../../src/jobs/smsAlerts';
-import {tests, useDistrict} from '../factories/state';
+import {tests, setUpDistrict} from '../factories/state';
 import {outcomeOf, pluck, times} from '../support/client';
-import {failures, useSmsGateway} from '../support/smsStandIn';
-import {tomorrow, useServer} from '../support/testServer';
+import {failures, setUpSmsGateway} from '../support/smsStandIn';
+import {tomorrow, setUpServer} from '../support/testServer';
 
-const gateway = useSmsGateway();
-const server = useServer(() => ({smsGateway: gateway.settings, smsAlerts: true}));
-const here = useDistrict(server, gateway.signIn);
+const gateway = setUpSmsGateway();
+const server = setUpServer(() => ({smsGateway: gateway.settings, smsAlerts: true}));
+const here = setUpDistrict(server, gateway.signIn);
 
 describe('sign-in codes', () => {
   const mobile = '9000000001';

@@ -4,12 +4,12 @@ import {describe, expect, test} from 'vitest';
 
 import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
 import {aPicture} from '../factories/pictures';
-import {aDistrict, useDistrict} from '../factories/state';
+import {aDistrict, setUpDistrict} from '../factories/state';
 import {faultsIn, outcomeOf, tallyOf, times} from '../support/client';
-import {useServer} from '../support/testServer';
+import {setUpServer} from '../support/testServer';
 
-const server = useServer();
-const here = useDistrict(server);
+const server = setUpServer();
+const here = setUpDistrict(server);
 const aResolvedTicket = async () =>
   here.move(await here.submit('ticket'), 'in_progress', 'resolved');
 const reopen = {status: 'open'};

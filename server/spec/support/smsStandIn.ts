@@ -15,7 +15,7 @@ interface Text {
 }
 
 /** A stand-in for the state's SMS gateway. */
-export function useSmsGateway() {
+export function setUpSmsGateway() {
   const gateway = {
     mood: 'accepting' as 'accepting' | (typeof failures)[number],
     accepted: [] as Text[],

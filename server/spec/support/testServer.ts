@@ -58,10 +58,10 @@ export class TestServer {
   }
 
   /** Runs another server, with other settings, on the same database and time. */
-  async alongside(overrides: Partial<Settings>, use: (other: TestServer) => Promise<void>) {
+  async alongside(overrides: Partial<Settings>, work: (other: TestServer) => Promise<void>) {
     const other = Object.assign(new TestServer(), {nowMs: this.nowMs});
     await other.start(this.context.store, overrides);
-    await use(other).finally(() => other.stop());
+    await work(other).finally(() => other.stop());
   }
 
   /** Resolves, with the answer still to come, once the server is holding the poll. */
@@ -77,7 +77,7 @@ export class TestServer {
 }
 
 /** One server for the file, taken back to a first start before each test. */
-export function useServer(overrides: () => Partial<Settings> = () => ({})) {
+export function setUpServer(overrides: () => Partial<Settings> = () => ({})) {
   const server = new TestServer();
   beforeAll(async () => {
     await server.start(await openFreshDatabase(), overrides());

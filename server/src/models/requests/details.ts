@@ -38,7 +38,9 @@ export async function readRequest<Kind extends RequestKind>(
   id: string,
 ): Promise<RequestDetail<Kind>> {
   await makeClockMoveOf(store, kind, id);
-  const detail = found(onlyRow(await detailReads[kind](store.db, {id})).detail) as RequestDetail<Kind>;
+  const detail = found(
+    onlyRow(await detailReads[kind](store.db, {id})).detail,
+  ) as RequestDetail<Kind>;
   requireMovers(caller, detail);
   detail.timeline.forEach(withUtcTime);
   return withUtcCreation(detail);

@@ -38,28 +38,39 @@ export async function replyToRequest<Kind extends RequestKind>(
   const bodyDigest = idempotencyKey && bodyDigestOf(id, text);
   await makeClockMoveOf(store, kind, id);
   await retryingClashes(() =>
-    changeRequests<RequestKind>(store, kind, [id], async ([stored], {tx, accounts}): Promise<Change[]> => {
-      const record = found(stored);
-      const movers = requireMovers(caller, record);
-      if (!mayReply(kind, movers)) throw new Refusal('forbidden');
-      if (bodyDigest) {
-        const {keyUse} = onlyRow(await readKeyUse(tx, {userId: caller.id, idempotencyKey}));
-        if (keyUse) {
-          requireSameBody(keyUse, bodyDigest);
-          return [];
+    changeRequests<RequestKind>(
+      store,
+      kind,
+      [id],
+      async ([stored], {tx, accounts}): Promise<Change[]> => {
+        const record = found(stored);
+        const movers = requireMovers(caller, record);
+        if (!mayReply(kind, movers)) throw new Refusal('forbidden');
+        if (bodyDigest) {
+          const {keyUse} = onlyRow(await readKeyUse(tx, {userId: caller.id, idempotencyKey}));
+          if (keyUse) {
+            requireSameBody(keyUse, bodyDigest);
+            return [];
+          }
         }
-      }
-      if (!takesAdditions(kind, record.status)) throw new Refusal('wrong_state');
+        if (!takesAdditions(kind, record.status)) throw new Refusal('wrong_state');
 
-      const change: Change = {
-        record,
-        at: store.clock.now().iso,
-        event: {kind: 'reply', note: text, idempotencyKey, bodyDigest, ...authorOf(caller, movers)},
-      };
-      return movers.includes('staff')
-        ? [{...change, push: 'reply'}]
-        : [{...change, tally: countAction(store, accounts.get(caller.id) as Account, 'replies')}];
-    }),
+        const change: Change = {
+          record,
+          at: store.clock.now().iso,
+          event: {
+            kind: 'reply',
+            note: text,
+            idempotencyKey,
+            bodyDigest,
+            ...authorOf(caller, movers),
+          },
+        };
+        return movers.includes('staff')
+          ? [{...change, push: 'reply'}]
+          : [{...change, tally: countAction(store, accounts.get(caller.id) as Account, 'replies')}];
+      },
+    ),
   );
   return readRequest(store, caller, kind, id);
 }
