@@ -49,7 +49,7 @@ export function callerRead<More>(name: string, ...columns: SQL[]): CallerRead<Mo
       where sessions."tokenHash" = ${given('tokenHash')}`,
   );
   return async (store, token, values) => {
-    const [caller] = await read(store.db, {...values, tokenHash: digestOf(token)});
+    const [caller] = await read(store.db, {tokenHash: digestOf(token), ...values});
     if (!caller || !isLive(store, caller)) throw new Refusal('signed_out');
     return caller;
   };

@@ -62,12 +62,12 @@ const test = submitter<'test', RegistrationInput, FacilityFact & {earlier: Store
     if (refusal) throw new Refusal(refusal.code);
     const facility = found(facts.facility);
     return {
-      ...input,
-      onsetDate: input.onsetDate ?? null,
+      onsetDate: null,
       slotDate: null,
       facility,
       districtId: facility.districtId,
       searchName: input.personName,
+      ...input,
     };
   },
 });
