@@ -1,0 +1,92 @@
+import {addDays} from '@covid-health/domain';
+import {expect} from '@playwright/test';
+import {readFile} from 'node:fs/promises';
+
+import {button, choose, desk, option, press, test, text} from './support/app';
+import {fillQueue, mobiles} from './support/state';
+
+test('schedules 2,000 registrations in five clicks from the dashboard', async ({
+  openApp,
+  server,
+  state,
+}) => {
+  const preferredDate = addDays(state.today, 2);
+  await fillQueue(server, state, 2000, preferredDate);
+
+  const page = await openApp(server.url, desk, mobiles.officer);
+  for (const name of [/^Test registrations/, 'Select all 2000', 'Schedule', 'Confirm'])
+    await press(page, name);
+  await expect(page.getByRole('dialog').getByText('2000 of 2000 changed')).toBeVisible({
+    timeout: 60_000,
+  });
+  await press(page, 'Done');
+
+  await expect(option(page, 'Scheduled · 2000')).toBeVisible();
+  const due = await state.admin('GET', '/test-registrations/due');
+  expect(due.items.filter(({count}: any) => count > 0)).toMatchObject([
+    {day: preferredDate, count: 2000},
+  ]);
+});
+
+test('a double click marks one person sampled, not the next one too', async ({
+  openApp,
+  server,
+  state,
+}) => {
+  const ids = [(await state.register('Anu')).id, (await state.register('Manu')).id];
+  await state.admin('PATCH', '/test-registrations', {ids, status: 'scheduled'});
+  const page = await openApp(server.url, desk, mobiles.officer);
+  await press(page, /^Test registrations/);
+  await choose(page, /^Scheduled/);
+
+  await button(page, /^Mark sampled/)
+    .first()
+    .click({clickCount: 2, delay: 100});
+
+  await expect(option(page, 'Sampled · 1')).toBeVisible();
+  await page.reload();
+  await expect(option(page, 'Scheduled · 1')).toBeVisible();
+});
+
+test('the day list downloads as a file that Excel reads as UTF-8', async ({
+  openApp,
+  server,
+  state,
+}) => {
+  const {id, ref} = await state.register('किरण देवी');
+  await state.admin('PATCH', '/test-registrations', {ids: [id], status: 'scheduled'});
+  const page = await openApp(server.url, desk, mobiles.officer);
+  await press(page, /^Test registrations/);
+  await press(page, 'Day list');
+  await expect(option(page, /^Today.*1 due$/)).toBeChecked();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Download CSV'),
+  ]);
+
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    new RegExp(`^\uFEFF.*${ref}.*किरण देवी`, 's'),
+  );
+});
+
+test('signing out in one tab leaves nothing in another, or in storage', async ({
+  openApp,
+  server,
+  state,
+}) => {
+  await state.register('Kiran Namuna');
+  const page = await openApp(server.url, desk, mobiles.citizen);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(`${server.url}/app/requests`);
+  await expect(text(otherTab, 'Kiran Namuna')).toBeVisible();
+
+  await press(page, 'Account');
+  await press(page, 'Sign out');
+  await press(page, 'Yes, sign out');
+
+  await expect(button(otherTab, 'Send code')).toBeVisible();
+  expect(await otherTab.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+    /Kiran|Asha|9000000002/,
+  );
+});
