@@ -47,7 +47,10 @@ test('from an empty database to a scheduled test, announced with no reload and k
     await citizen.evaluate(() => {
       const shown: string[] = [];
       const spy = new Proxy(Notification, {
-        construct: (real, [title, options]) => (shown.push(options.body), new real(title, options)),
+        construct(Real, [title, options]) {
+          shown.push(options.body);
+          return new Real(title, options);
+        },
       });
       Object.assign(window, {shown, Notification: spy});
     });
