@@ -29,8 +29,10 @@ export interface Settings {
 type Environment = Record<string, string | undefined>;
 
 const standInAdminMobile = '9000000000';
-const loopback = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
+export const loopback = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
 const webAddress = z.url({protocol: /^https?$/});
+// `fetch` refuses an address that holds a password.
+const gatewayAddress = webAddress.regex(/^\w+:\/\/[^/@]*(\/|$)/);
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -61,7 +63,7 @@ function settingsFrom(env: Environment, demo: boolean): Settings {
   };
   const port = z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(65_535));
   const postgresAddress = z.string().regex(/^postgres(ql)?:\/\//);
-  const url = read('SMS_GATEWAY_URL', webAddress, 'an http:// or https:// address');
+  const url = read('SMS_GATEWAY_URL', gatewayAddress, 'an http(s):// address with no password');
   const token = read('SMS_GATEWAY_TOKEN', z.string().regex(/^[ -~]+$/), 'one line of ASCII');
   const adminMobile = read('ADMIN_MOBILE', mobileField, 'a 10-digit mobile number');
   const sentryDsn = read('EXPO_PUBLIC_SENTRY_DSN', webAddress, 'an http:// or https:// address');

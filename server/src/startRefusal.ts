@@ -1,7 +1,9 @@
-/** Why the server will not start, in one sentence for whoever runs it. */
+/** Why a command will not run, in one sentence for whoever runs it. */
 export class StartRefusal extends Error {}
 
-export function refuseStart(sentence: string, cause: unknown): never {
-  const {code = 'no answer'} = cause as NodeJS.ErrnoException;
-  throw new StartRefusal(`${sentence} (${code}).`, {cause});
+/** Only the error's code is told: a query's message holds its parameters. */
+export function refuseStart(sentence: string, error: unknown): never {
+  if (error instanceof StartRefusal) throw error;
+  const {code, cause} = error as {code?: string; cause?: {code?: string}};
+  throw new StartRefusal(`${sentence} (${code ?? cause?.code ?? 'no answer'}).`, {cause: error});
 }

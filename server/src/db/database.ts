@@ -9,12 +9,15 @@ export interface Listener {
   onReconnect: () => void;
 }
 
-export interface Database {
+export interface Connection {
   db: Db;
   /** Use only `tx` inside: the embedded database has one connection, and would wait for ever. */
   transaction: <Result>(work: (tx: Db) => Promise<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+export interface Database extends Connection {
   listen: (channel: string, listener: Listener) => Promise<void>;
   /** Housekeeping that this database does not do for itself. */
   maintain?: () => Promise<void>;
-  close: () => Promise<void>;
 }

@@ -1,8 +1,22 @@
-import type {Database} from './database';
-import {openEmbedded} from './embedded';
-import {openPostgres} from './postgres';
+import type {Database, Db} from './database';
+import {connectEmbedded, openEmbedded} from './embedded';
+import {connectPostgres, openPostgres} from './postgres';
+
+export interface DatabasePlace {
+  databaseUrl?: string;
+  dataDir: string;
+}
 
 /** Opens the database that the settings name, and brings its schema up to date. */
-export function openDatabase(place: {databaseUrl?: string; dataDir: string}): Promise<Database> {
-  return place.databaseUrl ? openPostgres(place.databaseUrl) : openEmbedded(place.dataDir);
+export function openDatabase({databaseUrl, dataDir}: DatabasePlace): Promise<Database> {
+  return databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);
+}
+
+/** Works in one transaction on the database as it stands, without migrating it. */
+export async function inOneTransaction<Result>(
+  {databaseUrl, dataDir}: DatabasePlace,
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  const connection = await (databaseUrl ? connectPostgres(databaseUrl) : connectEmbedded(dataDir));
+  return connection.transaction(work).finally(connection.close);
 }

@@ -1,33 +1,41 @@
-import {DrizzleQueryError} from 'drizzle-orm';
+import {DrizzleQueryError, sql} from 'drizzle-orm';
 import {drizzle} from 'drizzle-orm/node-postgres';
-import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
-import type {Database, Db, Listener} from './database';
+import type {Connection, Database, Db, Listener} from './database';
 import {isOutage} from './failures';
-import {migrationsFolder} from '../../folders';
+import {migrate} from './migrations';
 import {refuseStart} from '../startRefusal';
 
 const reconnectMs = 500;
-const migrationLock = 2019;
+const reach = {connectionTimeoutMillis: 3000, keepAlive: true, keepAliveInitialDelayMillis: 10_000};
 
 /** A broken connection also fails its query, which is where it is handled. */
 function ignore(): void {}
 
-async function migrateAlone(config: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(config).on('error', ignore);
+/** One connection with no time limit on its queries, for migrating, backing up and restoring. */
+export async function connectPostgres(connectionString: string): Promise<Connection> {
   try {
-    await client
-      .connect()
-      .catch(error => refuseStart('The database at DATABASE_URL cannot be reached', error));
-    await client.query('select pg_advisory_lock($1)', [migrationLock]);
-    await migrate(drizzle(client), {migrationsFolder});
-  } finally {
-    await client.end();
+    const client = new pg.Client({connectionString, ...reach}).on('error', ignore);
+    await client.connect();
+    const db = drizzle(client);
+    return {db, transaction: work => db.transaction(work), close: () => client.end()};
+  } catch (error) {
+    return refuseStart('The database at DATABASE_URL cannot be reached', error);
   }
 }
 
-/** Drizzle's own pooled transaction never returns a connection whose BEGIN failed. */
+async function migrateAlone(connectionString: string): Promise<void> {
+  const {transaction, close} = await connectPostgres(connectionString);
+  await transaction(migrate)
+    .catch(error => refuseStart('The tables at DATABASE_URL cannot be brought up to date', error))
+    .finally(close);
+}
+
+/**
+ * Drizzle's own pooled transaction never returns a connection whose BEGIN failed, and waits a
+ * second time, to roll back, on a database that has stopped answering.
+ */
 async function inTransaction<Result>(
   pool: pg.Pool,
   work: (tx: Db) => Promise<Result>,
@@ -35,12 +43,17 @@ async function inTransaction<Result>(
   const client = await pool.connect().catch((cause: Error) => {
     throw new DrizzleQueryError('connect', [], cause);
   });
+  const tx = drizzle(client);
   try {
-    const result = await drizzle(client).transaction(work);
+    await tx.execute(sql`begin`);
+    const result = await work(tx);
+    await tx.execute(sql`commit`);
     client.release();
     return result;
   } catch (error) {
-    client.release(isOutage(error));
+    // Released with an error, the connection is closed, which also rolls back.
+    if (isOutage(error)) client.release(true);
+    else await client.query('rollback').then(() => client.release(), client.release);
     throw error;
   }
 }
@@ -75,17 +88,16 @@ async function keepListening(
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
-  const reach = {
-    connectionString,
-    connectionTimeoutMillis: 3000,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-  };
-  await migrateAlone(reach);
+  await migrateAlone(connectionString);
 
-  const config = {...reach, query_timeout: 5000};
-  // A server that freezes in a transaction must not hold its accounts' locks against the others.
-  const pool = new pg.Pool({...config, idle_in_transaction_session_timeout: 15_000});
+  const config = {connectionString, ...reach, query_timeout: 5000};
+  const pool = new pg.Pool({
+    ...config,
+    // PostgreSQL gives up first, or queries that we had abandoned would use up its connections.
+    statement_timeout: 4500,
+    // A server that freezes in a transaction must not hold its accounts' locks against the others.
+    idle_in_transaction_session_timeout: 15_000,
+  });
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
   const stops: (() => Promise<void>)[] = [() => pool.end()];
   return {

@@ -1,0 +1,76 @@
+// A backup is gzipped text: a heading with the schema's version, then lines that each hold a
+// table's name and a JSON list of some of its rows, then a last line.
+import {randomUUID} from 'node:crypto';
+import {createReadStream, createWriteStream} from 'node:fs';
+import {rename, rm} from 'node:fs/promises';
+import {pipeline as chain} from 'node:stream';
+import {pipeline} from 'node:stream/promises';
+import {createGunzip, createGzip} from 'node:zlib';
+
+import {StartRefusal, refuseStart} from '../startRefusal';
+
+const heading = 'Covid Health Services backup of schema ';
+const lastLine = 'End of backup';
+
+export interface Batch {
+  table: string;
+  rowsJson: string;
+}
+
+export async function* backupText(
+  schemaVersion: number,
+  batches: AsyncIterable<Batch>,
+): AsyncGenerator<string> {
+  yield `${heading}${schemaVersion}\n`;
+  for await (const {table, rowsJson} of batches) yield `${table} ${rowsJson}\n`;
+  yield `${lastLine}\n`;
+}
+
+/** Not `readline`, which also ends a line at separators that people's text can hold. */
+async function* linesIn(file: string): AsyncGenerator<string> {
+  // A failure in either stream is thrown by the loop.
+  const unzipped = chain(createReadStream(file), createGunzip(), () => {});
+  let unfinished = '';
+  for await (const text of unzipped.setEncoding('utf8')) {
+    const lines = (text as string).split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+}
+
+export async function* batchesIn(file: string): AsyncGenerator<Batch> {
+  for await (const line of linesIn(file)) {
+    if (line.startsWith(heading) || line === lastLine) continue;
+    const gap = line.indexOf(' ');
+    yield {table: line.slice(0, gap), rowsJson: line.slice(gap + 1)};
+  }
+}
+
+/** Reads the file to its end, where gzip's checksum is, and resolves to its schema's version. */
+export async function checkBackup(file: string): Promise<number> {
+  let [first, last] = ['', ''];
+  try {
+    for await (last of linesIn(file)) {
+      first ||= last;
+      if (!first.startsWith(heading)) break;
+    }
+  } catch (error) {
+    const isDamage = (error as NodeJS.ErrnoException).code?.startsWith('Z_');
+    if (!isDamage) refuseStart(`${file} cannot be read`, error);
+    last = '';
+  }
+  if (first.startsWith(heading) && last === lastLine) return Number(first.slice(heading.length));
+  throw new StartRefusal(`${file} is cut short, damaged or not a backup of Covid Health Services.`);
+}
+
+/** The file takes its name only once it is whole and on the disk. */
+export async function saveBackup(file: string, text: AsyncIterable<unknown>): Promise<void> {
+  const draft = `${file}.${randomUUID()}.partial`;
+  try {
+    await pipeline(text, createGzip({level: 3}), createWriteStream(draft, {mode: 0o600, flush: true}));
+    await rename(draft, file);
+  } catch (error) {
+    await rm(draft, {force: true}).finally(() => refuseStart(`${file} was not written`, error));
+  }
+}

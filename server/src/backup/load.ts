@@ -1,0 +1,66 @@
+import {sql} from 'drizzle-orm';
+import type {MigrationMeta} from 'drizzle-orm/migrator';
+
+import type {Batch} from './file';
+import {tablesOf} from './tables';
+import type {Db} from '../db/database';
+import {lockSchema, migrate, schemaVersionOf} from '../db/migrations';
+import {columnList, rowsOf} from '../db/statements';
+import {StartRefusal} from '../startRefusal';
+
+/** What a first start, and the administrator's signing in, leave behind. */
+const bookkeeping = ['list_revisions', 'sessions', 'sign_in_histories', 'sign_in_rates'];
+
+async function refuseIfHoldingData(tx: Db): Promise<void> {
+  for (const {name} of await tablesOf(tx)) {
+    if (bookkeeping.includes(name)) continue;
+    const table = sql.identifier(name);
+    await tx.execute(sql`lock table ${table} in exclusive mode`);
+    const isData = name === 'users' ? sql`role <> 'admin'` : sql`true`;
+    const [row] = await rowsOf(tx, sql`select from ${table} where ${isData} limit 1`);
+    if (row) throw new StartRefusal('That database already holds data, so restore into a new one.');
+  }
+}
+
+/** Without this, new requests would jump the queue. */
+async function resumeNumbering(tx: Db): Promise<void> {
+  const numbered = await rowsOf<{table: string; column: string}>(
+    tx,
+    sql`select table_name as table, column_name as column from information_schema.columns
+      where table_schema = 'public' and is_identity = 'YES'`,
+  );
+  for (const {table, column} of numbered) {
+    await tx.execute(sql`select setval(pg_get_serial_sequence(${table}, ${column}),
+      max(${sql.identifier(column)})) from ${sql.identifier(table)}`);
+  }
+}
+
+/** The rows go into tables as they were at the backup, and are then migrated like any others. */
+export async function load(
+  tx: Db,
+  backup: {schemaVersion: number; batches: AsyncIterable<Batch>},
+  migrations: MigrationMeta[],
+): Promise<void> {
+  const known = migrations.findIndex(({folderMillis}) => folderMillis === backup.schemaVersion);
+  if (known < 0) throw new StartRefusal('That backup is from a later version, so upgrade first.');
+  await lockSchema(tx);
+  await refuseIfHoldingData(tx);
+  if ((await schemaVersionOf(tx)) > backup.schemaVersion) {
+    throw new StartRefusal(
+      'That backup is from an earlier version, so restore into a database that no server has used.',
+    );
+  }
+
+  await migrate(tx, migrations.slice(0, known + 1));
+  const tables = columnList((await tablesOf(tx)).map(({name}) => name));
+  await tx.execute(sql`truncate ${tables}`);
+  for await (const {table: name, rowsJson} of backup.batches) {
+    const table = sql.identifier(name);
+    await tx.execute(
+      sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${rowsJson}::text::json)`,
+    );
+  }
+  await resumeNumbering(tx);
+  await tx.execute(sql`analyze ${tables}`);
+  await migrate(tx, migrations);
+}
