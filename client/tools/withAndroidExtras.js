@@ -2,12 +2,13 @@ const {withDangerousMod, withGradleProperties, withPlugins} = require('expo/conf
 const {cp} = require('node:fs/promises');
 const path = require('node:path');
 
-// The default of 6 MB is too little for a large state's facilities.
+const {storageMegabytes} = require('./storageLimit');
+
 function withRoomyStorage(config) {
   return withGradleProperties(config, mod => {
     const key = 'AsyncStorage_db_size_in_MB';
     const others = mod.modResults.filter(item => item.key !== key);
-    mod.modResults = [...others, {type: 'property', key, value: '50'}];
+    mod.modResults = [...others, {type: 'property', key, value: String(storageMegabytes)}];
     return mod;
   });
 }

@@ -1,19 +1,24 @@
-import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
+import {createListenerMiddleware} from '@reduxjs/toolkit';
 
 import {refreshAccount} from '../utils/accountApi';
 import {api} from '../utils/api';
 import {networkChanged} from '../utils/connectionSlice';
 import {requestsApi} from '../utils/requestsApi';
-import {accountWiped, sessionExpired} from '../utils/sessionSlice';
+import {selectUser} from '../utils/sessionSlice';
 import {sync, syncClock} from '../utils/sync';
 import type {AppDispatch, SharedState} from '../utils/thunks';
 
 /** What one part of the store sets off in another. */
 export const reactions = createListenerMiddleware<SharedState, AppDispatch>();
 
-// Staff queues live only in the query cache.
+function accessOf(state: SharedState): string {
+  const {id, role, officerDistrictId} = selectUser(state) ?? {};
+  return [id, role, officerDistrictId].join();
+}
+
+// Staff queues live only in the query cache, which must not outlast the right to see them.
 reactions.startListening({
-  matcher: isAnyOf(accountWiped, sessionExpired),
+  predicate: (_action, state, before) => accessOf(state) !== accessOf(before),
   effect: (_action, {dispatch}) => void dispatch(api.util.resetApiState()),
 });
 

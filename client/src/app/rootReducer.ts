@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {persistReducer, type Storage} from 'redux-persist';
 
+import {storageInParts} from '../device/storageInParts';
 import {storageKeys} from '../device/storageKeys';
 import {pushSlice} from '../features/push/pushSlice';
 import {api} from '../utils/api';
@@ -21,11 +22,12 @@ function stored<State>(
   key: string,
   reducer: Reducer<State>,
   unstored: (keyof State & string)[] = [],
+  storage: Storage = AsyncStorage,
 ): Reducer<State> {
   const config = {
     key,
     keyPrefix: '',
-    storage: AsyncStorage,
+    storage,
     version: storedVersion,
     blacklist: unstored,
     // By default a slow read is given up after five seconds, and what was stored is overwritten.
@@ -43,7 +45,7 @@ export function makeRootReducer(): Reducer<RootState> {
     session: stored(storageKeys.session, sessionSlice.reducer, ['token', 'tokenStore']),
     myRequests: stored(storageKeys.myRequests, myRequestsSlice.reducer),
     drafts: stored(storageKeys.drafts, draftsSlice.reducer),
-    reference: stored(storageKeys.reference, referenceSlice.reducer, ['failed']),
+    reference: stored(storageKeys.reference, referenceSlice.reducer, ['failed'], storageInParts),
     facilities: facilitiesSlice.reducer,
     connection: connectionSlice.reducer,
     push: pushSlice.reducer,

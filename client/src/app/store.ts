@@ -4,6 +4,7 @@ import {persistStore} from 'redux-persist';
 import {reactions} from './reactions';
 import {makeRootReducer} from './rootReducer';
 import {reportCrash} from '../device/crashReports';
+import {eraseUnusedPhotos} from '../device/photoPicker';
 import {readToken} from '../device/tokenStore';
 import {api} from '../utils/api';
 import {i18n, phoneLanguage} from '../utils/i18n';
@@ -47,7 +48,9 @@ export function makeStore(): AppStore {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
   });
   const loaded = Promise.all([
-    rehydrated,
+    rehydrated
+      .then(() => eraseUnusedPhotos(JSON.stringify(store.getState().drafts)))
+      .catch(reportCrash),
     store.dispatch(loadStoredFacilities()).catch(reportCrash),
   ]);
   followLanguage(store);

@@ -21,10 +21,16 @@ interface Props {
 }
 
 /** Open for as long as it is rendered. */
-export function Sheet({title, onClose, children, actions, tall}: Props): ReactElement {
-  const {t} = useTranslation();
-  const {colors} = useAppTheme();
-  const {top, bottom} = useSafeAreaInsets();
+export function Sheet(props: Props): ReactElement {
+  return (
+    <Overlay title={props.title} onClose={props.onClose}>
+      <SheetFace {...props} />
+    </Overlay>
+  );
+}
+
+/** Sheets that follow each other share one: iOS cannot present a modal while dismissing another. */
+export function Overlay({title, onClose, children}: Omit<Props, 'actions' | 'tall'>): ReactElement {
   return (
     <Modal
       transparent
@@ -32,30 +38,39 @@ export function Sheet({title, onClose, children, actions, tall}: Props): ReactEl
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[layout.fill, {backgroundColor: colors.backdrop}]}>
-        <View style={[styles.stage, {marginTop: top, marginBottom: bottom}]}>
-          <View style={[styles.sheet, tall && layout.fill, {backgroundColor: colors.background}]}>
-            <View style={[layout.row, styles.title]}>
-              <Heading style={layout.fill}>{title}</Heading>
-              {onClose && <IconAction icon="close" label={t('common.close')} onPress={onClose} />}
-            </View>
-            {tall ? (
-              children
-            ) : (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            )}
-            {actions ? <View style={[layout.wrap, styles.actions]}>{actions}</View> : null}
-          </View>
-        </View>
-      </KeyboardAvoidingView>
+      {children}
     </Modal>
+  );
+}
+
+export function SheetFace({title, onClose, children, actions, tall}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useAppTheme();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[layout.fill, {backgroundColor: colors.backdrop}]}>
+      <View style={[styles.stage, {marginTop: top, marginBottom: bottom}]}>
+        <View style={[styles.sheet, tall && layout.fill, {backgroundColor: colors.background}]}>
+          <View style={[layout.row, styles.title]}>
+            <Heading style={layout.fill}>{title}</Heading>
+            {onClose && <IconAction icon="close" label={t('common.close')} onPress={onClose} />}
+          </View>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          )}
+          {actions ? <View style={[layout.wrap, styles.actions]}>{actions}</View> : null}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useSelector, useStore} from 'react-redux';
 import type {z} from 'zod';
@@ -50,9 +50,13 @@ export function useDraftForm<Values extends FieldValues, Body extends FieldValue
     (state: SharedState) => selectUnsettledSend(state, name) !== undefined,
   );
 
-  useEffect(() => {
-    const watching = form.watch((values, change) => {
-      if (change.name) dispatch(draftEdited({name, values: copyOf(values)}));
+  // Ahead of the fields' own effects, which may fill in answers.
+  useLayoutEffect(() => {
+    let last = JSON.stringify(form.getValues());
+    const watching = form.watch(values => {
+      const now = JSON.stringify(values);
+      if (now !== last) dispatch(draftEdited({name, values: copyOf(values)}));
+      last = now;
     });
     return watching.unsubscribe;
   }, [form, dispatch, name]);

@@ -5,20 +5,20 @@ import {reportUncaughtErrors} from './uncaughtErrors';
 
 type Reporter = (error: unknown) => void;
 
-const dsn: string | undefined = process.env.EXPO_PUBLIC_SENTRY_DSN;
+const dsn = (): string | undefined => process.env.EXPO_PUBLIC_SENTRY_DSN;
 
 let user: CrashUser | null = null;
 let reporter: Promise<Reporter | null> | undefined;
 
 function loadReporter(): Promise<Reporter | null> {
   reporter ??= import('./sentry')
-    .then(({startSentry}) => startSentry(dsn, () => user))
+    .then(({startSentry}) => startSentry(dsn(), () => user))
     .catch(() => null);
   return reporter;
 }
 
 export function startCrashReports(): void {
-  if (dsn) reportUncaughtErrors({load: loadReporter, report: reportCrash});
+  if (dsn()) reportUncaughtErrors({load: loadReporter, report: reportCrash});
 }
 
 export function setCrashUser(signedIn: CrashUser | null): void {
@@ -26,7 +26,7 @@ export function setCrashUser(signedIn: CrashUser | null): void {
 }
 
 export function reportCrash(error: unknown): void {
-  if (dsn) void loadReporter().then(report => report?.(error));
+  if (dsn()) void loadReporter().then(report => report?.(error));
 }
 
 type Props = {fallback: (retry: () => void) => ReactElement; children: ReactNode};

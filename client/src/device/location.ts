@@ -4,6 +4,6 @@ import {positionInTime, type Position} from './positionInTime';
 
 /** Asks for permission. Null when refused, or when no position comes within ten seconds of a grant. */
 export async function currentPosition(): Promise<Position | null> {
-  const {granted} = await requestForegroundPermissionsAsync();
+  const {granted} = await requestForegroundPermissionsAsync().catch(() => ({granted: false}));
   return granted ? positionInTime(getCurrentPositionAsync({accuracy: Accuracy.Balanced})) : null;
 }

@@ -34,3 +34,11 @@ export async function photoPart({uri}: PickedPhoto): Promise<Blob> {
 export async function erasePickedPhotos(): Promise<void> {
   if (folder.exists) folder.delete();
 }
+
+/** Erases the photos that were sent, refused or removed. `inUse` is any text that names the rest. */
+export async function eraseUnusedPhotos(inUse: string): Promise<void> {
+  if (!folder.exists) return;
+  for (const file of folder.list()) {
+    if (!inUse.includes(Paths.basename(file.uri))) file.delete();
+  }
+}

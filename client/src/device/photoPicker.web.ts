@@ -23,3 +23,6 @@ export async function erasePickedPhotos(): Promise<void> {
   for (const uri of filesByUri.keys()) URL.revokeObjectURL(uri);
   filesByUri.clear();
 }
+
+/** A page starts with none. */
+export async function eraseUnusedPhotos(_inUse: string): Promise<void> {}

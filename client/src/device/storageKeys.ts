@@ -11,6 +11,7 @@ const notSecure = {
   drafts: 'drafts',
   reference: 'reference',
   facilitiesPrefix: 'facilities:',
+  facilitiesMatched: 'facilities-matched',
   notificationsAsked: 'notifications-asked',
   notificationsShown: 'notifications-shown',
 } as const;

@@ -18,13 +18,30 @@ const keyOf = (districtId: string): string => storageKeys.facilitiesPrefix + dis
 
 const districtsAtOnce = 5;
 
+type Matched = {items: FacilityRevision[]; etag: string | null};
+
+function isCurrent(
+  {districtId, revision}: FacilityRevision,
+  byDistrict: Record<string, DistrictFacilities>,
+): boolean {
+  return byDistrict[districtId]?.revision === revision;
+}
+
 export function loadStoredFacilities(): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const keys = await AsyncStorage.getAllKeys();
     const stored = await AsyncStorage.multiGet(
       keys.filter(key => key.startsWith(storageKeys.facilitiesPrefix)),
     );
     dispatch(facilitiesReceived(stored.flatMap(([, json]) => (json ? JSON.parse(json) : []))));
+    // A full disk may have kept some districts from being stored.
+    const matched = JSON.parse(
+      (await AsyncStorage.getItem(storageKeys.facilitiesMatched)) ?? 'null',
+    ) as Matched | null;
+    const {byDistrict} = selectFacilityCache(getState());
+    if (matched?.items.every(each => isCurrent(each, byDistrict))) {
+      dispatch(facilitiesMatched({etag: matched.etag, gone: []}));
+    }
   };
 }
 
@@ -47,7 +64,7 @@ export function syncFacilities(): AppThunk<Promise<void>> {
 
     const home = selectUser(getState())?.homeDistrictId;
     const changed = reply.items
-      .filter(({districtId, revision}) => byDistrict[districtId]?.revision !== revision)
+      .filter(each => !isCurrent(each, byDistrict))
       .sort((one, other) => Number(other.districtId === home) - Number(one.districtId === home));
     while (changed.length > 0) {
       const next = changed.splice(0, districtsAtOnce);
@@ -62,5 +79,6 @@ export function syncFacilities(): AppThunk<Promise<void>> {
     const gone = Object.keys(byDistrict).filter(districtId => !listed.has(districtId));
     dispatch(facilitiesMatched({etag: reply.etag, gone}));
     await Promise.all(gone.map(districtId => AsyncStorage.removeItem(keyOf(districtId))));
+    await AsyncStorage.setItem(storageKeys.facilitiesMatched, JSON.stringify(reply));
   };
 }

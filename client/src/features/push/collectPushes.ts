@@ -1,40 +1,10 @@
-import {
-  isOpen,
-  listNames,
-  requestKinds,
-  type MyRequests,
-  type RequestRecord,
-} from '@covid-health/domain';
+import type {MyRequests} from '@covid-health/domain';
 
 import type {PushHandler} from './PushGateway';
 import {ask} from '../../utils/api';
-import {
-  myRequestsReceived,
-  selectCursor,
-  selectTimeline,
-  selectUnseenIds,
-} from '../../utils/myRequestsSlice';
-import {requestsApi} from '../../utils/requestsApi';
+import {myRequestsReceived, selectCursor} from '../../utils/myRequestsSlice';
 import {selectToken} from '../../utils/sessionSlice';
 import type {AppThunk} from '../../utils/thunks';
-
-/** Fetches ahead the timelines that are likely to be wanted with no network. */
-function storeTimelines(mine: MyRequests): AppThunk {
-  return (dispatch, getState) => {
-    const unseen = selectUnseenIds(getState());
-    for (const kind of requestKinds) {
-      const records: RequestRecord[] = mine[listNames[kind]];
-      for (const {id, status, version} of records) {
-        const wanted = isOpen(kind, status) || unseen.includes(id);
-        if (wanted && selectTimeline(getState(), id)?.version !== version) {
-          void dispatch(
-            requestsApi.endpoints.request.initiate({kind, id, version}, {subscribe: false}),
-          );
-        }
-      }
-    }
-  };
-}
 
 /**
  * One poll, for the open app and the background task alike. Each push is handled before the cursor
@@ -62,7 +32,6 @@ export function collectPushes(
     }
     if (!overtaken()) {
       dispatch(myRequestsReceived(mine));
-      dispatch(storeTimelines(mine));
       await saveNow();
     }
     return 'news';

@@ -2,6 +2,7 @@ import {maxWaitSeconds} from '@covid-health/domain';
 
 import type {PushGateway, PushHandler} from './PushGateway';
 import {collectPushes} from './collectPushes';
+import {storeTimelines} from './storeTimelines';
 import {changeAccount} from '../../utils/accountApi';
 import type {AppDispatch} from '../../utils/thunks';
 
@@ -30,6 +31,7 @@ export function pollingGateway(dispatch: AppDispatch): PushGateway {
   const poll = async (handler: PushHandler, signal: AbortSignal): Promise<void> => {
     let failures = 0;
     while (!signal.aborted) {
+      if (failures === 0) void dispatch(storeTimelines());
       const startedAt = Date.now();
       const outcome = await dispatch(collectPushes(handler, maxWaitSeconds, signal));
       // A server that is shutting down lets held polls go at once.

@@ -1,7 +1,7 @@
 import type {Push} from '@covid-health/domain';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 
-import {accountWiped} from '../../utils/sessionSlice';
+import {accountWiped, sessionExpired} from '../../utils/sessionSlice';
 
 const initialState: {announced: Push | null} = {announced: null};
 
@@ -14,7 +14,8 @@ export const pushSlice = createSlice({
     },
     announcementClosed: () => initialState,
   },
-  extraReducers: builder => builder.addCase(accountWiped, () => initialState),
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(accountWiped, sessionExpired), () => initialState),
   selectors: {selectAnnounced: state => state.announced},
 });
 

@@ -7,7 +7,7 @@ import {Action} from '../../components/Action';
 import {FailureNotice} from '../../components/FailureNotice';
 import {List} from '../../components/List';
 import {Notice} from '../../components/Notice';
-import {Sheet} from '../../components/Sheet';
+import {SheetFace} from '../../components/Sheet';
 import {Body, Muted} from '../../components/Words';
 import {layout} from '../../components/layout';
 import {useAppTheme} from '../../utils/appTheme';
@@ -52,7 +52,7 @@ export function BulkRunSheet({title, total, progress, onResume, onClose}: Props)
   const reasonOf = (code: string): string =>
     code === 'wrong_state' || code === 'invalid' ? t(`bulk.${code}`) : t('problem.forbidden');
   return (
-    <Sheet
+    <SheetFace
       title={title}
       tall={refused.length > 0}
       onClose={state === 'running' ? undefined : onClose}
@@ -82,7 +82,7 @@ export function BulkRunSheet({title, total, progress, onResume, onClose}: Props)
           )}
         />
       )}
-    </Sheet>
+    </SheetFace>
   );
 }
 

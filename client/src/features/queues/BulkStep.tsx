@@ -7,6 +7,7 @@ import {eachPreferred, type Centres} from './SlotField';
 import {StepSheet} from './StepSheet';
 import {notStarted, runBulk, type BulkOrder, type BulkProgress} from './bulkRun';
 import type {Step} from './steps';
+import {Overlay} from '../../components/Sheet';
 import {useAppDispatch} from '../../utils/thunks';
 
 export interface BulkIntent extends Omit<BulkOrder, 'change'> {
@@ -36,22 +37,29 @@ export function BulkStep({intent, onClose}: Props): ReactElement {
     setOrder(confirmed);
     void dispatch(runBulk(confirmed, progress, setProgress));
   };
-  return order ? (
-    <BulkRunSheet
-      title={t(`step.${step}`)}
-      total={total}
-      progress={progress}
-      onResume={() => run(order)}
-      onClose={() => onClose(true)}
-    />
-  ) : (
-    <StepSheet
-      step={step}
-      subject={t('bulk.subject', {count: total})}
-      centres={centresOf(intent)}
-      startSlot={step === 'scheduled' ? eachPreferred : null}
-      onConfirm={change => run({...intent, change})}
-      onClose={() => onClose(false)}
-    />
+  const title = t(`step.${step}`);
+  const close = (): void => onClose(order !== null);
+  const running = order !== null && progress.state === 'running';
+  return (
+    <Overlay title={title} onClose={running ? () => undefined : close}>
+      {order ? (
+        <BulkRunSheet
+          title={title}
+          total={total}
+          progress={progress}
+          onResume={() => run(order)}
+          onClose={close}
+        />
+      ) : (
+        <StepSheet
+          step={step}
+          subject={t('bulk.subject', {count: total})}
+          centres={centresOf(intent)}
+          startSlot={step === 'scheduled' ? eachPreferred : null}
+          onConfirm={change => run({...intent, change})}
+          onClose={close}
+        />
+      )}
+    </Overlay>
   );
 }

@@ -71,7 +71,6 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
         <Text variant="titleSmall">{t('queue.selected', {selected})}</Text>
       </View>
       <View style={[layout.wrap, layout.shrink]}>
-        {' '}
         <StepButtons
           steps={stepsFrom(kind, selectedStatuses)}
           onStep={step => setBulk({step, filter, selection, shown: rows, total: selected})}

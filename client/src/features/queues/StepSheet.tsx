@@ -15,7 +15,7 @@ import * as z from 'zod';
 import {eachPreferred, SlotField, type Centres} from './SlotField';
 import {needsDay, type Step} from './steps';
 import {Action} from '../../components/Action';
-import {Sheet} from '../../components/Sheet';
+import {Overlay, SheetFace} from '../../components/Sheet';
 import {TextField} from '../../components/TextField';
 import {Body} from '../../components/Words';
 import {titleOf} from '../../components/requestWords';
@@ -59,7 +59,7 @@ export function StepSheet({
   const cancelling = step === 'cancelled';
   return (
     <FormProvider {...form}>
-      <Sheet
+      <SheetFace
         title={t(`step.${step}`)}
         onClose={onClose}
         actions={
@@ -79,7 +79,7 @@ export function StepSheet({
           label={t(cancelling ? 'queue.reason' : 'queue.note')}
           hint={t('queue.noteHint')}
         />
-      </Sheet>
+      </SheetFace>
     </FormProvider>
   );
 }
@@ -100,14 +100,16 @@ export function SingleStepSheet({kind, step, row, onClose}: SingleProps): ReactE
   const {move, busy} = useMove(kind);
   const test = 'facility' in row ? row : null;
   return (
-    <StepSheet
-      step={step}
-      subject={`${titleOf(row, t)} · ${row.ref}`}
-      centres={{facilityIds: test ? [test.facilityId] : []}}
-      startSlot={test && step === 'scheduled' ? defaultSlot(test, today) : null}
-      busy={busy}
-      onConfirm={change => move(row, change).then(onClose)}
-      onClose={onClose}
-    />
+    <Overlay title={t(`step.${step}`)} onClose={onClose}>
+      <StepSheet
+        step={step}
+        subject={`${titleOf(row, t)} · ${row.ref}`}
+        centres={{facilityIds: test ? [test.facilityId] : []}}
+        startSlot={test && step === 'scheduled' ? defaultSlot(test, today) : null}
+        busy={busy}
+        onConfirm={change => move(row, change).then(onClose)}
+        onClose={onClose}
+      />
+    </Overlay>
   );
 }
