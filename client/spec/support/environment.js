@@ -1,5 +1,7 @@
 const {TestEnvironment} = require('jest-environment-node');
 
+const {sharedServer} = require('./serverProcess');
+
 const WEB_APIS = [
   'fetch',
   'Request',
@@ -42,6 +44,15 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
         return timer;
       };
     }
+  }
+
+  async setup() {
+    await super.setup();
+    const server = await sharedServer();
+    this.global.hostNode.server = server;
+    this.global.hostNode.faker = require('@faker-js/faker/locale/en_IN');
+    // The path tells the app's calls from a test's own. The phone's network takes it off again.
+    this.global.process.env.EXPO_PUBLIC_SERVER_URL = `${server.url}/from-the-phone`;
   }
 
   async teardown() {

@@ -1,12 +1,13 @@
+import {FileReader} from './fakes/FileReader';
 import {phoneFetch} from './fakes/network';
 import {phone} from './phone';
 
-for (const [name, value] of Object.entries({...hostNode.webApis, fetch: phoneFetch})) {
+for (const [name, value] of Object.entries({...hostNode.webApis, fetch: phoneFetch, FileReader})) {
   Object.defineProperty(globalThis, name, {value, configurable: true, writable: true});
 }
 
 const defaultExport = value => ({__esModule: true, default: value});
-const screenSize = () => ({x: 0, y: 0, width: 400, height: 900});
+const screenSize = () => ({x: 0, y: 0, width: 400, height: phone.screenHeight});
 
 const fakes = {
   '@notifee/react-native': () => require('./fakes/notifee'),
@@ -32,6 +33,7 @@ const fakes = {
   'expo-secure-store': () => require('./fakes/storage').secureStore,
   'expo-sharing': () => require('./fakes/files').sharing,
   'expo-task-manager': () => require('./fakes/system').taskManager,
+  'react-native-maps': () => require('./fakes/MapView'),
   'react-native-pager-view': () => require('./fakes/PagerView'),
   'react-native-safe-area-context': () =>
     require('react-native-safe-area-context/jest/mock').default,
@@ -41,6 +43,7 @@ const fakes = {
     defaultExport({
       ...jest.requireActual('@react-native/jest-preset/jest/mocks/AccessibilityInfo').default,
       announceForAccessibilityWithOptions: text => phone.announcements.push(text),
+      sendAccessibilityEvent: view => (phone.focused = view),
     }),
 };
 

@@ -2,6 +2,8 @@
 export function newPhoneState() {
   return {
     online: true,
+    screenHeight: 900,
+    focused: null as any,
     languages: ['en'],
     secureStore: new Map<string, string>(),
     secureStoreLocked: false,

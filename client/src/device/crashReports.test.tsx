@@ -1,39 +1,14 @@
+import * as sentry from '@sentry/react-native';
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import {text} from 'node:stream/consumers';
 import {Button, Text} from 'react-native';
 
-const sentryServer = createServer(async (request, response) => {
-  const envelope = await text(request);
-  response.end();
-  sentryServer.emit('envelope', envelope);
-});
-let crashReports;
+import * as crashReports from './crashReports';
+import {nextEnvelope} from '../../spec/support/sentryStandIn';
 
-async function nextEnvelope() {
-  const [envelope] = await once(sentryServer, 'envelope');
-  return {envelope, event: JSON.parse(envelope.split('\n')[2])};
-}
-
-beforeAll(async () => {
-  await once(sentryServer.listen(0, '127.0.0.1'), 'listening');
-  process.env.EXPO_PUBLIC_SENTRY_DSN = `http://key@127.0.0.1:${sentryServer.address().port}/1`;
-  // In development Sentry asks Metro to name the frames.
-  const sentry = require('@sentry/react-native');
-  globalThis.__DEV__ = false;
-  crashReports = require('./crashReports');
-  crashReports.startCrashReports();
-  await new Promise(resolve => setTimeout(resolve));
-  globalThis.__DEV__ = true;
+beforeAll(() => {
   sentry.addBreadcrumb({message: 'Pressed Meena'});
   sentry.setExtra('form', {name: 'Meena'});
   sentry.setUser({username: 'Meena'});
-});
-
-afterAll(() => {
-  sentryServer.closeAllConnections();
-  sentryServer.close();
 });
 
 test('the real Sentry sends the type, stack, user id and role, and nothing typed', async () => {

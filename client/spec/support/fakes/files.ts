@@ -20,6 +20,10 @@ class Directory {
 
   create() {}
 
+  list() {
+    return this.contents.map(uri => new File(uri));
+  }
+
   delete() {
     for (const uri of this.contents) phone.files.delete(uri);
   }
@@ -43,6 +47,10 @@ class File extends hostNode.webApis.File {
 
   create() {
     this.write(new Uint8Array());
+  }
+
+  delete() {
+    phone.files.delete(this.uri);
   }
 
   write(bytes) {

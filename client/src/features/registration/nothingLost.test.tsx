@@ -1,0 +1,129 @@
+import {dayMs} from '@covid-health/domain';
+import {fireEvent} from '@testing-library/react-native';
+
+import {
+  aTown,
+  control,
+  fill,
+  network,
+  openApp,
+  restartApp,
+  see,
+  seeNo,
+  server,
+  setOnline,
+  settle,
+  signInAs,
+  tap,
+  valueOf,
+} from '../../../spec/support/app';
+
+const registering = /POST \/test-registrations/;
+const registered = /^Registered\. We will tell you/;
+let town;
+
+beforeEach(async () => {
+  town = await aTown();
+  await openApp(town.citizen);
+  await tap('Register for test');
+  await fill({'Full name': 'Lio D’Mello'});
+  await tap('No', 'Test centre: Choose', town.centre.name, 'Today, 10 May');
+});
+
+async function expectOneRegistration() {
+  const {tests} = await town.mine();
+  expect(tests).toMatchObject([{personName: 'Lio D’Mello', preferredDate: '2021-05-10'}]);
+  await see(new RegExp(tests[0].ref));
+}
+
+async function submitAndLoseTheReply() {
+  network.loseReply(registering);
+  await tap('Submit');
+  await see(/We could not confirm that this was received/);
+}
+
+test('a draft outlives going back, a killed app, no network and a 502, and a double tap sends it once', async () => {
+  await tap('Back', 'Register for test');
+  expect(await valueOf('Full name')).toBe('Lio D’Mello');
+  await restartApp();
+  await tap('Register for test');
+  await setOnline(false);
+  await tap('Submit');
+  await see(/You are offline, so nothing was sent/);
+  expect(network.calls(registering)).toEqual([]);
+
+  await setOnline(true);
+  network.answer502(registering);
+  await tap('Submit');
+  await control('Retry');
+  const submit = await control('Submit');
+  fireEvent.press(submit);
+  fireEvent.press(submit);
+  await see(registered);
+  await expectOneRegistration();
+  expect(network.calls(registering)).toMatchObject([{status: 502}, {status: 201}]);
+  await tap('Back', 'Register for test');
+  expect(await valueOf('Full name')).toBe('Asha Rao');
+});
+
+test("a stale draft flags yesterday's day and the closed centre, and keeps the rest", async () => {
+  await town.officer.change(`/facilities/${town.centre.id}`, {active: false});
+  await town.aFacility({name: 'Amber Clinic'});
+  await server.advance(dayMs);
+  await restartApp();
+  await tap('Register for test');
+  await see(/^That day has passed/);
+  await see(/^This centre is not taking tests/);
+  await tap('Today, 11 May');
+  await seeNo(/^That day has passed/);
+  await tap('Test centre: Choose', 'Amber Clinic', 'Submit');
+  await see(registered);
+});
+
+test('a finished draft that is opened from a centre keeps that centre, and is sent to it', async () => {
+  const other = await town.aFacility({name: 'Amber Clinic'});
+  await tap('Back', 'Test centres', 'Amber Clinic', 'Register for test here');
+  await restartApp();
+  await tap('Register for test');
+  await control('Test centre: Amber Clinic');
+  await tap('Submit');
+  await see(registered);
+  expect((await town.mine()).tests).toMatchObject([{facilityId: other.id}]);
+});
+
+describe('a lost reply gives one registration', () => {
+  beforeEach(submitAndLoseTheReply);
+
+  test('on Retry', async () => {
+    await tap('Retry');
+    await see(registered);
+    await expectOneRegistration();
+  });
+
+  test('after a restart past midnight', async () => {
+    await server.advance(dayMs);
+    await restartApp();
+    await tap('Register for test', 'Send again');
+    await see(registered);
+    await expectOneRegistration();
+  });
+
+  test('after an edit, which is kept and not sent', async () => {
+    await fill({'Full name': 'Leo D’Mello'});
+    await tap('Submit');
+    await see(/^Your earlier send did arrive/);
+    await expectOneRegistration();
+    expect(await valueOf('Full name')).toBe('Leo D’Mello');
+  });
+
+  test('after an expired token', async () => {
+    await settle();
+    await town.citizen.post('/auth/sign-out');
+    await tap('Submit');
+    await signInAs(town.citizen.user.mobile);
+    await tap('Register for test', 'Send again');
+    await see(registered);
+    await town.citizen.signIn();
+    await expectOneRegistration();
+  });
+});

@@ -1,0 +1,90 @@
+import {dayMs, maxImageBytes} from '@covid-health/domain';
+import {readFileSync} from 'node:fs';
+
+import {
+  aTown,
+  controls,
+  device,
+  fill,
+  inView,
+  killApp,
+  network,
+  openApp,
+  restartApp,
+  see,
+  server,
+  tap,
+  until,
+  valueOf,
+} from '../../../spec/support/app';
+
+const photo = readFileSync(`${__dirname}/../../../assets/favicon.png`);
+
+test('a photo over 5 MB is refused, and one that fails to arrive is retried alone', async () => {
+  const {citizen, mine} = await aTown();
+  await openApp(citizen);
+  await tap('Complaints', 'Beds');
+  await fill({'What went wrong?': 'The ward had no drinking water'});
+  device.setPhotoToPick(Buffer.alloc(maxImageBytes + 1));
+  await tap('Add a photo');
+  await see(/larger than 5 MB/);
+  device.setPhotoToPick(photo);
+  await tap('Add a photo');
+  await see('Remove the photo');
+  await restartApp();
+  expect([...device.files().values()]).toEqual([photo]);
+  await tap('Complaints');
+
+  network.answer502(/POST .*photo/);
+  await tap('Submit');
+  await see(/^Your message was received, but its photo was not/);
+  await tap('Send the photo again');
+  await until(async () =>
+    expect((await mine()).tickets).toMatchObject([{photoKey: expect.any(String)}]),
+  );
+  expect(network.calls(/^POST \/tickets$/)).toHaveLength(1);
+  await tap('Complaint: Beds');
+  await until(() =>
+    expect(inView().getByLabelText('Photo').props.source.uri).toMatch(/^data:image/),
+  );
+  await restartApp();
+  expect(device.files().size).toBe(0);
+});
+
+test('replies go both ways, and a resolved ticket is reopened', async () => {
+  const {citizen, officer, submit} = await aTown();
+  const ticket = await submit('ticket');
+  await openApp(officer);
+  await tap('Questions and complaints', ticket.ref);
+  await fill({'Reply to the resident': 'We have mended it'});
+  await tap('Send');
+  await see('We have mended it');
+  await tap('Start work', 'Confirm', 'Mark resolved', 'Confirm');
+  await see(`${ticket.ref} is now: Resolved`);
+
+  await killApp();
+  await openApp(citizen);
+  await tap('My requests', 'Tickets', ticket.ref);
+  await see('We have mended it');
+  await fill({'Add a message': 'It is broken again'});
+  await tap('Send');
+  await see('It is broken again');
+  await until(async () => expect(await valueOf('Add a message')).toBe(''));
+  await tap('Reopen');
+  await see('Reopened');
+});
+
+test('a ticket resolved 8 days ago is closed and cannot be reopened', async () => {
+  const {citizen, submit, move} = await aTown();
+  const ticket = await move(await submit('ticket'), 'in_progress', 'resolved');
+  await openApp(citizen);
+  await killApp();
+  await server.advance(8 * dayMs);
+  // The phone has yet to hear, and still offers to reopen it.
+  network.neverAnswer(/requests\/mine/);
+  await openApp();
+  await tap('My requests', 'Tickets', ticket.ref, 'Reopen');
+  await see(/^This is closed and cannot be reopened/);
+  expect(controls('Reopen')).toEqual([]);
+  expect((await citizen.read(ticket.path)).status).toBe('closed');
+});
