@@ -16,7 +16,9 @@ export async function buildServer(folder) {
     target: 'node20',
     // The server workspace's own dependencies are bundled. @fastify/static is one, because only
     // our override keeps it on packages that accept Node 20, and overrides do not reach an install.
-    banner: {js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);"},
+    banner: {
+      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+    },
     external: Object.keys(readJson('package.json').dependencies),
   });
   cpSync(join(root, 'server/migrations'), join(folder, 'migrations'), {recursive: true});

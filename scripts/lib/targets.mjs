@@ -21,7 +21,7 @@ const SHARED_INPUTS = ['domain/src', 'package-lock.json', 'scripts/lib', 'tsconf
 const targets = {
   server: {
     title: 'the server',
-    inputs: ['server/src', 'server/migrations'],
+    inputs: ['server/src', 'server/migrations', 'server/folders.ts'],
     setting: undefined,
     outputs: ['migrations', 'server.js'],
     build: buildServer,

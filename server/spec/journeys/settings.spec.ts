@@ -15,6 +15,7 @@ test.each([
   ['ADMIN_MOBILE', {...gateway, ADMIN_MOBILE: ''}],
   ['STATE_TIME_ZONE', {STATE_TIME_ZONE: 'India'}],
   ['SMS_GATEWAY_URL', {...gateway, SMS_GATEWAY_URL: 'sms.example'}],
+  ['SMS_GATEWAY_URL', {...gateway, SMS_GATEWAY_URL: 'https://state:secret@sms.example/send'}],
   ['SMS_GATEWAY_TOKEN', {...gateway, SMS_GATEWAY_TOKEN: 'two\nlines'}],
   ['SMS_ALERTS', {...gateway, SMS_ALERTS: 'yes'}],
   ['SMS_ALERTS', {SMS_ALERTS: 'on'}],
@@ -43,4 +44,22 @@ test('a wrong setting stops the start with that sentence and nothing else', asyn
     stdout: '',
     stderr: 'PORT must be a number from 0 to 65535.\n',
   });
+});
+
+test.each([
+  ['DATABASE_URL', {DATABASE_URL: 'postgres://state:se#cret@[nowhere/covid'}],
+  ['DATA_DIR', {DATA_DIR: import.meta.filename}],
+])('a %s that cannot be used is named in one sentence', async (name, env) => {
+  expect(await runCommand('start', env).ended).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(new RegExp(`^(?!.*cret).*${name}.*\\.\n$`)),
+  });
+});
+
+test('a command that is unknown, or lacks its file, gets the help and fails', async () => {
+  const [help, ...wrong] = await Promise.all(
+    ['--help', 'serve', 'backup'].map(command => runCommand(command, {}).ended),
+  );
+  expect(help).toMatchObject({exitCode: 0, stdout: expect.stringContaining('restore <file>')});
+  for (const ended of wrong) expect(ended).toEqual({exitCode: 1, stdout: '', stderr: help?.stdout});
 });

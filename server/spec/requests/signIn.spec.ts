@@ -1,4 +1,6 @@
 import {dayMs, hourMs, minuteMs} from '@covid-health/domain';
+import {connect} from 'node:net';
+import {text} from 'node:stream/consumers';
 import {describe, expect, test} from 'vitest';
 
 import {Client, faultsIn, outcomeOf, tallyOf, times} from '../support/client';
@@ -148,6 +150,17 @@ describe('callers', () => {
       expect(await outcomeOf(send(mobile, {[header]: '192.0.2.1'}))).toBe('forbidden');
     },
   );
+
+  test.each([
+    ['1.0', '127.0.0.1', 403],
+    ['1.1', 'covid.example', 403],
+    ['1.1', 'localhost:3000', 422],
+    ['1.1', '[::1]:3000', 422],
+  ])('with no such header, HTTP/%s to %s gets %i', async (version, host, status) => {
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+    socket.write(`POST /auth/code HTTP/${version}\r\nhost: ${host}\r\nconnection: close\r\n\r\n`);
+    expect(await text(socket)).toMatch(`HTTP/1.1 ${status}`);
+  });
 
   test('an address gets 600 sign-in calls a minute, and only a trusted proxy can name it', async () => {
     const from = (through: {nobody: Client}, address: string) =>

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import pg from 'pg';
-import {inject} from 'vitest';
+import {inject, onTestFinished} from 'vitest';
 
 import {openInMemory} from '../../src/db/embedded';
 import {openPostgres} from '../../src/db/postgres';
@@ -12,7 +12,7 @@ export const postgresUrl = process.env.TEST_DATABASE_URL;
 export async function runOnPostgres(statement: string) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 }
 
 export async function createPostgresDatabase() {
@@ -21,11 +21,24 @@ export async function createPostgresDatabase() {
   // Not UTC, so that an instant which escapes without conversion is noticed.
   await runOnPostgres(`alter database ${name} set timezone = 'America/St_Johns'`);
   const url = Object.assign(new URL(postgresUrl ?? ''), {pathname: name}).href;
-  return {name, url, drop: () => runOnPostgres(`drop database ${name} with (force)`)};
+  return {
+    name,
+    url,
+    drop: async () => void (await runOnPostgres(`drop database ${name} with (force)`)),
+  };
 }
 
 export function scratchPath(): string {
   return path.join(inject('scratchFolder'), randomUUID());
+}
+
+/** Where a database of this test's own will be, as settings and as the variables that name it. */
+export async function aPlace(kind = postgresUrl ? 'PostgreSQL' : 'embedded') {
+  const dataDir = scratchPath();
+  const postgres = kind === 'PostgreSQL' ? await createPostgresDatabase() : undefined;
+  if (postgres) onTestFinished(postgres.drop);
+  const databaseUrl = postgres?.url;
+  return {dataDir, databaseUrl, env: {DATA_DIR: dataDir, DATABASE_URL: databaseUrl ?? ''}};
 }
 
 export async function openFreshDatabase() {

@@ -1,4 +1,5 @@
 import {PGlite} from '@electric-sql/pglite';
+import {execFileSync} from 'node:child_process';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -11,6 +12,8 @@ declare module 'vitest' {
 }
 
 export default async function setUp(project: TestProject) {
+  // Specs that start processes run the bundle, which is what ships and starts twice as fast.
+  execFileSync(process.execPath, ['../scripts/build.mjs', 'server'], {cwd: project.config.root});
   const folder = await mkdtemp(path.join(tmpdir(), 'covid-health-specs-'));
   project.provide('scratchFolder', folder);
   if (!process.env.TEST_DATABASE_URL) {

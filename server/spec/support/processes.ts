@@ -3,13 +3,11 @@ import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {onTestFinished} from 'vitest';
 
-const cli = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
+const bundle = fileURLToPath(new URL('../../../dist/server.js', import.meta.url));
 
-/** Runs a command in a process of its own, which sees only the settings given. */
-export function runCommand(command: string, env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', cli, command], {
-    env: {PATH: process.env.PATH, PORT: '0', ...env},
-  });
+/** The process sees only the settings given. */
+export function runProgram(program: string, args: string[], env = {}, cwd?: string) {
+  const child = spawn(program, args, {cwd, env: {PATH: process.env.PATH, PORT: '0', ...env}});
   const output = {stdout: '', stderr: ''};
   child.stdout.on('data', chunk => (output.stdout += chunk));
   child.stderr.on('data', chunk => (output.stderr += chunk));
@@ -22,8 +20,15 @@ export function runCommand(command: string, env: Record<string, string>) {
   return {child, output, ended, stop};
 }
 
-export async function startProcess(env: Record<string, string>, command = 'start') {
-  const running = runCommand(command, env);
+export function runCommand(command: string, env: Record<string, string>, ...args: string[]) {
+  return runProgram(process.execPath, [bundle, command, ...args], env);
+}
+
+export function startProcess(env: Record<string, string>, command = 'start') {
+  return onceServing(runCommand(command, env));
+}
+
+export async function onceServing(running: ReturnType<typeof runProgram>) {
   const url = await new Promise<string>((resolve, reject) => {
     running.child.stdout.on('data', () => {
       const address = /running at (\S+)\n/.exec(running.output.stdout)?.[1];

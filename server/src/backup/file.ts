@@ -68,7 +68,11 @@ export async function checkBackup(file: string): Promise<number> {
 export async function saveBackup(file: string, text: AsyncIterable<unknown>): Promise<void> {
   const draft = `${file}.${randomUUID()}.partial`;
   try {
-    await pipeline(text, createGzip({level: 3}), createWriteStream(draft, {mode: 0o600, flush: true}));
+    await pipeline(
+      text,
+      createGzip({level: 3}),
+      createWriteStream(draft, {mode: 0o600, flush: true}),
+    );
     await rename(draft, file);
   } catch (error) {
     await rm(draft, {force: true}).finally(() => refuseStart(`${file} was not written`, error));

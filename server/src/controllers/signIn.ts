@@ -3,16 +3,15 @@ import {codeRequestInput, codeSentSchema, signedInSchema, signInInput} from '@co
 import type {Context} from '../context';
 import {signInText} from '../gateways/texts';
 import type {Api} from '../http/api';
+import {cameFromAfar} from '../http/proxies';
 import {countSignInCall, issueCode, signIn} from '../models/signIn';
 import {Refusal} from '../refusal';
-
-const proxyHeader = /^(forwarded|via|x-forwarded-.*|x-real-ip|.*-(client|connecting)-ip)$/;
 
 export function signInRoutes(api: Api, {store, settings, sendText}: Context): void {
   // The stand-in code would let anyone who can reach a proxy in as the administrator.
   const isLocalOnly = store.acceptsStandInCode && !settings.demo;
   api.addHook('onRequest', async request => {
-    if (isLocalOnly && Object.keys(request.headers).some(name => proxyHeader.test(name))) {
+    if (isLocalOnly && cameFromAfar(request)) {
       throw new Refusal('forbidden', {
         detail: 'Until an SMS gateway is set, signing in works only on the server’s own machine.',
       });

@@ -1,8 +1,9 @@
-import sharp from 'sharp';
+import sharp, {type Metadata} from 'sharp';
 
-import {Refusal} from '../refusal';
+import {Refusal, tryAgainIn} from '../refusal';
 
-const maxPixels = 120_000_000;
+const maxSide = 65_535;
+const longestLine = 40;
 const longestSide = 1600;
 
 // Only what cameras and screenshots make is read. SVG above all is a program, not a picture.
@@ -13,22 +14,35 @@ sharp.unblock({
 sharp.cache(false);
 
 let lastInLine: Promise<unknown> = Promise.resolve();
+let inLine = 0;
 
 /** A small file can take hundreds of megabytes to decode, so they take turns. */
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = lastInLine.then(work, work);
+  if (inLine === longestLine) throw tryAgainIn('slow_down', 10_000);
+  inLine++;
+  const result = lastInLine.then(work, work).finally(() => inLine--);
   lastInLine = result;
   return result;
+}
+
+/** What cameras make is decoded a strip at a time. The other kinds are held whole in memory. */
+function refuseIfTooBig({width, height, format, isProgressive}: Metadata): void {
+  const megapixels = ['jpeg', 'png'].includes(format) && !isProgressive ? 120 : 25;
+  if (width * height > megapixels * 1e6) {
+    throw new Refusal('too_large', {
+      detail: `Choose a picture of ${megapixels} megapixels or fewer.`,
+    });
+  }
+  if (Math.max(width, height) > maxSide) {
+    throw new Refusal('too_large', {detail: 'Choose a picture that is less long and thin.'});
+  }
 }
 
 /** An upright, smaller JPEG with none of the original's metadata, such as where it was taken. */
 export async function reducedPicture(upload: Buffer): Promise<Buffer> {
   try {
     const picture = sharp(upload, {limitInputPixels: false, failOn: 'error'});
-    const {width, height} = await picture.metadata();
-    if (width * height > maxPixels) {
-      throw new Refusal('too_large', {detail: 'Choose a picture of 120 megapixels or fewer.'});
-    }
+    refuseIfTooBig(await picture.metadata());
     return await inTurn(() =>
       picture
         .autoOrient()

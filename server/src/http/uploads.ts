@@ -4,7 +4,7 @@ import type {FastifyRequest} from 'fastify';
 
 import type {Api} from './api';
 import {reducedPicture} from '../gateways/pictures';
-import {Refusal, invalidAt} from '../refusal';
+import {Refusal, invalidAt, tryAgainIn} from '../refusal';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -14,6 +14,8 @@ declare module 'fastify' {
 }
 
 const roomForFormParts = 64 * 1024;
+const uploadsAtOnce = 5;
+const uploadsByAccount = new Map<string, number>();
 
 function tooLarge(): Refusal {
   return new Refusal('too_large', {detail: 'Choose a picture of 5 MB or less.'});
@@ -29,17 +31,33 @@ async function uploadIn(request: FastifyRequest, fields: string[]): Promise<Buff
     throw tooLarge();
   try {
     const file = await request.file();
+    // Left alone, the plugin reads a file to its end before saying that it was too long.
+    file?.file.once('limit', () => file.file.destroy(tooLarge()));
     const upload = await file?.toBuffer();
     return file && fields.includes(file.fieldname) ? upload : undefined;
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     if ((error as {statusCode?: number}).statusCode === 413) throw tooLarge();
     throw new Refusal('unreadable', {detail: 'Send the picture as multipart/form-data.'});
   }
 }
 
+function countUploads(userId: string, change: number): number {
+  const count = (uploadsByAccount.get(userId) ?? 0) + change;
+  if (count === 0) uploadsByAccount.delete(userId);
+  else uploadsByAccount.set(userId, count);
+  return count;
+}
+
+/** Each upload is held in memory until it ends, and the day's cap counts only those that have. */
 export async function receivePicture(request: FastifyRequest): Promise<Buffer> {
   const {fileFields = ['file']} = request.routeOptions.config;
-  const upload = await uploadIn(request, fileFields);
-  if (!upload) throw invalidAt(fileFields[0], 'required');
-  return reducedPicture(upload);
+  try {
+    if (countUploads(request.caller.id, 1) > uploadsAtOnce) throw tryAgainIn('slow_down', 10_000);
+    const upload = await uploadIn(request, fileFields);
+    if (!upload) throw invalidAt(fileFields[0], 'required');
+    return await reducedPicture(upload);
+  } finally {
+    countUploads(request.caller.id, -1);
+  }
 }

@@ -1,0 +1,78 @@
+import {once} from 'node:events';
+import {connect, createServer, type AddressInfo} from 'node:net';
+import {describe, expect, onTestFinished, test} from 'vitest';
+
+import {connectPostgres, openPostgres} from '../../src/db/postgres';
+import {aState} from '../factories/state';
+import {outcomeOf, tallyOf, times} from '../support/client';
+import {aPlace, postgresUrl, runOnPostgres} from '../support/databases';
+import {TestServer} from '../support/testServer';
+
+/** A link to PostgreSQL that can go silent, as a pulled cable does, without closing. */
+async function aCableTo(databaseUrl: string) {
+  const address = new URL(databaseUrl);
+  const [port, host] = [Number(address.port || 5432), address.hostname];
+  const cable = {url: '', isPulled: false};
+  const relay = createServer(near => {
+    const far = connect(port, host);
+    for (const [from, to] of [
+      [near, far],
+      [far, near],
+    ] as const) {
+      from.on('data', bytes => cable.isPulled || to.write(bytes));
+      from.on('error', () => to.destroy()).on('close', () => to.destroy());
+    }
+  });
+  await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
+  address.host = `127.0.0.1:${(relay.address() as AddressInfo).port}`;
+  return Object.assign(cable, {url: address.href});
+}
+
+async function aStateOn(url: string) {
+  const server = await new TestServer().start(await openPostgres(url));
+  onTestFinished(() => server.stop().then(server.context.store.close));
+  return {server, here: await aState(server.url)};
+}
+
+describe.runIf(postgresUrl)('a PostgreSQL that hangs', {timeout: 60_000}, () => {
+  test('gets calls a 503, more of them than there are connections, and then recovers', async () => {
+    const cable = await aCableTo((await aPlace()).databaseUrl ?? '');
+    const {server, here} = await aStateOn(cable.url);
+    const {path} = await here.submit('test');
+
+    cable.isPulled = true;
+    const calls = times(10, () => [
+      server.nobody.get('/health'),
+      here.register(),
+      here.officer.patch(path, {status: 'cancelled'}),
+    ]);
+    expect(await tallyOf(calls.flat())).toEqual({unavailable: 30});
+
+    cable.isPulled = false;
+    const {answer} = await server.holdPoll(here.citizen);
+    await here.officer.change(path, {status: 'cancelled'});
+    expect((await answer).body.pushes).toHaveLength(1);
+  });
+
+  test('on a lock is left with no abandoned queries, which would pile up and write late', async () => {
+    const {databaseUrl = ''} = await aPlace();
+    const {here} = await aStateOn(databaseUrl);
+    const {path} = await here.submit('test');
+    const other = await connectPostgres(databaseUrl);
+    onTestFinished(other.close);
+
+    await other.transaction(async tx => {
+      await tx.execute('select from users for update');
+      const calls = [here.register(), here.officer.patch(path, {status: 'cancelled'})];
+      expect(await tallyOf(calls)).toEqual({unavailable: 2});
+      expect(
+        await runOnPostgres(`select query from pg_stat_activity
+          where wait_event_type = 'Lock' and datname = '${new URL(databaseUrl).pathname.slice(1)}'`),
+      ).toEqual([]);
+    });
+    expect((await here.citizen.read('/requests/mine')).tests).toMatchObject([
+      {status: 'submitted'},
+    ]);
+    expect(await outcomeOf(here.register())).toBe(201);
+  });
+});
