@@ -52,7 +52,12 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
 
   await app.register(async (api: Api) => {
     guardRoutes(api, context.store);
-    await api.register(compress, {globalDecompression: false, encodings: ['br', 'gzip']});
+    await api.register(compress, {
+      globalDecompression: false,
+      encodings: ['br', 'gzip'],
+      // Up to this size, setting up a stream costs more than compressing does.
+      syncThreshold: 32 * 1024,
+    });
     for (const addRoutes of controllers) {
       await api.register(async (scope: Api) => addRoutes(scope, context));
     }
