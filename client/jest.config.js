@@ -39,5 +39,7 @@ module.exports = {
   projects: [project('android'), project('ios')],
   // Each worker runs a server of its own.
   maxWorkers: 2,
+  // Jest keeps each finished file's modules, and a worker would grow to 2 GB.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };
