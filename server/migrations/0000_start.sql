@@ -228,24 +228,24 @@ CREATE UNIQUE INDEX "status_events_byUserId_idempotencyKey_index" ON "status_eve
 CREATE INDEX "facilities_districtId_index" ON "facilities" USING btree ("districtId");--> statement-breakpoint
 CREATE UNIQUE INDEX "declarations_by_ref" ON "declarations" USING btree ("ref");--> statement-breakpoint
 CREATE INDEX "declarations_by_account" ON "declarations" USING btree ("userId");--> statement-breakpoint
-CREATE INDEX "declarations_by_status" ON "declarations" USING btree ("status","arrival");--> statement-breakpoint
-CREATE INDEX "declarations_by_district" ON "declarations" USING btree ("districtId","status","arrival");--> statement-breakpoint
-CREATE INDEX "declarations_by_name" ON "declarations" USING btree ("status","nameKey","districtId");--> statement-breakpoint
+CREATE INDEX "declarations_by_status" ON "declarations" USING btree ("status","arrival","nameKey");--> statement-breakpoint
+CREATE INDEX "declarations_by_district" ON "declarations" USING btree ("districtId","status","arrival","nameKey");--> statement-breakpoint
+CREATE INDEX "declarations_by_name" ON "declarations" USING btree ("status","nameKey","districtId","arrival");--> statement-breakpoint
 CREATE INDEX "declarations_by_clock" ON "declarations" USING btree ("clockMoveAt") WHERE "declarations"."clockMoveAt" is not null;--> statement-breakpoint
 CREATE INDEX "declarations_by_account_clock" ON "declarations" USING btree ("userId","clockMoveAt") WHERE "declarations"."clockMoveAt" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "tests_by_ref" ON "test_registrations" USING btree ("ref");--> statement-breakpoint
 CREATE INDEX "tests_by_account" ON "test_registrations" USING btree ("userId");--> statement-breakpoint
-CREATE INDEX "tests_by_status" ON "test_registrations" USING btree ("status","arrival");--> statement-breakpoint
-CREATE INDEX "tests_by_district" ON "test_registrations" USING btree ("districtId","status","arrival","preferredDate","slotDate");--> statement-breakpoint
-CREATE INDEX "tests_by_name" ON "test_registrations" USING btree ("status","nameKey","districtId");--> statement-breakpoint
-CREATE INDEX "tests_by_centre" ON "test_registrations" USING btree ("facilityId","status","arrival","preferredDate","slotDate");--> statement-breakpoint
+CREATE INDEX "tests_by_status" ON "test_registrations" USING btree ("status","arrival","nameKey");--> statement-breakpoint
+CREATE INDEX "tests_by_district" ON "test_registrations" USING btree ("districtId","status","arrival","nameKey","preferredDate","slotDate");--> statement-breakpoint
+CREATE INDEX "tests_by_name" ON "test_registrations" USING btree ("status","nameKey","districtId","arrival");--> statement-breakpoint
+CREATE INDEX "tests_by_centre" ON "test_registrations" USING btree ("facilityId","status","arrival","nameKey","preferredDate","slotDate");--> statement-breakpoint
 CREATE INDEX "tests_by_preferred_date" ON "test_registrations" USING btree ("status","preferredDate","arrival","districtId");--> statement-breakpoint
 CREATE INDEX "tests_by_slot" ON "test_registrations" USING btree ("status","slotDate","arrival","districtId") WHERE "test_registrations"."slotDate" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "tickets_by_ref" ON "tickets" USING btree ("ref");--> statement-breakpoint
 CREATE INDEX "tickets_by_account" ON "tickets" USING btree ("userId");--> statement-breakpoint
-CREATE INDEX "tickets_by_status" ON "tickets" USING btree ("status","arrival");--> statement-breakpoint
-CREATE INDEX "tickets_by_district" ON "tickets" USING btree ("districtId","status","arrival");--> statement-breakpoint
-CREATE INDEX "tickets_by_name" ON "tickets" USING btree ("status","nameKey","districtId");--> statement-breakpoint
+CREATE INDEX "tickets_by_status" ON "tickets" USING btree ("status","arrival","nameKey");--> statement-breakpoint
+CREATE INDEX "tickets_by_district" ON "tickets" USING btree ("districtId","status","arrival","nameKey");--> statement-breakpoint
+CREATE INDEX "tickets_by_name" ON "tickets" USING btree ("status","nameKey","districtId","arrival");--> statement-breakpoint
 CREATE INDEX "tickets_by_clock" ON "tickets" USING btree ("clockMoveAt") WHERE "tickets"."clockMoveAt" is not null;--> statement-breakpoint
 CREATE INDEX "tickets_by_account_clock" ON "tickets" USING btree ("userId","clockMoveAt") WHERE "tickets"."clockMoveAt" is not null;--> statement-breakpoint
 CREATE INDEX "tickets_by_facility" ON "tickets" USING btree ("facilityId","status","arrival");

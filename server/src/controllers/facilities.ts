@@ -13,14 +13,8 @@ import {viewerOf} from '../http/access';
 import {idParams, itemsOf, type Api} from '../http/api';
 import {listQuery, sendListing, viewOf} from '../http/listings';
 import {leaveBodyToModel} from '../http/schemas';
-import {
-  changeFacility,
-  createFacility,
-  listFacilities,
-  listFacilityRevisions,
-  readFacility,
-  replaceBeds,
-} from '../models/facilities';
+import {changeFacility, createFacility, readFacility, replaceBeds} from '../models/facilities';
+import {listFacilities, listFacilityRevisions} from '../models/facilityLists';
 
 export function facilityRoutes(api: Api, {store}: Context): void {
   const config = {access: 'anyone'} as const;

@@ -5,21 +5,19 @@ import {
   facilityFields,
   facilityInput,
   faultAt,
-  freeBeds,
   managesDistrict,
   type Actor,
   type Facility,
-  type FacilityRevision,
-  type FacilityType,
   type Fault,
 } from '@covid-health/domain';
-import {and, eq, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type * as z from 'zod';
 
-import {districtFaults, findDistrict, inActiveDistrict} from './districts';
+import {districtFaults, findDistrict} from './districts';
+import {withFreeBeds, type StoredFacility} from './facilityLists';
 import {accept, faultIf, soundField, soundId, type Form} from './forms';
-import {byName, updateRow, type Listing, type ListView} from './lists';
-import {districtInScope, requireDistrict} from './scope';
+import {updateRow} from './lists';
+import {requireDistrict} from './scope';
 import type {Store} from './store';
 import type {Db} from '../db/database';
 import {districts} from '../db/schema/districts';
@@ -27,57 +25,11 @@ import {facilities, type StoredBedCount} from '../db/schema/reference';
 import {onlyRow} from '../db/statements';
 import {Refusal, found} from '../refusal';
 
-type StoredFacility = typeof facilities.$inferSelect;
-
 const facilityChange = facilityFields.partial();
-const isListed = and(eq(facilities.active, true), inActiveDistrict(facilities.districtId));
-
-function withFreeBeds(facility: StoredFacility): Facility {
-  return {...facility, beds: facility.beds.map(bed => ({...bed, free: freeBeds(bed)}))};
-}
 
 async function findFacility(db: Db, id: string): Promise<StoredFacility> {
   const [facility] = await db.select().from(facilities).where(eq(facilities.id, id));
   return found(facility);
-}
-
-function readRevisions(
-  db: Db,
-  id?: string | null,
-): Promise<(FacilityRevision & {active: boolean})[]> {
-  return db
-    .select({
-      districtId: districts.id,
-      revision: districts.facilityRevision,
-      active: districts.active,
-    })
-    .from(districts)
-    .where(id ? eq(districts.id, id) : undefined)
-    .orderBy(districts.id);
-}
-
-export async function listFacilityRevisions({db}: Store): Promise<Listing<FacilityRevision>> {
-  const items = (await readRevisions(db)).filter(({active}) => active);
-  return {revision: JSON.stringify(items), load: () => Promise.resolve(items)};
-}
-
-export async function listFacilities(
-  {db}: Store,
-  {staff, type, ...asked}: ListView & {type?: FacilityType | null},
-): Promise<Listing<Facility>> {
-  const districtId = staff ? await districtInScope(db, staff, asked) : asked.districtId;
-  const isShown = and(
-    staff ? undefined : isListed,
-    districtId ? eq(facilities.districtId, districtId) : undefined,
-    type ? eq(facilities.type, type) : undefined,
-  );
-  return {
-    revision: JSON.stringify(await readRevisions(db, districtId)),
-    load: async () =>
-      byName(await db.select().from(facilities).where(isShown).orderBy(facilities.id)).map(
-        withFreeBeds,
-      ),
-  };
 }
 
 export async function readFacility(

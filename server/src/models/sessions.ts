@@ -4,10 +4,11 @@ import {randomBytes} from 'node:crypto';
 
 import {digestOf} from './digest';
 import type {Store} from './store';
+import {batched} from '../db/batches';
 import {toIso} from '../db/columns';
 import type {Db} from '../db/database';
 import {sessions, users} from '../db/schema/accounts';
-import {given, onlyRow, prepared, type Values} from '../db/statements';
+import {columnList, given, onlyRow, prepared} from '../db/statements';
 import {Refusal} from '../refusal';
 
 export interface Caller extends Actor {
@@ -22,10 +23,26 @@ interface Session {
   expiresAt: string;
 }
 
+const askedTypes = {
+  tokenHash: 'text',
+  now: 'timestamptz',
+  today: 'date',
+  since: 'integer',
+  idempotencyKey: 'text',
+  districtId: 'uuid',
+  facilityId: 'uuid',
+};
+type Asked = Partial<Record<keyof typeof askedTypes, string | number | null>>;
+
+const askedRows = sql`rows from (json_to_recordset(${given('calls')}::json) as (${sql.join(
+  Object.entries(askedTypes).map(([name, type]) => sql`${sql.identifier(name)} ${sql.raw(type)}`),
+  sql`, `,
+)})) with ordinality asked(${columnList(Object.keys(askedTypes))}, place)`;
+
 export type CallerRead<More> = (
   store: Store,
   token: string,
-  values?: Values,
+  values?: Asked,
 ) => Promise<Caller & More>;
 
 /** The present role counts too, so a citizen's long session does not become an officer's. */
@@ -35,6 +52,11 @@ function isLive(store: Store, session: Session & Caller): boolean {
   return store.clock.now().ms < endMs && (store.acceptsStandInCode || !session.byStandInCode);
 }
 
+/** One call's own value, in a column that is added to `callerRead`. */
+export function asked(name: keyof Asked): SQL {
+  return sql`asked.${sql.identifier(name)}`;
+}
+
 /**
  * Reads whose token this is, or refuses it. Nothing is cached, so a sign-out or a change of role
  * works at once. A busy route adds its own columns, which may refer to `users`, to the same read.
@@ -42,14 +64,21 @@ function isLive(store: Store, session: Session & Caller): boolean {
 export function callerRead<More>(name: string, ...columns: SQL[]): CallerRead<More> {
   const own = sql`users.id, users.role, users."officerDistrictId", users.name, users.version,
     users.tally, sessions."byStandInCode", sessions."startedAt", sessions."expiresAt"`;
-  const read = prepared<Session & Caller & More>(
+  // The limit makes the planner look each token up, however small the tables were when it planned.
+  const read = prepared<Session & Caller & More & {place: number}>(
     name,
-    sql`select ${sql.join([own, ...columns], sql`, `)}
+    sql`select asked.place::int, caller.* from ${askedRows}, lateral (
+      select ${sql.join([own, ...columns], sql`, `)}
       from sessions join users on users.id = sessions."userId"
-      where sessions."tokenHash" = ${given('tokenHash')}`,
+      where sessions."tokenHash" = asked."tokenHash" limit 1) caller`,
   );
+  const readTogether = batched(async (db, calls: Asked[]) => {
+    const callers = await read(db, {calls: JSON.stringify(calls)});
+    const byPlace = new Map(callers.map(caller => [caller.place, caller]));
+    return calls.map((_, index) => byPlace.get(index + 1));
+  });
   return async (store, token, values) => {
-    const [caller] = await read(store.db, {tokenHash: digestOf(token), ...values});
+    const caller = await readTogether(store.db, {tokenHash: digestOf(token), ...values});
     if (!caller || !isLive(store, caller)) throw new Refusal('signed_out');
     return caller;
   };

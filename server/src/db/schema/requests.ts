@@ -39,8 +39,8 @@ type Indexed = Record<keyof typeof requestColumns | 'districtId', ExtraConfigCol
 
 /**
  * A queue page reads each status in order of arrival from one of these and stops at its limit, and
- * counts touch only open rows, so neither slows as finished rows pile up. `alsoFiltered` columns
- * ride along so that a further filter is tested without visiting the table.
+ * counts touch only open rows, so neither slows as finished rows pile up. The name and
+ * `alsoFiltered` ride along so that a further filter is tested without visiting the table.
  */
 function queueIndexes(
   name: string,
@@ -51,9 +51,9 @@ function queueIndexes(
   return [
     uniqueIndex(`${name}_by_ref`).on(ref),
     index(`${name}_by_account`).on(userId),
-    index(`${name}_by_status`).on(status, arrival),
-    index(`${name}_by_district`).on(districtId, status, arrival, ...alsoFiltered),
-    index(`${name}_by_name`).on(status, nameKey, districtId),
+    index(`${name}_by_status`).on(status, arrival, nameKey),
+    index(`${name}_by_district`).on(districtId, status, arrival, nameKey, ...alsoFiltered),
+    index(`${name}_by_name`).on(status, nameKey, districtId, arrival),
   ];
 }
 
@@ -84,10 +84,10 @@ export const registrations = pgTable(
     slotDate: date(),
   },
   table => {
-    const {facilityId, districtId, status, arrival, preferredDate, slotDate} = table;
+    const {facilityId, districtId, status, arrival, nameKey, preferredDate, slotDate} = table;
     return [
       ...queueIndexes('tests', table, preferredDate, slotDate),
-      index('tests_by_centre').on(facilityId, status, arrival, preferredDate, slotDate),
+      index('tests_by_centre').on(facilityId, status, arrival, nameKey, preferredDate, slotDate),
       index('tests_by_preferred_date').on(status, preferredDate, arrival, districtId),
       index('tests_by_slot').on(status, slotDate, arrival, districtId).where(isNotNull(slotDate)),
     ];

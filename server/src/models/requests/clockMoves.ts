@@ -3,16 +3,17 @@ import {sql, type SQL} from 'drizzle-orm';
 
 import {changeRequests, type Change} from './changes';
 import {requestTables, type Stored} from './tables';
-import {given, rowsOf} from '../../db/statements';
+import {rowsOf} from '../../db/statements';
+import {asked} from '../sessions';
 import type {Store} from '../store';
 
 export const kindsWithClockMoves: readonly RequestKind[] = ['declaration', 'ticket'];
 
-/** A column for a read of `users`: whether the clock owes that account a move. */
+/** A column for `callerRead`: whether the clock owes that account a move. */
 export const owedClockMoveColumn = sql`${sql.join(
   kindsWithClockMoves.map(
     kind => sql`exists (select from ${requestTables[kind]}
-      where "userId" = users.id and "clockMoveAt" <= ${given('now')})`,
+      where "userId" = users.id and "clockMoveAt" <= ${asked('now')})`,
   ),
   sql` or `,
 )} as "isOwedClockMove"`;

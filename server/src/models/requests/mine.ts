@@ -11,8 +11,8 @@ import {sql} from 'drizzle-orm';
 import {makeAllClockMoves, owedClockMoveColumn} from './clockMoves';
 import {recordColumns, requestTables, withUtcCreation, withUtcTime, type Stored} from './tables';
 import {pushes} from '../../db/schema/history';
-import {given, jsonRows} from '../../db/statements';
-import {callerRead} from '../sessions';
+import {jsonRows} from '../../db/statements';
+import {asked, callerRead} from '../sessions';
 import {noteReceived} from '../smsAlerts';
 import type {Store} from '../store';
 
@@ -52,7 +52,7 @@ const readEverything = callerRead<Owed & Lists>(
       )} as ${sql.identifier(listNames[kind])}`,
   ),
   sql`${jsonRows(
-    sql`select * from ${pushes} where "userId" = users.id and "accountVersion" > ${given('since')}
+    sql`select * from ${pushes} where "userId" = users.id and "accountVersion" > ${asked('since')}
       order by "accountVersion"`,
   )} as pushes`,
 );

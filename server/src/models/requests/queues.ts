@@ -56,7 +56,10 @@ function inStatus(status: Status, {overdue}: QueueFilters, today: Day): SQL {
   return dueDay ? sql`status = ${status} and ${sql.identifier(dueDay)} < ${today}` : sql`false`;
 }
 
-/** Each status is read apart, in an index's own order, so no page sorts more than a few pages. */
+/**
+ * Each status is searched apart, in an index's own order and without visiting the table. Only the
+ * rows that make the page are then read.
+ */
 export async function readQueue<Kind extends RequestKind>(
   store: Store,
   caller: Actor,
@@ -70,11 +73,12 @@ export async function readQueue<Kind extends RequestKind>(
   const firstRows = sql`order by arrival limit ${limit + 1}`;
   const afterCursor = query.cursor ? sql`arrival > ${query.cursor}` : sql`true`;
   const perStatus = (query.status ?? statuses[kind]).map(
-    status => sql`(select * from ${requestTables[kind]}
+    status => sql`(select status, arrival from ${requestTables[kind]}
       where ${matches} and ${inStatus(status, query, today)} and ${afterCursor} ${firstRows})`,
   );
   const page = sql`select ${recordColumns(kind)}, ${mobileColumn}
-    from (select * from (${sql.join(perStatus, sql` union all `)}) merged ${firstRows}) request
+    from (select * from (${sql.join(perStatus, sql` union all `)}) merged ${firstRows}) chosen
+      join ${requestTables[kind]} request using (status, arrival)
     order by arrival`;
   const {rows} = onlyRow(
     await rowsOf<{rows: (QueueRow<Kind> & Stored)[]}>(

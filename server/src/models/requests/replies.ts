@@ -25,7 +25,7 @@ export interface Reply {
 
 const readKeyUse = prepared<{keyUse: KeyUse | null}>(
   'read_key_use',
-  sql`select ${keyUseColumn(given('userId'))}`,
+  sql`select ${keyUseColumn(given('userId'), given('idempotencyKey'))}`,
 );
 
 export async function replyToRequest<Kind extends RequestKind>(

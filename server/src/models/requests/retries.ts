@@ -2,7 +2,7 @@ import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 
 import {isUniqueViolation} from '../../db/failures';
 import {statusEvents} from '../../db/schema/history';
-import {given, jsonRow} from '../../db/statements';
+import {jsonRow} from '../../db/statements';
 import {Refusal} from '../../refusal';
 import {digestOf} from '../digest';
 
@@ -12,10 +12,10 @@ export interface KeyUse {
   bodyDigest: string;
 }
 
-export function keyUseColumn(userId: SQLWrapper): SQL {
+export function keyUseColumn(userId: SQLWrapper, key: SQLWrapper): SQL {
   return sql`${jsonRow(
     sql`select "entityId", "bodyDigest" from ${statusEvents}
-      where "byUserId" = ${userId} and "idempotencyKey" = ${given('idempotencyKey')}`,
+      where "byUserId" = ${userId} and "idempotencyKey" = ${key}`,
   )} as "keyUse"`;
 }
 
@@ -28,7 +28,7 @@ export function requireSameBody(keyUse: KeyUse, bodyDigest: string): void {
   if (keyUse.bodyDigest !== bodyDigest) throw new Refusal('key_reused');
 }
 
-/** Starts again when a parallel call took the same key, or a new reference was not new. */
+/** Starts again when a parallel call took the same key. */
 export async function retryingClashes<Result>(
   attempt: () => Promise<Result>,
   triesLeft = 5,

@@ -20,31 +20,32 @@ import {submitter, type Submit} from './submit';
 import {centreColumns, type Stored} from './tables';
 import {facilities} from '../../db/schema/reference';
 import {registrations} from '../../db/schema/requests';
-import {given, jsonRow, jsonRows} from '../../db/statements';
+import {jsonRow, jsonRows} from '../../db/statements';
 import {Refusal, found} from '../../refusal';
 import {inActiveDistrict} from '../districts';
 import {faultIf} from '../forms';
+import {asked} from '../sessions';
 
 interface FacilityFact {
   facility: (Centre & {districtId: string; type: string}) | null;
 }
 const listedFacility = sql`${jsonRow(
   sql`select ${centreColumns}, "districtId", type from ${facilities}
-    where id = ${given('facilityId')} and active and ${inActiveDistrict(facilities.districtId)}`,
+    where id = ${asked('facilityId')} and active and ${inActiveDistrict(facilities.districtId)}`,
 )} as facility`;
 
 interface DistrictFact {
   district: {isolationDays: number} | null;
 }
 const activeDistrict = sql`${jsonRow(
-  sql`select "isolationDays" from districts where id = ${given('districtId')} and active`,
+  sql`select "isolationDays" from districts where id = ${asked('districtId')} and active`,
 )} as district`;
 
 /** Only these can be a duplicate or count towards a limit. */
 const currentTests = sql`${jsonRows(
   sql`select id, ref, status, "createdOn", "personName", age, "preferredDate" from ${registrations}
     where "userId" = users.id
-      and (status in ${[...openStatuses.test]} or "preferredDate" >= ${given('today')})`,
+      and (status in ${[...openStatuses.test]} or "preferredDate" >= ${asked('today')})`,
 )} as earlier`;
 
 const test = submitter<'test', RegistrationInput, FacilityFact & {earlier: Stored<'test'>[]}>({

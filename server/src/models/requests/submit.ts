@@ -8,18 +8,17 @@ import {
   type RequestKind,
   type RequestRecord,
 } from '@covid-health/domain';
-import {getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {sql, type SQL} from 'drizzle-orm';
 import {randomInt, randomUUID} from 'node:crypto';
 import type * as z from 'zod';
 
 import {readRequest} from './details';
+import {insertsOf, type Insert} from './inserts';
 import {bodyDigestOf, keyUseColumn, requireSameBody, retryingClashes, type KeyUse} from './retries';
-import {requestTables} from './tables';
 import {countAction} from './tally';
-import {statusEvents} from '../../db/schema/history';
-import {columnList, given, givenRows, prepared, type Statement} from '../../db/statements';
+import type {statusEvents} from '../../db/schema/history';
 import {accept, soundId, type Form} from '../forms';
-import {callerRead, type Caller} from '../sessions';
+import {asked, callerRead, type Caller} from '../sessions';
 import type {Store} from '../store';
 
 type Assigned = 'id' | 'ref' | 'userId' | 'status' | 'version' | 'createdAt';
@@ -35,7 +34,7 @@ export interface SubmissionRules<Kind extends RequestKind, Input, Facts> {
   /** The rules that hold on any day, by which a retry is compared with its first send. */
   fields: z.ZodType<Input>;
   inputOn: (today: Day) => z.ZodType<Input>;
-  /** Read with the caller. They may use `users`, and the given `today` and chosen ids. */
+  /** Read with the caller. They may use `users`, and the asked `today` and chosen ids. */
   factColumns: SQL[];
   faultsIn: (facts: Facts, chosen: ChosenIds) => Fault[];
   /** The record's own fields, and the name that a search finds it by. It may refuse. */
@@ -63,24 +62,6 @@ function timeOrderedId(nowMs: number): string {
   return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
 }
 
-/** Writes nothing, and returns no row, if the account has changed since it was read. */
-function guardedInsert(kind: RequestKind): Statement<object> {
-  const table = requestTables[kind];
-  const columns = Object.keys(getTableColumns(table)).filter(name => name !== 'arrival');
-  return prepared(
-    `insert_${kind}`,
-    sql`with account as (
-        update users set version = version + 1, tally = ${given('tally')}::jsonb
-        where id = ${given('userId')} and version = ${given('accountVersion')} returning id
-      ), request as (
-        insert into ${table} (${columnList(columns)})
-        select ${columnList(columns, 'new')} from account, ${givenRows(table, 'records')} new
-      )
-      insert into ${statusEvents} select new.* from account, ${givenRows(statusEvents, 'events')} new
-      returning version`,
-  );
-}
-
 /**
  * Two round trips and no transaction: one read of all that the rules need, then one write that is
  * guarded by the account's version. Of parallel calls one wins, and the others start again.
@@ -89,16 +70,20 @@ export function submitter<Kind extends RequestKind, Input, Facts>(
   rules: SubmissionRules<Kind, Input, Facts>,
 ): Submit<Kind> {
   const {kind} = rules;
-  const insert = guardedInsert(kind);
+  const inserts = insertsOf(kind);
   const readFacts = callerRead<Facts & {keyUse: KeyUse | null}>(
     `read_before_${kind}`,
-    keyUseColumn(sql`users.id`),
+    keyUseColumn(sql`users.id`, asked('idempotencyKey')),
     ...rules.factColumns,
   );
   // Building a schema costs far more than using one.
   let known = {today: '', schema: rules.fields};
 
-  const attempt: Submit<Kind> = async (store, submission) => {
+  const attempt = async (
+    store: Store,
+    submission: Submission,
+    insert: Insert,
+  ): Promise<RequestRecord<Kind>> => {
     const {token, form, idempotencyKey = null} = submission;
     const {ms, iso, today} = store.clock.now();
     const chosen = {
@@ -139,16 +124,12 @@ export function submitter<Kind extends RequestKind, Input, Facts>(
       idempotencyKey,
       bodyDigest: idempotencyKey && bodyDigestOf(kind, input),
     };
-    const written = await insert(store.db, {
-      userId: facts.id,
-      accountVersion: facts.version,
-      tally: JSON.stringify(tally),
-      records: JSON.stringify([record]),
-      events: JSON.stringify([event]),
-    });
-    if (written.length === 0) return attempt(store, submission);
+    const account = {id: facts.id, version: facts.version, tally};
+    if (!(await insert(store.db, {account, record, event}))) {
+      return attempt(store, submission, inserts.alone);
+    }
     store.afterChange([facts.id]);
     return record as unknown as RequestRecord<Kind>;
   };
-  return (store, submission) => retryingClashes(() => attempt(store, submission));
+  return (store, submission) => retryingClashes(() => attempt(store, submission, inserts.together));
 }
