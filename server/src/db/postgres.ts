@@ -97,6 +97,8 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     statement_timeout: 4500,
     // A server that freezes in a transaction must not hold its accounts' locks against the others.
     idle_in_transaction_session_timeout: 15_000,
+    // A shared statement's estimate can pass the threshold, and compiling takes far longer than it.
+    options: '-c jit=off',
   });
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
   const stops: (() => Promise<void>)[] = [() => pool.end()];
