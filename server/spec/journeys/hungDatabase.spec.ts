@@ -2,11 +2,11 @@ import {once} from 'node:events';
 import {connect, createServer, type AddressInfo} from 'node:net';
 import {describe, expect, onTestFinished, test} from 'vitest';
 
-import {connectPostgres, openPostgres} from '../../src/db/postgres';
+import {connectPostgres} from '../../src/db/postgres';
 import {aState} from '../factories/state';
 import {outcomeOf, tallyOf, times} from '../support/client';
 import {aPlace, postgresUrl, runOnPostgres} from '../support/databases';
-import {TestServer} from '../support/testServer';
+import {aServerOn} from '../support/testServer';
 
 /** A link to PostgreSQL that can go silent, as a pulled cable does, without closing. */
 async function aCableTo(databaseUrl: string) {
@@ -28,16 +28,11 @@ async function aCableTo(databaseUrl: string) {
   return Object.assign(cable, {url: address.href});
 }
 
-async function aStateOn(url: string) {
-  const server = await new TestServer().start(await openPostgres(url));
-  onTestFinished(() => server.stop().then(server.context.store.close));
-  return {server, here: await aState(server.url)};
-}
-
 describe.runIf(postgresUrl)('a PostgreSQL that hangs', {timeout: 60_000}, () => {
   test('gets calls a 503, more of them than there are connections, and then recovers', async () => {
     const cable = await aCableTo((await aPlace()).databaseUrl ?? '');
-    const {server, here} = await aStateOn(cable.url);
+    const server = await aServerOn(cable.url);
+    const here = await aState(server.url);
     const {path} = await here.submit('test');
 
     cable.isPulled = true;
@@ -56,7 +51,7 @@ describe.runIf(postgresUrl)('a PostgreSQL that hangs', {timeout: 60_000}, () => 
 
   test('on a lock is left with no abandoned queries, which would pile up and write late', async () => {
     const {databaseUrl = ''} = await aPlace();
-    const {here} = await aStateOn(databaseUrl);
+    const here = await aState((await aServerOn(databaseUrl)).url);
     const {path} = await here.submit('test');
     const other = await connectPostgres(databaseUrl);
     onTestFinished(other.close);

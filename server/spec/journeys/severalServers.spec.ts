@@ -1,22 +1,15 @@
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 
-import {openPostgres} from '../../src/db/postgres';
 import {aState} from '../factories/state';
 import {Client, outcomeOf, tallyOf, times} from '../support/client';
 import {createPostgresDatabase, postgresUrl, runOnPostgres} from '../support/databases';
 import {runCommand, startProcess} from '../support/processes';
-import {TestServer} from '../support/testServer';
+import {aServerOn} from '../support/testServer';
 
 async function aDatabase() {
   const database = await createPostgresDatabase();
   onTestFinished(database.drop);
   return database;
-}
-
-async function aServerOn(url: string) {
-  const server = await new TestServer().start(await openPostgres(url));
-  onTestFinished(() => server.stop().then(server.context.store.close));
-  return server;
 }
 
 describe.runIf(postgresUrl)('on PostgreSQL', () => {

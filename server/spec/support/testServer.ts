@@ -1,4 +1,4 @@
-import {afterAll, beforeAll, beforeEach, vi} from 'vitest';
+import {afterAll, beforeAll, beforeEach, onTestFinished, vi} from 'vitest';
 
 import {Client} from './client';
 import {openFreshDatabase} from './databases';
@@ -6,6 +6,7 @@ import {resetDatabase} from './reset';
 import {clockIn} from '../../src/clock';
 import type {Context} from '../../src/context';
 import type {Database} from '../../src/db/database';
+import {openPostgres} from '../../src/db/postgres';
 import {createLog} from '../../src/log';
 import {createContext, listen, type Listening} from '../../src/server';
 import {readSettings, type Settings} from '../../src/settings';
@@ -74,6 +75,12 @@ export class TestServer {
     await caller.read('/me');
     return {answer};
   }
+}
+
+export async function aServerOn(databaseUrl: string) {
+  const server = await new TestServer().start(await openPostgres(databaseUrl));
+  onTestFinished(() => server.stop().then(server.context.store.close));
+  return server;
 }
 
 /** One server for the file, taken back to a first start before each test. */
