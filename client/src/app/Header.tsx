@@ -3,12 +3,13 @@ import type {NativeStackHeaderProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 
 import {IconAction} from '../components/IconAction';
 import {layout} from '../components/layout';
+import {Icon} from '../device/Icon';
 import {Announcement} from '../features/push/Announcement';
 import {useAppTheme} from '../utils/appTheme';
 import {selectOnline} from '../utils/connectionSlice';
@@ -19,7 +20,7 @@ function OfflineBanner(): ReactElement {
   return (
     <View role="alert" style={{backgroundColor: ground}}>
       <View style={[layout.column, layout.row, styles.banner]}>
-        <Icon source="cloud-off-outline" size={20} color={ink} />
+        <Icon name="cloud-off-outline" size={20} color={ink} />
         <Text variant="bodyMedium" style={[layout.fill, {color: ink}]}>
           {t('common.offline')}
         </Text>

@@ -15,7 +15,7 @@ function face(
 
 const fonts = configureFonts({
   config: {
-    headlineMedium: face(28, 38),
+    headlineMedium: face(26, 36),
     headlineSmall: face(24, 34),
     titleLarge: face(21, 30),
     titleMedium: face(17, 25, '600'),

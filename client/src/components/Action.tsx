@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator, Icon, Text, TouchableRipple} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Text, TouchableRipple} from 'react-native-paper';
 
 import {layout, radius, touchTarget} from './layout';
-import type {IconName} from '../device/Icon';
+import {Icon, type IconName} from '../device/Icon';
 import {useAppTheme} from '../utils/appTheme';
 
 export interface ActionProps {
@@ -41,10 +41,10 @@ export function Action(props: ActionProps): ReactElement {
       <View style={[styles.content, look === 'text' && styles.bare]}>
         {busy ? (
           <View aria-hidden>
-            <ActivityIndicator size={18} color={ink} />
+            <ActivityIndicator color={ink} />
           </View>
         ) : (
-          icon && <Icon source={icon} size={20} color={ink} />
+          icon && <Icon name={icon} size={20} color={ink} />
         )}
         <Text variant="labelLarge" style={[layout.shrink, layout.centred, {color: ink}]}>
           {label}

@@ -1,11 +1,11 @@
 import type {Status} from '@covid-health/domain';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {layout} from './layout';
-import type {IconName} from '../device/Icon';
+import {Icon, type IconName} from '../device/Icon';
 import {useAppTheme, type Tone} from '../utils/appTheme';
 
 interface Look {
@@ -17,7 +17,7 @@ export function Badge({tone, icon, label}: Look & {label: string}): ReactElement
   const {ground, ink} = useAppTheme().tones[tone];
   return (
     <View style={[styles.badge, {backgroundColor: ground}]}>
-      <Icon source={icon} size={16} color={ink} />
+      <Icon name={icon} size={16} color={ink} />
       <Text variant="labelMedium" style={[layout.shrink, {color: ink}]}>
         {label}
       </Text>
@@ -39,10 +39,12 @@ export const statusLooks: Record<Status, Look> = {
   resolved: {tone: 'good', icon: 'check-circle'},
 };
 
-export function StatusChip({status}: {status: Status}): ReactElement {
+function Chip({status}: {status: Status}): ReactElement {
   const {t} = useTranslation();
   return <Badge {...statusLooks[status]} label={t(`status.${status}`)} />;
 }
+
+export const StatusChip = memo(Chip);
 
 const styles = StyleSheet.create({
   badge: {

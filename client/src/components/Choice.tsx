@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {Text, TouchableRipple} from 'react-native-paper';
 
 import {layout, radius, touchTarget, useTextWidth} from './layout';
+import {Icon} from '../device/Icon';
 import {useAppTheme} from '../utils/appTheme';
 
 export interface Option<Value> {
@@ -37,7 +38,7 @@ export function Choice({role, label, detail, chosen, onPress, style}: ChoiceProp
         style,
       ]}>
       <View style={[styles.content, detail !== undefined && styles.twoLines]}>
-        {role === 'checkbox' && <Icon source={box} size={20} color={ink} />}
+        {role === 'checkbox' && <Icon name={box} size={20} color={ink} />}
         <View style={layout.shrink}>
           <Text
             variant={detail === undefined ? 'labelLarge' : 'labelMedium'}

@@ -3,11 +3,12 @@ import {use, useEffect, useRef, type ReactElement, type RefObject} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {RevealContext} from './Screen';
 import {Muted} from './Words';
 import {layout} from './layout';
+import {Icon} from '../device/Icon';
 import {announce} from '../device/announce';
 import {focusOn} from '../device/focus';
 import {useAppTheme} from '../utils/appTheme';
@@ -39,7 +40,7 @@ export function FaultText({text}: {text: string}): ReactElement {
   useEffect(() => announce(text), [text]);
   return (
     <View style={[layout.row, layout.snug]}>
-      <Icon source="alert-circle" size={18} color={colors.error} />
+      <Icon name="alert-circle" size={18} color={colors.error} />
       <Text variant="bodyMedium" style={[layout.fill, {color: colors.error}]}>
         {text}
       </Text>

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import {touchTarget} from './layout';
-import type {IconName} from '../device/Icon';
+import {Icon, type IconName} from '../device/Icon';
 import {useAppTheme} from '../utils/appTheme';
 
 interface Props {
@@ -25,7 +25,7 @@ export function IconAction({icon, label, onPress, colour, checked}: Props): Reac
       borderless
       onPress={() => void onPress()}
       style={styles.target}>
-      <Icon source={icon} size={24} color={colour ?? colors.primary} />
+      <Icon name={icon} size={24} color={colour ?? colors.primary} />
     </TouchableRipple>
   );
 }

@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {Card} from './Card';
 import {Muted} from './Words';
 import {layout} from './layout';
-import type {IconName} from '../device/Icon';
+import {Icon, type IconName} from '../device/Icon';
 import {useAppTheme} from '../utils/appTheme';
 
 interface Props {
@@ -21,13 +21,13 @@ export function LinkCard({title, detail, icon, onPress, children}: Props): React
   return (
     <Card onPress={onPress}>
       <View style={layout.row}>
-        {icon && <Icon source={icon} size={26} color={colors.primary} />}
+        {icon && <Icon name={icon} size={26} color={colors.primary} />}
         <View style={[layout.fill, layout.tight]}>
           <Text variant="titleMedium">{title}</Text>
           {detail ? <Muted>{detail}</Muted> : null}
           {children}
         </View>
-        <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
+        <Icon name="chevron-right" size={22} color={colors.onSurfaceVariant} />
       </View>
     </Card>
   );

@@ -1,9 +1,9 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {layout, radius} from './layout';
-import type {IconName} from '../device/Icon';
+import {Icon, type IconName} from '../device/Icon';
 import {announce} from '../device/announce';
 import {useAppTheme, type Tone} from '../utils/appTheme';
 
@@ -32,7 +32,7 @@ export function Notice({tone, text, icon = icons[tone], spoken, children}: Props
   return (
     <View style={[styles.notice, {backgroundColor: ground}]}>
       <View style={styles.line}>
-        <Icon source={icon} size={22} color={ink} />
+        <Icon name={icon} size={22} color={ink} />
         <Text variant="bodyMedium" style={[layout.fill, {color: ink}]}>
           {text}
         </Text>

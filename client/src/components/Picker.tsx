@@ -2,7 +2,7 @@ import {matchesSearch} from '@covid-health/domain';
 import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, TouchableRipple} from 'react-native-paper';
+import {TouchableRipple} from 'react-native-paper';
 
 import {Card} from './Card';
 import {List} from './List';
@@ -11,6 +11,7 @@ import {Sheet} from './Sheet';
 import {Empty} from './States';
 import {Body, Muted} from './Words';
 import {layout, radius, touchTarget} from './layout';
+import {Icon} from '../device/Icon';
 import {useAppTheme} from '../utils/appTheme';
 
 export interface Pickable {
@@ -77,7 +78,7 @@ function PickerSheet({
             <View style={layout.row}>
               <Entry name={option.name} detail={option.detail} />
               {option.id === (value ?? '') && (
-                <Icon source="check" size={22} color={colors.primary} />
+                <Icon name="check" size={22} color={colors.primary} />
               )}
             </View>
           </Card>
@@ -119,7 +120,7 @@ export function Picker(props: PickerProps): ReactElement {
           ) : (
             <Entry name={chosen.name} detail={chosen.detail} />
           )}
-          <Icon source="menu-down" size={24} color={colors.onSurfaceVariant} />
+          <Icon name="menu-down" size={24} color={colors.onSurfaceVariant} />
         </View>
       </TouchableRipple>
       {open && <PickerSheet {...props} options={options} onClose={() => setOpen(false)} />}

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {Icon} from 'react-native-paper';
 
 import {IconAction} from './IconAction';
 import {radius, touchTarget} from './layout';
+import {Icon} from '../device/Icon';
 import {useAppTheme} from '../utils/appTheme';
 
 interface Props {
@@ -18,7 +18,7 @@ export function SearchBox({label, value, onChange}: Props): ReactElement {
   const {colors, fonts} = useAppTheme();
   return (
     <View style={[styles.box, {backgroundColor: colors.surface, borderColor: colors.outline}]}>
-      <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
+      <Icon name="magnify" size={22} color={colors.onSurfaceVariant} />
       <TextInput
         role="searchbox"
         aria-label={label}

@@ -52,7 +52,12 @@ export function SheetFace({title, onClose, children, actions, tall}: Props): Rea
       behavior="padding"
       style={[layout.fill, {backgroundColor: colors.backdrop}]}>
       <View style={[styles.stage, {marginTop: top, marginBottom: bottom}]}>
-        <View style={[styles.sheet, tall && layout.fill, {backgroundColor: colors.background}]}>
+        <View
+          style={[
+            styles.sheet,
+            tall && layout.fill,
+            {backgroundColor: colors.background, borderColor: colors.outlineVariant},
+          ]}>
           <View style={[layout.row, styles.title]}>
             <Heading style={layout.fill}>{title}</Heading>
             {onClose && <IconAction icon="close" label={t('common.close')} onPress={onClose} />}
@@ -113,6 +118,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 560,
     maxHeight: '100%',
+    borderWidth: 1,
     borderRadius: radius + 4,
     overflow: 'hidden',
   },

@@ -1,21 +1,25 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator, Icon} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {Action} from './Action';
 import {Heading, Muted} from './Words';
 import {layout} from './layout';
-import type {IconName} from '../device/Icon';
+import {Icon, type IconName} from '../device/Icon';
 import {useAppTheme} from '../utils/appTheme';
 import {describeFailure} from '../utils/describeFailure';
 import {asFailure, isRefusal} from '../utils/failures';
 
 export function Loading({label}: {label?: string}): ReactElement {
   const {t} = useTranslation();
+  const {colors} = useAppTheme();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label ?? t('common.loading')} />
+      <ActivityIndicator
+        size="large"
+        color={colors.primary}
+        aria-label={label ?? t('common.loading')}
+      />
       {label && <Muted>{label}</Muted>}
     </View>
   );
@@ -32,7 +36,7 @@ export function Empty({icon, title, hint, children}: EmptyProps): ReactElement {
   const {colors} = useAppTheme();
   return (
     <View style={styles.state}>
-      <Icon source={icon} size={44} color={colors.primary} />
+      <Icon name={icon} size={44} color={colors.primary} />
       <Heading style={layout.centred}>{title}</Heading>
       {hint && <Muted style={layout.centred}>{hint}</Muted>}
       {children}

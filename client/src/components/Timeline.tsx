@@ -2,13 +2,13 @@ import type {Status, TimelineEntry} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {statusLooks} from './Badge';
 import {Card} from './Card';
 import {Body, Heading, Muted} from './Words';
 import {layout} from './layout';
-import type {IconName} from '../device/Icon';
+import {Icon, type IconName} from '../device/Icon';
 import {useAppTheme, type Tone} from '../utils/appTheme';
 import {formatDay, useDates} from '../utils/dates';
 
@@ -27,7 +27,7 @@ function Step({tone, icon, title, detail, note, last}: StepProps): ReactElement 
     <View role="listitem" style={styles.step}>
       <View style={styles.rail}>
         <View style={[styles.dot, {backgroundColor: tones[tone].ground}]}>
-          <Icon source={icon} size={18} color={tones[tone].ink} />
+          <Icon name={icon} size={18} color={tones[tone].ink} />
         </View>
         {!last && <View style={[styles.line, {backgroundColor: colors.outlineVariant}]} />}
       </View>

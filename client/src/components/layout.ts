@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 export const gutter = 16;
 export const touchTarget = 48;
 export const radius = 12;
+export const columnWidth = 720;
 
 const deskWidth = 900;
 
@@ -19,7 +20,7 @@ export function useIsDesk(): boolean {
 export const layout = StyleSheet.create({
   fill: {flex: 1},
   shrink: {flexShrink: 1},
-  column: {width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: gutter},
+  column: {width: '100%', maxWidth: columnWidth, alignSelf: 'center', paddingHorizontal: gutter},
   wideColumn: {width: '100%', maxWidth: 1200, alignSelf: 'center', paddingHorizontal: gutter},
   stack: {gap: gutter},
   tight: {gap: 4},

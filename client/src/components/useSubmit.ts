@@ -19,6 +19,7 @@ export interface Submission {
 export function useSubmit<Values extends FieldValues, Body>(
   form: UseFormReturn<Values, unknown, Body>,
   work: () => Promise<unknown>,
+  {inSheet = false}: {inSheet?: boolean} = {},
 ): Submission {
   const {t} = useTranslation();
   const toast = useToast();
@@ -27,6 +28,8 @@ export function useSubmit<Values extends FieldValues, Body>(
   const [refusal, setRefusal] = useState<Failure | null>(null);
 
   const show = (failure: Failure): void => {
+    // A sheet would cover the toast.
+    if (inSheet && !isRefusal(failure)) return setRefusal(failure);
     if (failure.code === 'offline') return toast.say(t('problem.offline'));
     if (!isRefusal(failure)) return toast.fail(failure, submit);
     const faults = (failure.errors ?? []).filter(

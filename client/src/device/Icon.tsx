@@ -1,20 +1,27 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {iconNames} from './iconNames';
 
 export type IconName = (typeof iconNames)[number];
 
-type PaperIconProps = {name: string; size: number; color?: string; testID?: string};
+type Props<Name> = {name: Name; size: number; color?: string};
 
-/** For `PaperProvider`'s `settings.icon`. Icons decorate: the text or button beside them has the name. */
-export function paperIcon({name, size, color, testID}: PaperIconProps): ReactElement {
+function Glyph({name, size, color}: Props<IconName>): ReactElement {
   return (
-    <View aria-hidden testID={testID} style={[styles.box, {width: size, height: size}]}>
-      <MaterialCommunityIcons name={name as IconName} size={size} color={color} />
+    <View aria-hidden style={[styles.box, {width: size, height: size}]}>
+      <MaterialCommunityIcons name={name} size={size} color={color} />
     </View>
   );
+}
+
+/** Icons decorate: the text or button beside them has the name. Memoised for long lists. */
+export const Icon = memo(Glyph);
+
+/** For `PaperProvider`'s `settings.icon`. */
+export function paperIcon({name, size, color}: Props<string>): ReactElement {
+  return <Icon name={name as IconName} size={size} color={color} />;
 }
 
 const styles = StyleSheet.create({

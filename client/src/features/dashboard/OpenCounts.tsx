@@ -2,12 +2,12 @@ import {listNames, requestKinds, type Dashboard, type RequestKind} from '@covid-
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
 import {Muted} from '../../components/Words';
 import {layout} from '../../components/layout';
-import type {IconName} from '../../device/Icon';
+import {Icon, type IconName} from '../../device/Icon';
 import {useAppTheme} from '../../utils/appTheme';
 import {useAppNavigation} from '../../utils/routes';
 
@@ -26,11 +26,11 @@ export function OpenCounts({counts}: {counts: Dashboard}): ReactElement {
       {requestKinds.map(kind => (
         <Card key={kind} style={styles.card} onPress={() => navigation.navigate('Queue', {kind})}>
           <View style={layout.row}>
-            <Icon source={icons[kind]} size={26} color={colors.primary} />
+            <Icon name={icons[kind]} size={26} color={colors.primary} />
             <Text variant="titleMedium" style={layout.fill}>
               {t(`queue.title.${kind}`)}
             </Text>
-            <Icon source="chevron-right" size={22} color={colors.onSurfaceVariant} />
+            <Icon name="chevron-right" size={22} color={colors.onSurfaceVariant} />
           </View>
           <View style={[layout.wrap, styles.count]}>
             <Text variant="displaySmall" style={[layout.strong, {color: colors.primary}]}>

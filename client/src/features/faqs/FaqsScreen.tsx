@@ -2,13 +2,14 @@ import {matchesSearch, readingKey, type Faq} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {Text, TouchableRipple} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
 import {Card} from '../../components/Card';
 import {SyncedList} from '../../components/SyncedList';
 import {Body, Heading} from '../../components/Words';
 import {gutter, layout} from '../../components/layout';
+import {Icon} from '../../device/Icon';
 import {useAppTheme} from '../../utils/appTheme';
 import {selectFaqs} from '../../utils/referenceSlice';
 
@@ -54,7 +55,7 @@ export function FaqsScreen(): ReactElement {
                   {question}
                 </Text>
                 <Icon
-                  source={expanded[id] ? 'chevron-up' : 'chevron-down'}
+                  name={expanded[id] ? 'chevron-up' : 'chevron-down'}
                   size={22}
                   color={colors.primary}
                 />

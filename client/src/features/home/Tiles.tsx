@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Icon, Text} from 'react-native-paper';
+import {Text} from 'react-native-paper';
 
 import {Card} from '../../components/Card';
 import {Muted} from '../../components/Words';
 import {layout} from '../../components/layout';
-import type {IconName} from '../../device/Icon';
+import {Icon, type IconName} from '../../device/Icon';
 import {useAppTheme} from '../../utils/appTheme';
 import {useAppNavigation} from '../../utils/routes';
 
@@ -20,7 +20,7 @@ export function RegisterTile(): ReactElement {
       onPress={() => navigate('Register')}
       style={{backgroundColor: colors.primary, borderColor: colors.primary}}>
       <View style={[layout.row, styles.lead]}>
-        <Icon source="test-tube" size={36} {...ink} />
+        <Icon name="test-tube" size={36} {...ink} />
         <View style={[layout.fill, layout.tight]}>
           <Text variant="titleLarge" style={[layout.strong, ink]}>
             {t('tile.register.title')}
@@ -29,7 +29,6 @@ export function RegisterTile(): ReactElement {
             {t('tile.register.hint')}
           </Text>
         </View>
-        <Icon source="chevron-right" size={26} {...ink} />
       </View>
     </Card>
   );
@@ -55,7 +54,7 @@ export function Tiles(): ReactElement {
     <View style={styles.grid}>
       {tiles.map(([name, icon, open]) => (
         <Card key={name} onPress={open} style={[styles.tile, {flexBasis: 138 * fontScale}]}>
-          <Icon source={icon} size={28} color={colors.primary} />
+          <Icon name={icon} size={28} color={colors.primary} />
           <View>
             <Text variant="titleSmall">{t(`tile.${name}.title`)}</Text>
             <Muted variant="bodySmall">{t(`tile.${name}.hint`)}</Muted>

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, TouchableRipple} from 'react-native-paper';
+import {Text, TouchableRipple} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 
 import {announcementClosed, selectAnnounced} from './pushSlice';
 import {describePush} from './showPush';
 import {IconAction} from '../../components/IconAction';
 import {layout, touchTarget} from '../../components/layout';
+import {Icon} from '../../device/Icon';
 import {useAppTheme} from '../../utils/appTheme';
 import {useAppNavigation} from '../../utils/routes';
 import {useAppDispatch} from '../../utils/thunks';
@@ -29,7 +30,7 @@ export function Announcement(): ReactElement | null {
       <View style={[layout.column, layout.row, styles.bar]}>
         <TouchableRipple role="button" onPress={open} style={layout.fill}>
           <View style={[layout.row, styles.message]}>
-            <Icon source="bell" size={22} color={ink} />
+            <Icon name="bell" size={22} color={ink} />
             <Text variant="titleSmall" style={[layout.fill, {color: ink}]}>
               {describePush(push, t)}
             </Text>

@@ -55,6 +55,7 @@ export function DayListSheet({
       });
       onClose();
     }),
+    {inSheet: true},
   );
   return (
     <FormProvider {...form}>

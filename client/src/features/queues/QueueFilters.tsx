@@ -8,14 +8,17 @@ import {useCentres} from './useCentres';
 import type {Choosing, QueueFiltering} from './useQueueFilter';
 import {Action} from '../../components/Action';
 import {Choice, Choices, type Option} from '../../components/Choice';
+import {IconAction} from '../../components/IconAction';
 import {Picker} from '../../components/Picker';
 import {SearchBox} from '../../components/SearchBox';
 import {Muted} from '../../components/Words';
 import {layout, useIsDesk} from '../../components/layout';
 import {DayPicker} from '../../device/DayPicker';
+import {api} from '../../utils/api';
 import {useDates} from '../../utils/dates';
 import {selectDistricts} from '../../utils/referenceSlice';
 import {selectUser} from '../../utils/sessionSlice';
+import {useAppDispatch} from '../../utils/thunks';
 
 function Filter({label, children}: {label: string; children: ReactNode}): ReactElement {
   return (
@@ -70,6 +73,7 @@ export function QueueFilters({
   const {chosen, choose, filter} = filtering;
   const {kind} = filter;
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const desk = useIsDesk();
   const districts = useSelector(selectDistricts);
   const statewide = useSelector(selectUser)?.role === 'admin';
@@ -88,11 +92,20 @@ export function QueueFilters({
 
   return (
     <>
-      <SearchBox
-        label={t('queue.search')}
-        value={chosen.search}
-        onChange={search => choose({search})}
-      />
+      <View style={[layout.row, layout.tight]}>
+        <View style={layout.fill}>
+          <SearchBox
+            label={t('queue.search')}
+            value={chosen.search}
+            onChange={search => choose({search})}
+          />
+        </View>
+        <IconAction
+          icon="refresh"
+          label={t('common.refresh')}
+          onPress={() => dispatch(api.util.invalidateTags(['Queue']))}
+        />
+      </View>
       {!filter.q && (
         <>
           <ScrollView

@@ -21,17 +21,14 @@ import {Frame} from '../../components/Screen';
 import {Empty, Pending} from '../../components/States';
 import {layout, useIsDesk} from '../../components/layout';
 import {useMove} from '../../components/useMove';
-import {api} from '../../utils/api';
 import {useDates} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/routes';
-import {useAppDispatch} from '../../utils/thunks';
 
 const doubleTapMs = 600;
 
 export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactElement {
   const {kind} = route.params;
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const dates = useDates();
   const desk = useIsDesk();
   const filtering = useQueueFilter(route.params);
@@ -88,30 +85,25 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
         header={
           <>
             <QueueFilters {...filtering} counts={counts} />
-            <View style={layout.wrap}>
-              {kind === 'test' && total > 0 && (
-                <Action
-                  look="text"
-                  icon="check-all"
-                  label={t('queue.selectAll', {total})}
-                  onPress={selectAll}
-                />
-              )}
-              <View style={layout.fill} />
-              {kind === 'test' && (
+            {kind === 'test' && (
+              <View style={layout.wrap}>
+                {total > 0 && (
+                  <Action
+                    look="text"
+                    icon="check-all"
+                    label={t('queue.selectAll', {total})}
+                    onPress={selectAll}
+                  />
+                )}
+                <View style={layout.fill} />
                 <Action
                   look="text"
                   icon="download"
                   label={t('queue.dayList')}
                   onPress={() => setDayListOpen(true)}
                 />
-              )}
-              <IconAction
-                icon="refresh"
-                label={t('common.refresh')}
-                onPress={() => dispatch(api.util.invalidateTags(['Queue']))}
-              />
-            </View>
+              </View>
+            )}
           </>
         }
         renderItem={row => (
@@ -132,7 +124,7 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
             />
           )
         }
-        end={(!queue.data || queue.hasMore || queue.error !== undefined) && <Pending {...queue} />}
+        end={(queue.loading || queue.error !== undefined) && <Pending {...queue} />}
       />
       {intent && <SingleStepSheet kind={kind} {...intent} onClose={() => setIntent(null)} />}
       {bulk && (

@@ -10,12 +10,12 @@ export interface Queue extends Loadable<QueueRow[]> {
   counts?: QueueCounts;
   /** How many rows match, known when the list holds only open statuses. */
   total?: number;
-  hasMore: boolean;
+  loading: boolean;
   loadMore: () => void;
 }
 
 export function useQueue({filter, statuses}: QueueFiltering): Queue {
-  const {currentData, error, refetch, hasNextPage, fetchNextPage, isFetching} =
+  const {currentData, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage} =
     useQueueInfiniteQuery(filter);
   const {currentData: counts} = useQueueCountsQuery(
     {...filter, status: undefined},
@@ -41,5 +41,13 @@ export function useQueue({filter, statuses}: QueueFiltering): Queue {
   const loadMore = (): void => {
     if (hasNextPage && !isFetching) void fetchNextPage();
   };
-  return {data: rows, error, refetch, counts, total, hasMore: hasNextPage, loadMore};
+  return {
+    data: rows,
+    error,
+    refetch,
+    counts,
+    total,
+    loading: !rows || isFetchingNextPage,
+    loadMore,
+  };
 }

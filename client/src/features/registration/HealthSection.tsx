@@ -2,6 +2,7 @@ import {earliestOnset, symptoms} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import type {RegistrationValues} from './registrationValues';
@@ -44,7 +45,8 @@ export function HealthSection(): ReactElement {
         options={symptoms.map(value => ({value, label: t(`symptom.${value}`)}))}
       />
       {chosen.includes('breathlessness') && <EmergencyNumbers />}
-      {(chosen.length > 0 || onsetDate) && (
+      {/* Always mounted, since faults are visited in the order in which their fields mounted. */}
+      <View style={chosen.length === 0 && !onsetDate && styles.hidden}>
         <DayField
           optional
           name="onsetDate"
@@ -52,8 +54,12 @@ export function HealthSection(): ReactElement {
           min={earliestOnset(today)}
           max={today}
         />
-      )}
+      </View>
       <YesNoField name="contactWithPositive" label={t('field.contactWithPositive')} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: {display: 'none'},
+});

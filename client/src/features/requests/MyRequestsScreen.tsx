@@ -7,12 +7,15 @@ import {shallowEqual, useSelector} from 'react-redux';
 
 import {RequestList} from './RequestList';
 import {Frame} from '../../components/Screen';
+import {columnWidth, useTextWidth} from '../../components/layout';
 import {useAppTheme} from '../../utils/appTheme';
 import {selectMyList, selectUnseenIds} from '../../utils/myRequestsSlice';
 import type {ScreenProps} from '../../utils/routes';
 import type {SharedState} from '../../utils/thunks';
 
 const Tabs = createMaterialTopTabNavigator<Record<RequestKind, undefined>>();
+
+const threeTabsWidth = 340;
 
 function selectUnseenCounts(state: SharedState): number[] {
   const unseen = selectUnseenIds(state);
@@ -25,17 +28,20 @@ export function MyRequestsScreen({route}: ScreenProps<'MyRequests'>): ReactEleme
   const {t} = useTranslation();
   const {colors, fonts} = useAppTheme();
   const unseenCounts = useSelector(selectUnseenCounts, shallowEqual);
+  const cramped = useTextWidth() < threeTabsWidth;
   return (
     <Frame>
       <Tabs.Navigator
         initialRouteName={route.params?.kind}
         backBehavior="none"
+        style={styles.tabs}
         screenOptions={{
           lazy: true,
           tabBarActiveTintColor: colors.primary,
           tabBarInactiveTintColor: colors.onSurfaceVariant,
           tabBarLabelStyle: fonts.labelLarge,
-          tabBarItemStyle: styles.tab,
+          tabBarScrollEnabled: cramped,
+          tabBarItemStyle: cramped ? styles.looseTab : styles.tab,
         }}>
         {requestKinds.map((kind, index) => {
           const count = unseenCounts[index] ?? 0;
@@ -56,5 +62,7 @@ export function MyRequestsScreen({route}: ScreenProps<'MyRequests'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  looseTab: {width: 'auto', paddingHorizontal: 16},
+  tabs: {width: '100%', maxWidth: columnWidth, alignSelf: 'center'},
   tab: {paddingHorizontal: 2},
 });
