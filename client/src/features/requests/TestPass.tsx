@@ -26,7 +26,7 @@ export function TestPass({test, day}: {test: Registration; day: Day}): ReactElem
         <Text variant="titleSmall" style={ink}>
           {t('pass.day')}
         </Text>
-        <Text variant="headlineMedium" style={[layout.strong, ink]}>
+        <Text variant="headlineMedium" maxFontSizeMultiplier={1.8} style={[layout.strong, ink]}>
           {dates.day(day)}
         </Text>
         {day !== test.preferredDate && (
