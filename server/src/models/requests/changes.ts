@@ -84,14 +84,18 @@ const statements = forEachKind(kind => {
 });
 
 function nextRecord({clock}: Store, {record, set, at}: Change): object {
-  const {id, version, status, clockMoveAt, slotDate, photoKey, endDate} = {
-    ...(record as Stored & {photoKey?: string; endDate?: Day}),
-    ...set,
-  };
-  const next = {id, version: version + 1, status, clockMoveAt, slotDate, photoKey};
-  if (status === record.status) return next;
-  const dueMs = clockMoveDueMs({status, endDate}, Date.parse(at), clock.startOfDayMs);
-  return {...next, clockMoveAt: dueMs && toIso(dueMs)};
+  const {id, version, status, clockMoveAt, slotDate, photoKey, endDate} = record as Stored &
+    Change['set'] & {endDate?: Day};
+  const next = {id, version: version + 1, status, clockMoveAt, slotDate, photoKey, ...set};
+  if (next.status !== status) {
+    const dueMs = clockMoveDueMs(
+      {status: next.status, endDate},
+      Date.parse(at),
+      clock.startOfDayMs,
+    );
+    next.clockMoveAt = dueMs === null ? null : toIso(dueMs);
+  }
+  return next;
 }
 
 function rowsFor(
@@ -108,20 +112,19 @@ function rowsFor(
     alerts: [] as (typeof smsAlerts.$inferInsert)[],
   };
   for (const {record, at, event, push, alert, tally} of changes) {
-    const {id, userId, ref} = record;
+    const {id: entityId, userId, ref} = record;
     const account = accounts.get(userId) as Account;
     const accountVersion = ++account.version;
     account.tally = tally ?? account.tally;
-    const subject = {entityType, entityId: id, at};
-    if (event) rows.events.push({...event, ...subject, version: record.version + 1});
+    if (event) rows.events.push({entityType, entityId, at, version: record.version + 1, ...event});
     if (push) {
       const {from, to, slotDate} = event ?? {};
-      const address = {id: randomUUID(), userId, accountVersion};
-      rows.pushes.push({...address, ...subject, kind: push, ref, from, to, slotDate});
+      const news = {entityType, entityId, at, kind: push, ref, from, to, slotDate};
+      rows.pushes.push({id: randomUUID(), userId, accountVersion, ...news});
     }
     if (alert && store.smsAlerts) {
       const dueAt = toIso(Date.parse(at) + alertAfterMs);
-      rows.alerts.push({registrationId: id, userId, accountVersion, dueAt, tries: 0});
+      rows.alerts.push({registrationId: entityId, userId, accountVersion, dueAt, tries: 0});
     }
   }
   return Object.fromEntries(

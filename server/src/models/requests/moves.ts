@@ -47,7 +47,7 @@ function planOf(
   today: Day,
 ): Plan {
   if ('facility' in record) {
-    const test = {...record, centreActive: record.facility.active};
+    const test = {centreActive: record.facility.active, ...record};
     return planTestChange(test, asked as TestChange, movers, today);
   }
   const status = asked.status ?? record.status;
