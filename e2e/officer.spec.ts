@@ -90,3 +90,14 @@ test('signing out in one tab leaves nothing in another, or in storage', async ({
     /Kiran|Asha|9000000002/,
   );
 });
+
+test('the space bar ticks a row and chooses a status', async ({openApp, server, state}) => {
+  const {ref} = await state.register('Anu');
+  const page = await openApp(server.url, desk, mobiles.officer);
+  await press(page, /^Test registrations/);
+
+  await page.getByRole('checkbox', {name: `Select ${ref}`}).press('Space');
+  await expect(text(page, '1 selected')).toBeVisible();
+  await option(page, 'Closed').press('Space');
+  await expect(option(page, 'Closed')).toBeChecked();
+});

@@ -4,6 +4,7 @@ import {Text, TouchableRipple} from 'react-native-paper';
 
 import {layout, radius, touchTarget, useTextWidth} from './layout';
 import {Icon} from '../device/Icon';
+import {pressedBySpaceBar} from '../device/spaceBar';
 import {useAppTheme} from '../utils/appTheme';
 
 export interface Option<Value> {
@@ -30,6 +31,7 @@ export function Choice({role, label, detail, chosen, onPress, style}: ChoiceProp
       aria-checked={chosen}
       borderless
       onPress={onPress}
+      {...pressedBySpaceBar(onPress)}
       style={[
         styles.chip,
         chosen

@@ -4,6 +4,7 @@ import {TouchableRipple} from 'react-native-paper';
 
 import {touchTarget} from './layout';
 import {Icon, type IconName} from '../device/Icon';
+import {pressedBySpaceBar} from '../device/spaceBar';
 import {useAppTheme} from '../utils/appTheme';
 
 interface Props {
@@ -24,6 +25,7 @@ export function IconAction({icon, label, onPress, colour, checked}: Props): Reac
       aria-checked={checked}
       borderless
       onPress={() => void onPress()}
+      {...(checked !== undefined && pressedBySpaceBar(onPress))}
       style={styles.target}>
       <Icon name={icon} size={24} color={colour ?? colors.primary} />
     </TouchableRipple>
