@@ -10,7 +10,8 @@ import {
 import {sql} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 
-import {forEachKind, recordColumns, requestTables, type Stored} from './tables';
+import {standingColumns, type Standing} from './standings';
+import {forEachKind, requestTables} from './tables';
 import {toIso} from '../../db/columns';
 import type {Db} from '../../db/database';
 import {users} from '../../db/schema/accounts';
@@ -30,7 +31,7 @@ type EventRow = typeof statusEvents.$inferInsert;
 
 /** One step in a request's life. Each raises its version and its account's. */
 export interface Change {
-  record: Stored;
+  record: Standing;
   at: string;
   set?: {status?: Status; slotDate?: Day | null; photoKey?: string};
   event?: Omit<EventRow, 'entityType' | 'entityId' | 'version' | 'at'>;
@@ -41,7 +42,7 @@ export interface Change {
 }
 
 export type Decide<Kind extends RequestKind> = (
-  records: Stored<Kind>[],
+  records: Standing<Kind>[],
   locked: {tx: Db; accounts: Map<string, Account>},
 ) => Change[] | Promise<Change[]>;
 
@@ -60,7 +61,7 @@ const statements = forEachKind(kind => {
     ),
     read: prepared<{records: unknown[]}>(
       `read_${kind}_records`,
-      sql`select ${jsonRows(sql`select ${recordColumns(kind)} ${chosen} order by arrival`)} as records`,
+      sql`select ${jsonRows(sql`select ${standingColumns(kind)} ${chosen} order by arrival`)} as records`,
     ),
     write: prepared(
       `write_${kind}_changes`,
@@ -84,7 +85,7 @@ const statements = forEachKind(kind => {
 });
 
 function nextRecord({clock}: Store, {record, set, at}: Change): object {
-  const {id, version, status, clockMoveAt, slotDate, photoKey, endDate} = record as Stored &
+  const {id, version, status, clockMoveAt, slotDate, photoKey, endDate} = record as Standing &
     Change['set'] & {endDate?: Day};
   const next = {id, version: version + 1, status, clockMoveAt, slotDate, photoKey, ...set};
   if (next.status !== status) {
@@ -146,7 +147,7 @@ export async function changeRequests<Kind extends RequestKind>(
   const changedUserIds = await store.transaction(async tx => {
     const accounts = new Map((await lock(tx, {ids})).map(account => [account.id, account]));
     const {records} = onlyRow(await read(tx, {ids}));
-    const changes = await decide(records as Stored<Kind>[], {tx, accounts});
+    const changes = await decide(records as Standing<Kind>[], {tx, accounts});
     const userIds = changes.map(({record}) => record.userId);
     if (changes.length > 0)
       await write(tx, {ids, userIds, ...rowsFor(store, kind, changes, accounts)});

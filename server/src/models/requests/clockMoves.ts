@@ -2,7 +2,8 @@ import {bulkLimit, nextStatuses, type RequestKind} from '@covid-health/domain';
 import {sql, type SQL} from 'drizzle-orm';
 
 import {changeRequests, type Change} from './changes';
-import {requestTables, type Stored} from './tables';
+import type {Standing} from './standings';
+import {requestTables} from './tables';
 import {rowsOf} from '../../db/statements';
 import {asked} from '../sessions';
 import type {Store} from '../store';
@@ -18,7 +19,7 @@ export const owedClockMoveColumn = sql`${sql.join(
   sql` or `,
 )} as "isOwedClockMove"`;
 
-function dueChange(kind: RequestKind, record: Stored, nowMs: number): Change[] {
+function dueChange(kind: RequestKind, record: Standing, nowMs: number): Change[] {
   const {status: from, clockMoveAt: at} = record;
   const [to] = nextStatuses(kind, from, ['clock']);
   // Another server may have made the move since it was found.

@@ -21,7 +21,7 @@ import {
 import {changeRequests, type Change} from './changes';
 import {makeClockMoveOf} from './clockMoves';
 import {readRequest} from './details';
-import type {Stored} from './tables';
+import type {Standing} from './standings';
 import type {Moment} from '../../clock';
 import {Refusal, found, invalid} from '../../refusal';
 import type {Store} from '../store';
@@ -41,15 +41,12 @@ export function authorOf(caller: Actor, movers: Mover[]): {byUserId: string; byR
 
 function planOf(
   kind: RequestKind,
-  record: Stored,
+  record: Standing,
   asked: AskedMove,
   movers: Mover[],
   today: Day,
 ): Plan {
-  if ('facility' in record) {
-    const test = {centreActive: record.facility.active, ...record};
-    return planTestChange(test, asked as TestChange, movers, today);
-  }
+  if ('centreActive' in record) return planTestChange(record, asked as TestChange, movers, today);
   const status = asked.status ?? record.status;
   const code = refusalOfMove(kind, record.status, status, movers);
   return code ? {outcome: 'refused', code} : {outcome: 'status', status};
@@ -58,7 +55,7 @@ function planOf(
 function decideMove(
   caller: Actor,
   kind: RequestKind,
-  record: Stored,
+  record: Standing,
   asked: AskedMove,
   now: Moment,
 ): Change[] | Refused {
@@ -110,6 +107,7 @@ export async function moveTests(
 ): Promise<BulkResult> {
   const now = store.clock.now();
   if ((asked.slotDate ?? now.today) < now.today) throw invalid([faultAt('slotDate', 'day_past')]);
+  const {status, note} = asked;
   const versions = new Map(
     Object.entries(ifVersions ?? {}).map(([id, version]) => [id.toLowerCase(), version]),
   );
@@ -118,7 +116,7 @@ export async function moveTests(
     tests.flatMap(test => {
       const slotDate = asked.slotDate ?? defaultSlot(test, now.today);
       const ifVersion = versions.get(test.id) ?? asked.ifVersion;
-      const decision = decideMove(caller, 'test', test, {...asked, slotDate, ifVersion}, now);
+      const decision = decideMove(caller, 'test', test, {status, note, slotDate, ifVersion}, now);
       refusals.set(test.id, Array.isArray(decision) ? null : decision.code);
       return Array.isArray(decision) ? decision : [];
     }),

@@ -9,7 +9,10 @@ import {requireMovers} from '../scope';
 import type {Caller} from '../sessions';
 import type {Store} from '../store';
 
-function requireRoomForPhoto(caller: Actor, ticket: Ticket): void {
+function requireRoomForPhoto(
+  caller: Actor,
+  ticket: Pick<Ticket, 'userId' | 'districtId' | 'status'>,
+): void {
   if (!requireMovers(caller, ticket).includes('owner')) throw new Refusal('forbidden');
   if (!takesAdditions('ticket', ticket.status)) throw new Refusal('wrong_state');
 }

@@ -21,7 +21,7 @@ import {and, sql, type SQL} from 'drizzle-orm';
 
 import {makeClockMoves} from './clockMoves';
 import {mobileColumn, recordColumns, requestTables, withUtcCreation, type Stored} from './tables';
-import {jsonRows, onlyRow, rowsOf} from '../../db/statements';
+import {onlyRow, rowsOf} from '../../db/statements';
 import {districtInScope, type Place} from '../scope';
 import type {Store} from '../store';
 
@@ -80,12 +80,7 @@ export async function readQueue<Kind extends RequestKind>(
     from (select * from (${sql.join(perStatus, sql` union all `)}) merged ${firstRows}) chosen
       join ${requestTables[kind]} request using (status, arrival)
     order by arrival`;
-  const {rows} = onlyRow(
-    await rowsOf<{rows: (QueueRow<Kind> & Stored)[]}>(
-      store.db,
-      sql`select ${jsonRows(page)} as rows`,
-    ),
-  );
+  const rows = await rowsOf<QueueRow<Kind> & Stored>(store.db, page);
   const items = rows.slice(0, limit).map(withUtcCreation);
   return {items, next: rows.length > limit ? String(items.at(-1)?.arrival) : null};
 }
