@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {json} from 'node:stream/consumers';
+import {setImmediate} from 'node:timers/promises';
 import {afterAll, beforeAll, beforeEach} from 'vitest';
 
 import {Client} from './client';
@@ -37,6 +38,9 @@ export function setUpSmsGateway() {
   const http = createServer(async (request, response) => {
     const {mood} = gateway;
     const sent = (await json(request).catch(() => null)) as Text;
+    // A send that timed out may be read only after the mood has changed. Its hang-up follows it.
+    await setImmediate().then(() => setImmediate());
+    if (!request.socket.readable) return;
     if (mood === 'down') request.socket.destroy();
     if (mood === 'refusing') response.writeHead(402).end();
     if (mood === 'redirecting') response.writeHead(302, {location: '/elsewhere'}).end();
