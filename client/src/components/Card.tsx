@@ -31,6 +31,6 @@ export function Card({children, onPress, style, bare}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {borderRadius: radius, borderWidth: 1, overflow: 'hidden'},
+  card: {borderRadius: radius, borderWidth: 1},
   content: {padding: gutter, gap: 8},
 });

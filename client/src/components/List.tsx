@@ -33,6 +33,8 @@ export function List<Item extends {id: string}>(props: Props<Item>): ReactElemen
       }
       ListEmptyComponent={<View style={column}>{empty}</View>}
       ListFooterComponent={<View style={[column, styles.end]}>{end}</View>}
+      // As on phones. The web's default is twice this, and a browser paints every mounted row.
+      drawDistance={250}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
     />

@@ -19,6 +19,7 @@ export function useIsDesk(): boolean {
 
 export const layout = StyleSheet.create({
   fill: {flex: 1},
+  clipped: {overflow: 'hidden'},
   shrink: {flexShrink: 1},
   column: {width: '100%', maxWidth: columnWidth, alignSelf: 'center', paddingHorizontal: gutter},
   wideColumn: {width: '100%', maxWidth: 1200, alignSelf: 'center', paddingHorizontal: gutter},

@@ -45,7 +45,7 @@ export function FaqsScreen(): ReactElement {
       renderItem={({id, category, question, answer, opensCategory}) => (
         <View style={layout.snug}>
           {opensCategory && <Heading style={styles.category}>{category}</Heading>}
-          <Card bare>
+          <Card bare style={layout.clipped}>
             <TouchableRipple
               role="button"
               aria-expanded={expanded[id] ?? false}

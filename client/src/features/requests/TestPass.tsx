@@ -21,7 +21,7 @@ export function TestPass({test, day}: {test: Registration; day: Day}): ReactElem
   const dates = useDates();
   const ink = {color: colors.onPrimary};
   return (
-    <Card bare>
+    <Card bare style={layout.clipped}>
       <View style={[styles.part, {backgroundColor: colors.primary}]}>
         <Text variant="titleSmall" style={ink}>
           {t('pass.day')}
