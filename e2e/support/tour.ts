@@ -89,7 +89,7 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await close();
   await peek(t.status.submitted, 'queue-item', t.queue.reply);
   await back();
-  await peek(t.queue.title.declaration, 'declaration-queue', t.queue.needsReview);
+  await peek(t.queue.title.declaration, 'declaration-queue', /^D-/);
   await peek(t.queue.title.ticket, 'ticket-queue', /^Q-/);
   await pressLast(t.resource.facilities.title);
   await see('facilities', t.manage.seeWaiting);
