@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 
-import {anyDay, faultOf, holds} from './support';
-import {addDays, clockMoveDueMs, dayAt, dayField, dayMs, partsOf} from '../src';
+import {anyDay, errorCodeOf, holds} from './support';
+import {addDays, timedTransitionDueMs, dayAt, dayField, dayMs, partsOf} from '../src';
 
 test("the day at an instant is the one that India's calendar shows", () => {
   const inIndia = new Intl.DateTimeFormat('sv', {timeZone: 'Asia/Kolkata'});
@@ -32,14 +32,14 @@ test("a day's parts are the ones written in it", () => {
 test.each(['2021-02-29', '2021-5-1', '2021-05-10T00:00:00Z', '0000-01-01', 20210510])(
   '%j is not a day',
   day => {
-    expect(faultOf(dayField, day)).toBe('day_format');
+    expect(errorCodeOf(dayField, day)).toBe('day_format');
   },
 );
 
 test('the clock closes a resolved ticket, completes an accepted declaration, and moves nothing else', () => {
   const nowMs = Date.parse('2021-05-10T06:00Z');
-  const due = (request: Parameters<typeof clockMoveDueMs>[0]) =>
-    clockMoveDueMs(request, nowMs, Date.parse);
+  const due = (request: Parameters<typeof timedTransitionDueMs>[0]) =>
+    timedTransitionDueMs(request, nowMs, Date.parse);
   expect(due({status: 'resolved'})).toBe(nowMs + 7 * dayMs);
   expect(due({status: 'accepted', endDate: '2021-05-12'})).toBe(Date.parse('2021-05-13'));
   expect(due({status: 'accepted', endDate: '2021-05-01'})).toBe(nowMs);

@@ -1,21 +1,21 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 
-import {anId, anyDay, faultsIn, holds} from './support';
+import {anId, anyDay, fieldErrorsIn, holds} from './support';
 import {
   addDays,
   bedCountInput,
   bedFreshness,
   bedsInput,
   bookableDays,
-  bulkTestChangeInput,
+  bulkTransitionInput,
   dayMs,
   declarationInputOn,
   facilityInput,
   freeTotal,
   needsReview,
   registrationInputOn,
-  testChangeInput,
+  testTransitionInput,
   ticketInput,
 } from '../src';
 
@@ -50,7 +50,9 @@ describe('a registration', () => {
     [{onsetDate: '2021-05-11'}, 'day_future'],
     [{onsetDate: today, symptoms: []}, 'onset_needs_symptom'],
   ])('with %j has the onset fault %s', (change, onsetDate) => {
-    expect(faultsIn(registrationInputOn(today), {...registration, ...change})).toEqual({onsetDate});
+    expect(fieldErrorsIn(registrationInputOn(today), {...registration, ...change})).toEqual({
+      onsetDate,
+    });
   });
 
   test('keeps each symptom once, in one order', () => {
@@ -69,7 +71,7 @@ describe('a registration', () => {
     });
     holds(
       fc.property(fc.subarray(spoilt), chosen => {
-        const faults = faultsIn(registrationInputOn(today), {
+        const faults = fieldErrorsIn(registrationInputOn(today), {
           ...registration,
           ...Object.fromEntries(chosen),
         });
@@ -86,7 +88,7 @@ test('no value at all makes a schema throw', () => {
     ticketInput,
     facilityInput,
     bedsInput,
-    bulkTestChangeInput,
+    bulkTransitionInput,
   ];
   const anyForm = fc.constantFrom(...schemas).chain(schema => {
     const fields = fc.dictionary(
@@ -97,23 +99,23 @@ test('no value at all makes a schema throw', () => {
   });
   holds(
     fc.property(anyForm, ([schema, form]) => {
-      expect(() => faultsIn(schema, form)).not.toThrow();
+      expect(() => fieldErrorsIn(schema, form)).not.toThrow();
     }),
   );
 });
 
 test('a change to a test needs a status or a day, and a day only when scheduling', () => {
-  expect(faultsIn(testChangeInput, {})).toEqual({status: 'choose'});
-  expect(faultsIn(testChangeInput, {status: 'sampled', slotDate: today})).toEqual({
+  expect(fieldErrorsIn(testTransitionInput, {})).toEqual({status: 'choose'});
+  expect(fieldErrorsIn(testTransitionInput, {status: 'sampled', slotDate: today})).toEqual({
     slotDate: 'slot_unwanted',
   });
-  expect(faultsIn(bulkTestChangeInput, {ids: [], slotDate: today})).toEqual({ids: 'required'});
+  expect(fieldErrorsIn(bulkTransitionInput, {ids: [], slotDate: today})).toEqual({ids: 'required'});
 });
 
 test("a ticket's text has 10 to 1,000 characters, and may have lines", () => {
-  const faultFor = (text: string) => faultsIn(ticketInput, {text}).text;
+  const errorCodeFor = (text: string) => fieldErrorsIn(ticketInput, {text}).text;
   expect(
-    ['😷'.repeat(9), 'One\nand two', '😷'.repeat(1000), 'x'.repeat(1001)].map(faultFor),
+    ['😷'.repeat(9), 'One\nand two', '😷'.repeat(1000), 'x'.repeat(1001)].map(errorCodeFor),
   ).toEqual(['text_too_short', undefined, undefined, 'note_too_long']);
 });
 
@@ -135,7 +137,7 @@ describe('beds', () => {
 
   test('of one type are given once', () => {
     const icu = {bedType: 'icu', total: 1, occupied: 0};
-    expect(faultsIn(bedsInput, {beds: [icu, icu]})).toEqual({beds: 'bed_type_twice'});
+    expect(fieldErrorsIn(bedsInput, {beds: [icu, icu]})).toEqual({beds: 'bed_type_twice'});
   });
 
   test('add up over their types, and are as fresh as the oldest count', () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 
 import {holds} from './support';
-import {addDays, allowanceOf, refusalOfRegistration, tallyAfter, type Status} from '../src';
+import {addDays, allowanceOf, checkRegistration, tallyAfter, type Status} from '../src';
 
 interface Booked {
   personName: string;
@@ -55,7 +55,7 @@ test('a booking is refused exactly when it repeats one, or would pass a limit', 
             open_limit: open.length === 10,
             daily_limit: openToday.length === 3,
           };
-          const code = refusalOfRegistration(booking, booked, today)?.code;
+          const code = checkRegistration(booking, booked, today)?.code;
           expect(code).toBe(Object.entries(reasons).find(([, applies]) => applies)?.[0]);
           expect(allowanceOf(booked, today)).toEqual({
             today,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 
-import {faultOf, holds} from './support';
+import {errorCodeOf, holds} from './support';
 import {matchesSearch, personNameField, readingKey} from '../src';
 
 const names = [
@@ -37,12 +37,14 @@ describe("a person's name", () => {
     [null, 'required'],
     [42, 'invalid'],
   ])('%j is refused as %s', (name, fault) => {
-    expect(faultOf(personNameField, name)).toBe(fault);
+    expect(errorCodeOf(personNameField, name)).toBe(fault);
   });
 
   test('is counted after normalising', () => {
     expect(personNameField.parse('e\u0301'.repeat(60))).toBe('\u00e9'.repeat(60));
-    expect(faultOf(personNameField, `a${'\u0301\u0323'.repeat(100_000)}`)).toBe('name_too_long');
+    expect(errorCodeOf(personNameField, `a${'\u0301\u0323'.repeat(100_000)}`)).toBe(
+      'name_too_long',
+    );
   });
 
   test('that is accepted is accepted again, unchanged', () => {

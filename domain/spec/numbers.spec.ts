@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 
-import {faultOf, holds} from './support';
+import {errorCodeOf, holds} from './support';
 import {
   ageField,
   dialDigits,
   mobileField,
   phoneField,
-  readReference,
+  parseRef,
   readSearch,
-  referenceCount,
-  referenceOf,
+  refCount,
+  formatRef,
   requestKinds,
   signInCodeField,
 } from '../src';
@@ -39,7 +39,7 @@ describe('a mobile', () => {
   test.each(['5000000001', '900000001', '90000000011', '+1 9000000001', '90000o0001'])(
     '%s is refused',
     typed => {
-      expect(faultOf(mobileField, typed)).toBe('mobile_format');
+      expect(errorCodeOf(mobileField, typed)).toBe('mobile_format');
     },
   );
 });
@@ -49,7 +49,7 @@ test('a code keeps its leading zero', () => {
     '012345',
     '012345',
   ]);
-  expect(faultOf(signInCodeField, '12345')).toBe('code_format');
+  expect(errorCodeOf(signInCodeField, '12345')).toBe('code_format');
 });
 
 describe('a phone', () => {
@@ -73,7 +73,7 @@ describe('a phone', () => {
     ['108 102', 'phone_several'],
     ['9000000001 9000000002', 'phone_several'],
   ])('%s is refused as %s', (typed, fault) => {
-    expect(faultOf(phoneField, typed)).toBe(fault);
+    expect(errorCodeOf(phoneField, typed)).toBe(fault);
   });
 });
 
@@ -89,11 +89,11 @@ describe('an age', () => {
   });
 
   test.each([-1, 121, 0.5, '1e1', '0x10', true, [5]])('%j is out of range', age => {
-    expect(faultOf(ageField, age)).toBe('age_range');
+    expect(errorCodeOf(ageField, age)).toBe('age_range');
   });
 
   test.each(['', ' ', null, undefined])('%j is not 0', age => {
-    expect(faultOf(ageField, age)).toBe('required');
+    expect(errorCodeOf(ageField, age)).toBe('required');
   });
 });
 
@@ -103,10 +103,10 @@ describe('a reference', () => {
     holds(
       fc.property(
         fc.constantFrom(...requestKinds),
-        fc.nat(referenceCount - 1),
+        fc.nat(refCount - 1),
         gap,
         (kind, number, between) => {
-          const ref = referenceOf(kind, number);
+          const ref = formatRef(kind, number);
           for (const typed of [ref.toLowerCase().replaceAll('-', between), ref.slice(2)]) {
             expect(readSearch(kind, typed)).toEqual({by: 'ref', value: ref});
           }
@@ -116,6 +116,6 @@ describe('a reference', () => {
   });
 
   test("of another kind is not this kind's", () => {
-    expect(readReference('test', referenceOf('ticket', 7))).toBeNull();
+    expect(parseRef('test', formatRef('ticket', 7))).toBeNull();
   });
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type * as z from 'zod';
 
-import {addDays, faultsOf} from '../src';
+import {addDays, fieldErrorsOf} from '../src';
 
 export function holds<Values extends [unknown, ...unknown[]]>(property: fc.IProperty<Values>) {
   fc.assert(property, {seed: 2021, numRuns: 300});
@@ -10,13 +10,13 @@ export function holds<Values extends [unknown, ...unknown[]]>(property: fc.IProp
 export const anyDay = fc.nat(3000).map(count => addDays('2020-01-01', count));
 
 /** The faults as `{field: code}`. A lone field's is under ''. */
-export function faultsIn(schema: z.ZodType, value: unknown) {
-  const faults = faultsOf(schema.safeParse(value).error?.issues ?? []);
+export function fieldErrorsIn(schema: z.ZodType, value: unknown) {
+  const faults = fieldErrorsOf(schema.safeParse(value).error?.issues ?? []);
   return Object.fromEntries(faults.map(({field, code}) => [field, code]));
 }
 
-export function faultOf(field: z.ZodType, value: unknown) {
-  return faultsIn(field, value)[''];
+export function errorCodeOf(field: z.ZodType, value: unknown) {
+  return fieldErrorsIn(field, value)[''];
 }
 
 export const anId = '0b9f6c1e-7d2a-4c3b-9e8f-1a2b3c4d5e6f';

@@ -1,5 +1,5 @@
 import type {User} from './account';
-import type {Mover, RequestKind} from './moves';
+import type {ActorRole, RequestKind} from './transitions';
 
 export type Actor = Pick<User, 'id' | 'role' | 'officerDistrictId'>;
 
@@ -10,13 +10,16 @@ export function managesDistrict(actor: Actor, districtId: string): boolean {
 }
 
 /** Empty for someone who may not even see the request. */
-export function moversOf(actor: Actor, request: {userId: string; districtId: string}): Mover[] {
-  const movers: Mover[] = request.userId === actor.id ? ['owner'] : [];
-  return managesDistrict(actor, request.districtId) ? [...movers, 'staff'] : movers;
+export function actorRolesOf(
+  actor: Actor,
+  request: {userId: string; districtId: string},
+): ActorRole[] {
+  const actorRoles: ActorRole[] = request.userId === actor.id ? ['owner'] : [];
+  return managesDistrict(actor, request.districtId) ? [...actorRoles, 'staff'] : actorRoles;
 }
 
-export function mayReply(kind: RequestKind, movers: readonly Mover[]): boolean {
-  return movers.includes('staff') || (kind === 'ticket' && movers.includes('owner'));
+export function mayReply(kind: RequestKind, actorRoles: readonly ActorRole[]): boolean {
+  return actorRoles.includes('staff') || (kind === 'ticket' && actorRoles.includes('owner'));
 }
 
 /** Whether it still takes replies and a photo. */

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import type {Day} from './calendar';
-import {isOpen, type Status} from './moves';
 import {readingKey} from './names';
+import {isOpen, type Status} from './transitions';
 
 export const dailyLimit = 3;
 export const openLimit = 10;
@@ -49,15 +49,15 @@ export function isSamePerson(one: Person, other: Person): boolean {
   return one.age === other.age && readingKey(one.personName) === readingKey(other.personName);
 }
 
-export type RegistrationRefusal<Earlier> =
+export type RegistrationError<Earlier> =
   {code: 'duplicate'; earlier: Earlier} | {code: 'open_limit' | 'daily_limit'};
 
 /** `earlier` are the same account's registrations: two accounts never collide. */
-export function refusalOfRegistration<Earlier extends Counted & Booking>(
+export function checkRegistration<Earlier extends Counted & Booking>(
   booking: Booking,
   earlier: readonly Earlier[],
   today: Day,
-): RegistrationRefusal<Earlier> | null {
+): RegistrationError<Earlier> | null {
   const twin = earlier.find(
     other =>
       other.status !== 'cancelled' &&

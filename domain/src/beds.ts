@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import {dayMs, minuteMs} from './calendar';
-import {raising, raisingAt} from './faults';
+import {withCode, withCodeAt} from './fieldErrors';
 import {listOf, oneOf, wholeNumber} from './fields';
 
 export const bedTypes = ['general', 'oxygen', 'icu'] as const;
@@ -13,12 +13,12 @@ export const bedCountInput = z
   .object({bedType: oneOf(bedTypes), total: bedNumber, occupied: bedNumber})
   .refine(
     ({total, occupied}) => occupied <= total,
-    raisingAt('occupied', 'occupied_over_total', ['total']),
+    withCodeAt('occupied', 'occupied_over_total', ['total']),
   );
 
 export const bedListField = listOf(bedCountInput, bedTypes.length, 'bed_type_twice').refine(
   beds => new Set(beds.map(bed => bed.bedType)).size === beds.length,
-  raising('bed_type_twice'),
+  withCode('bed_type_twice'),
 );
 
 export const bedsInput = z.object({beds: bedListField});

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import {raising, raisingUnlessEmpty} from './faults';
+import {withCode, withCodeUnlessEmpty} from './fieldErrors';
 
 /** `YYYY-MM-DD` in the state's time zone. Days compare correctly as strings. */
 export type Day = string;
@@ -10,8 +10,8 @@ export const hourMs = 60 * minuteMs;
 export const dayMs = 24 * hourMs;
 
 export const dayField = z.iso
-  .date(raisingUnlessEmpty('day_format', 'choose'))
-  .refine(day => day >= '1900', raising('day_format'));
+  .date(withCodeUnlessEmpty('day_format', 'choose'))
+  .refine(day => day >= '1900', withCode('day_format'));
 
 /** The calendar day at an instant, in a place that many minutes ahead of UTC. */
 export function dayAt(instantMs: number, utcOffsetMinutes: number): Day {

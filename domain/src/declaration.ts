@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
 import {addDays, dayField, type Day} from './calendar';
-import {raising, raisingAt} from './faults';
+import {withCode, withCodeAt} from './fieldErrors';
 import {addressField, ageField, idField, line, oneOf, someOf, yesNoField} from './fields';
-import {statuses} from './moves';
 import {personNameField} from './names';
 import {mobileField} from './phones';
-import {changeFields, requestSchema} from './request';
+import {transitionFields, requestSchema} from './request';
+import {statuses} from './transitions';
 
 export const comorbidities = [
   'diabetes',
@@ -37,18 +37,20 @@ export const declarationFields = z.object({
   caregiverMobile: mobileField,
   separateRoom: yesNoField,
   comorbidities: someOf(comorbidities),
-  consent: z.literal(true, raising('consent_needed')),
+  consent: z.literal(true, withCode('consent_needed')),
 });
 export type DeclarationInput = z.output<typeof declarationFields>;
 
 export function declarationInputOn(today: Day): typeof declarationFields {
   const firstDay = earliestPositiveDate(today);
   return declarationFields
-    .refine(form => form.positiveDate <= today, raisingAt('positiveDate', 'day_future'))
-    .refine(form => form.positiveDate >= firstDay, raisingAt('positiveDate', 'positive_too_old'));
+    .refine(form => form.positiveDate <= today, withCodeAt('positiveDate', 'day_future'))
+    .refine(form => form.positiveDate >= firstDay, withCodeAt('positiveDate', 'positive_too_old'));
 }
 
-export const declarationChangeInput = changeFields.extend({status: oneOf(statuses.declaration)});
+export const declarationTransitionInput = transitionFields.extend({
+  status: oneOf(statuses.declaration),
+});
 
 export function isolationEnd(positiveDate: Day, isolationDays: number): Day {
   return addDays(positiveDate, isolationDays);

@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
 import {bedCountSchema, bedListField} from './beds';
-import {raisingAt, type FaultCode} from './faults';
+import {withCodeAt, type FieldErrorCode} from './fieldErrors';
 import {addressField, decimalNumber, idField, oneOf, titleField, yesNoField} from './fields';
 import {phoneField} from './phones';
 
 export const facilityTypes = ['test', 'ccc', 'dchc'] as const;
 export type FacilityType = (typeof facilityTypes)[number];
 
-export function bedListFault(type: FacilityType, count: number): FaultCode | null {
+export function bedListError(type: FacilityType, count: number): FieldErrorCode | null {
   if (type === 'test') return count > 0 ? 'beds_unwanted' : null;
   return count === 0 ? 'beds_needed' : null;
 }
@@ -27,10 +27,10 @@ export const facilityFields = z.object({
 });
 
 export const facilityInput = facilityFields.check(
-  ...(['beds_needed', 'beds_unwanted'] as const).map(fault =>
+  ...(['beds_needed', 'beds_unwanted'] as const).map(code =>
     z.refine<z.output<typeof facilityFields>>(
-      ({type, beds}) => bedListFault(type, beds?.length ?? 0) !== fault,
-      raisingAt('beds', fault, ['type']),
+      ({type, beds}) => bedListError(type, beds?.length ?? 0) !== code,
+      withCodeAt('beds', code, ['type']),
     ),
   ),
 );

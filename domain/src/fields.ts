@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import {toAsciiDigits, withoutInvisibles} from './digits';
-import {raising, raisingUnlessEmpty, type FaultCode} from './faults';
+import {withCode, withCodeUnlessEmpty, type FieldErrorCode} from './fieldErrors';
 
 export type Typed = z.ZodType<string, string>;
 export type TypedNumber = z.ZodType<number, number | string>;
@@ -18,37 +18,37 @@ export function codePoints(text: string): number {
 }
 
 export function typedText(): z.ZodString {
-  return z.string(raisingUnlessEmpty('invalid'));
+  return z.string(withCodeUnlessEmpty('invalid'));
 }
 
-function text(max: number, tooLong: FaultCode): z.ZodString {
+function text(max: number, tooLong: FieldErrorCode): z.ZodString {
   return (
     typedText()
       .trim()
       // Normalising a long run of combining marks takes quadratic time, so what is sure to be
       // refused is cut short first.
       .overwrite(value => value.slice(0, max * 8 + 8).normalize('NFC'))
-      .refine(value => codePoints(value) <= max, raising(tooLong))
-      .refine(value => withoutInvisibles(value).trim() !== '', raising('required'))
+      .refine(value => codePoints(value) <= max, withCode(tooLong))
+      .refine(value => withoutInvisibles(value).trim() !== '', withCode('required'))
   );
 }
 
-export function line(max: number, tooLong: FaultCode = 'too_long'): z.ZodString {
+export function line(max: number, tooLong: FieldErrorCode = 'too_long'): z.ZodString {
   return text(max, tooLong).refine(
     value => !unsafeInLine.test(value),
-    raising('control_characters'),
+    withCode('control_characters'),
   );
 }
 
-export function paragraph(max: number, tooLong: FaultCode = 'too_long'): z.ZodString {
-  return text(max, tooLong).refine(isSafeParagraph, raising('control_characters'));
+export function paragraph(max: number, tooLong: FieldErrorCode = 'too_long'): z.ZodString {
+  return text(max, tooLong).refine(isSafeParagraph, withCode('control_characters'));
 }
 
 export const titleField = line(150, 'title_too_long');
 export const addressField = paragraph(500);
 export const noteField = paragraph(1000, 'note_too_long');
 
-function typedNumber(shape: RegExp, min: number, max: number, fault: FaultCode): TypedNumber {
+function typedNumber(shape: RegExp, min: number, max: number, code: FieldErrorCode): TypedNumber {
   const read = (value: number | string): number => {
     const typed = toAsciiDigits(withoutInvisibles(String(value)))
       .trim()
@@ -56,41 +56,41 @@ function typedNumber(shape: RegExp, min: number, max: number, fault: FaultCode):
     return shape.test(typed) ? Number(typed.replace(/,/g, '')) : NaN;
   };
   return z
-    .union([z.number(), z.string()], raisingUnlessEmpty(fault))
-    .refine(value => String(value).trim() !== '', raising('required'))
-    .refine(value => read(value) >= min && read(value) <= max, raising(fault))
+    .union([z.number(), z.string()], withCodeUnlessEmpty(code))
+    .refine(value => String(value).trim() !== '', withCode('required'))
+    .refine(value => read(value) >= min && read(value) <= max, withCode(code))
     .transform(read);
 }
 
 /** A JSON number, or one as typed in any Indian script. Empty is never 0. */
-export function wholeNumber(min: number, max: number, fault: FaultCode): TypedNumber {
-  return typedNumber(/^(\d+|[1-9],\d{3})$/, min, max, fault);
+export function wholeNumber(min: number, max: number, code: FieldErrorCode): TypedNumber {
+  return typedNumber(/^(\d+|[1-9],\d{3})$/, min, max, code);
 }
 
-export function decimalNumber(min: number, max: number, fault: FaultCode): TypedNumber {
-  return typedNumber(/^[+-]?\d+(\.\d+)?(e-\d+)?$/, min, max, fault);
+export function decimalNumber(min: number, max: number, code: FieldErrorCode): TypedNumber {
+  return typedNumber(/^[+-]?\d+(\.\d+)?(e-\d+)?$/, min, max, code);
 }
 
 export const ageField = wholeNumber(0, 120, 'age_range');
 export const orderField = wholeNumber(0, 9999, 'order_range');
-export const idField = z.guid(raisingUnlessEmpty('invalid', 'choose')).toLowerCase();
-export const yesNoField = z.boolean(raisingUnlessEmpty('invalid', 'choose'));
+export const idField = z.guid(withCodeUnlessEmpty('invalid', 'choose')).toLowerCase();
+export const yesNoField = z.boolean(withCodeUnlessEmpty('invalid', 'choose'));
 
 export function oneOf<const Value extends string>(
   values: readonly Value[],
 ): z.ZodEnum<{[Key in Value]: Key}> {
-  return z.enum(values, raisingUnlessEmpty('invalid', 'choose'));
+  return z.enum(values, withCodeUnlessEmpty('invalid', 'choose'));
 }
 
 /** An overlong list is refused without checking all of its items. */
 export function listOf<Item extends z.ZodType>(
   item: Item,
   max: number,
-  tooMany: FaultCode = 'too_many',
+  tooMany: FieldErrorCode = 'too_many',
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> {
   return z.preprocess(
     (list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
-    z.array(item, raisingUnlessEmpty('invalid')).max(max, raising(tooMany)),
+    z.array(item, withCodeUnlessEmpty('invalid')).max(max, withCode(tooMany)),
   );
 }
 
@@ -98,7 +98,7 @@ export function listOf<Item extends z.ZodType>(
 export function someOf<const Value extends string>(
   values: readonly Value[],
 ): z.ZodType<Value[], Value[]> {
-  const item: z.ZodType<Value, Value> = z.enum(values, raising('invalid'));
+  const item: z.ZodType<Value, Value> = z.enum(values, withCode('invalid'));
   return listOf(item, values.length * 4).transform(chosen =>
     values.filter(value => chosen.includes(value)),
   );

@@ -1,5 +1,5 @@
 import {toAsciiDigits, withoutInvisibles} from './digits';
-import {raising} from './faults';
+import {withCode} from './fieldErrors';
 import {codePoints, line} from './fields';
 
 // Letters that keyboards encode in two ways, which Unicode's normal forms leave apart.
@@ -37,5 +37,5 @@ export function matchesSearch(search: string, ...texts: string[]): boolean {
 }
 
 export const personNameField = line(60, 'name_too_long')
-  .refine(name => codePoints(withoutInvisibles(name)) >= 2, raising('name_too_short'))
-  .refine(name => /\p{L}/u.test(withoutInvisibles(name)), raising('name_needs_letter'));
+  .refine(name => codePoints(withoutInvisibles(name)) >= 2, withCode('name_too_short'))
+  .refine(name => /\p{L}/u.test(withoutInvisibles(name)), withCode('name_needs_letter'));

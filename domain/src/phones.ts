@@ -1,5 +1,5 @@
 import {compactNumber} from './digits';
-import {raising, type FaultCode} from './faults';
+import {withCode, type FieldErrorCode} from './fieldErrors';
 import {line, typedText, type Typed} from './fields';
 
 const longestTyping = 64;
@@ -9,9 +9,9 @@ export function readMobile(typed: string): string | null {
   return /^(?:\+?91|0091)?0?([6-9]\d{9})$/.exec(compactNumber(typed))?.[1] ?? null;
 }
 
-function digitsField(read: (typed: string) => string | null, fault: FaultCode): Typed {
+function digitsField(read: (typed: string) => string | null, code: FieldErrorCode): Typed {
   return typedText()
-    .refine(typed => typed.length <= longestTyping && read(typed) !== null, raising(fault))
+    .refine(typed => typed.length <= longestTyping && read(typed) !== null, withCode(code))
     .transform(typed => read(typed) ?? typed);
 }
 
@@ -47,5 +47,5 @@ function holdsTwoNumbers(typed: string): boolean {
 
 /** One dialable number, kept as typed. */
 export const phoneField = line(longestTyping, 'phone_format')
-  .refine(typed => !holdsTwoNumbers(typed), raising('phone_several'))
-  .refine(isDialable, raising('phone_format'));
+  .refine(typed => !holdsTwoNumbers(typed), withCode('phone_several'))
+  .refine(isDialable, withCode('phone_format'));

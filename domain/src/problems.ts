@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import type {Fault} from './faults';
+import {dailyLimit, openLimit} from './allowance';
+import type {FieldError} from './fieldErrors';
 
 export const problemKinds = {
   unreadable: {status: 400, detail: 'The request could not be read. Send it as JSON.'},
@@ -17,11 +18,11 @@ export const problemKinds = {
   key_reused: {status: 422, detail: 'This Idempotency-Key was already used with another body.'},
   daily_limit: {
     status: 429,
-    detail: 'You have reached the daily limit of 3 registrations. Try again tomorrow.',
+    detail: `You have reached the daily limit of ${dailyLimit} registrations. Try again tomorrow.`,
   },
   open_limit: {
     status: 429,
-    detail: 'You have 10 open registrations. You can add one when one is closed or cancelled.',
+    detail: `You have ${openLimit} open registrations. You can add one when one is closed or cancelled.`,
   },
   resend_limit: {status: 429, detail: 'No more codes can be sent to this number for now.'},
   slow_down: {status: 429, detail: 'There have been too many tries. Wait, then try again.'},
@@ -48,5 +49,5 @@ export const problemSchema = z.object({
 
 export interface Problem extends z.infer<typeof problemSchema> {
   code: ProblemCode;
-  errors?: Fault[];
+  errors?: FieldError[];
 }

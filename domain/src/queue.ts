@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
 import {dayField} from './calendar';
-import {raising} from './faults';
+import {withCode} from './fieldErrors';
 import {blankable, idField, oneOf, someOf, typedText, wholeNumber} from './fields';
-import {statuses, type RequestKind, type Status} from './moves';
 import {readingKey} from './names';
 import {readMobile} from './phones';
-import {readReference} from './references';
+import {parseRef} from './refs';
+import {statuses, type RequestKind, type Status} from './transitions';
 import {maxPageSize} from './views';
 
 export const defaultPageSize = 50;
@@ -17,7 +17,7 @@ export const flagField = blankable(oneOf(['true', 'false']).transform(flag => fl
 export const districtFilter = z.object({districtId: blankable(idField)});
 export const placeFilters = districtFilter.extend({facilityId: blankable(idField)});
 
-const searchFilter = {q: blankable(typedText().max(200, raising('too_long')))};
+const searchFilter = {q: blankable(typedText().max(200, withCode('too_long')))};
 
 export const queueFilters = {
   test: placeFilters.extend({
@@ -44,7 +44,7 @@ export function queueQueryOf(kind: RequestKind): z.ZodType<QueueQuery> {
   return z.object({
     ...queueFilters[kind].shape,
     status: blankable(statusList),
-    cursor: blankable(typedText().regex(/^\d{1,15}$/, raising('invalid'))),
+    cursor: blankable(typedText().regex(/^\d{1,15}$/, withCode('invalid'))),
     limit: blankable(wholeNumber(1, maxPageSize, 'limit_range')),
   });
 }
@@ -58,7 +58,7 @@ export interface Search {
 
 /** Null when the text holds nothing that a reference, a mobile or a name could match. */
 export function readSearch(kind: RequestKind, typed: string): Search | null {
-  const ref = readReference(kind, typed);
+  const ref = parseRef(kind, typed);
   if (ref) return {by: 'ref', value: ref};
   const mobile = readMobile(typed);
   if (mobile) return {by: 'mobile', value: mobile};

@@ -3,11 +3,11 @@ import * as z from 'zod';
 import {genders} from './account';
 import {addDays, dayField, daysFrom, type Day} from './calendar';
 import {centreSchema} from './facility';
-import {raisingAt} from './faults';
+import {withCodeAt} from './fieldErrors';
 import {ageField, blankable, idField, oneOf, someOf, yesNoField} from './fields';
-import {statuses} from './moves';
 import {personNameField} from './names';
 import {requestSchema} from './request';
+import {statuses} from './transitions';
 
 export const relations = ['self', 'family', 'other'] as const;
 
@@ -50,7 +50,7 @@ export const registrationFields = z
   })
   .refine(
     form => !form.onsetDate || form.symptoms.length > 0,
-    raisingAt('onsetDate', 'onset_needs_symptom', ['symptoms']),
+    withCodeAt('onsetDate', 'onset_needs_symptom', ['symptoms']),
   );
 export type RegistrationInput = z.output<typeof registrationFields>;
 
@@ -58,12 +58,12 @@ export function registrationInputOn(today: Day): typeof registrationFields {
   const lastDay = addDays(today, daysAhead);
   const firstOnset = earliestOnset(today);
   return registrationFields
-    .refine(form => form.preferredDate >= today, raisingAt('preferredDate', 'day_past'))
-    .refine(form => form.preferredDate <= lastDay, raisingAt('preferredDate', 'preferred_too_far'))
-    .refine(form => (form.onsetDate ?? today) <= today, raisingAt('onsetDate', 'day_future'))
+    .refine(form => form.preferredDate >= today, withCodeAt('preferredDate', 'day_past'))
+    .refine(form => form.preferredDate <= lastDay, withCodeAt('preferredDate', 'preferred_too_far'))
+    .refine(form => (form.onsetDate ?? today) <= today, withCodeAt('onsetDate', 'day_future'))
     .refine(
       form => (form.onsetDate ?? today) >= firstOnset,
-      raisingAt('onsetDate', 'onset_too_old'),
+      withCodeAt('onsetDate', 'onset_too_old'),
     );
 }
 

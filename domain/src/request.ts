@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
 import {roles} from './account';
-import {raising} from './faults';
+import {withCode} from './fieldErrors';
 import {blankable, noteField} from './fields';
-import {requestKinds} from './moves';
+import {requestKinds} from './transitions';
 
 /** What tests, declarations and tickets have in common. */
 export const requestSchema = z.object({
@@ -15,9 +15,9 @@ export const requestSchema = z.object({
   createdAt: z.string(),
 });
 
-export const versionField = z.int32(raising('invalid')).min(0, raising('invalid'));
+export const versionField = z.int32(withCode('invalid')).min(0, withCode('invalid'));
 
-export const changeFields = z.object({
+export const transitionFields = z.object({
   note: blankable(noteField),
   ifVersion: versionField.nullish(),
 });
@@ -31,7 +31,7 @@ export const timelineEntrySchema = z.object({
   to: z.string().nullable(),
   note: z.string().nullable(),
   slotDate: z.string().nullable(),
-  /** Null for a move made by the clock. */
+  /** Null for a transition made by the clock. */
   byRole: z.enum(roles).nullable(),
   at: z.string(),
 });

@@ -1,27 +1,33 @@
 import * as z from 'zod';
 
 import {dayField, type Day} from './calendar';
-import {faultAt, raising, raisingAt, type Fault} from './faults';
+import {fieldError, withCode, withCodeAt, type FieldError} from './fieldErrors';
 import {blankable, idField, listOf, oneOf} from './fields';
-import {refusalOfMove, statuses, type MoveRefusal, type Mover, type Status} from './moves';
-import {changeFields, versionField} from './request';
+import {transitionFields, versionField} from './request';
+import {
+  checkTransition,
+  statuses,
+  type TransitionErrorCode,
+  type ActorRole,
+  type Status,
+} from './transitions';
 
 export const bulkLimit = 500;
 
-export const testChangeInput = changeFields
+export const testTransitionInput = transitionFields
   .extend({status: oneOf(statuses.test).nullish(), slotDate: blankable(dayField)})
-  .refine(({status, slotDate}) => status ?? slotDate, raisingAt('status', 'choose', ['slotDate']))
+  .refine(({status, slotDate}) => status ?? slotDate, withCodeAt('status', 'choose', ['slotDate']))
   .refine(
     ({status, slotDate}) => !slotDate || !status || status === 'scheduled',
-    raisingAt('slotDate', 'slot_unwanted', ['status']),
+    withCodeAt('slotDate', 'slot_unwanted', ['status']),
   );
-export type TestChange = z.output<typeof testChangeInput>;
+export type TestTransition = z.output<typeof testTransitionInput>;
 
-export const bulkTestChangeInput = testChangeInput.safeExtend({
-  ids: listOf(idField, bulkLimit).refine(ids => ids.length > 0, raising('required')),
-  ifVersions: z.record(z.string(), versionField, raising('invalid')).nullish(),
+export const bulkTransitionInput = testTransitionInput.safeExtend({
+  ids: listOf(idField, bulkLimit).refine(ids => ids.length > 0, withCode('required')),
+  ifVersions: z.record(z.string(), versionField, withCode('invalid')).nullish(),
 });
-export type BulkTestChange = z.output<typeof bulkTestChangeInput>;
+export type BulkTransition = z.output<typeof bulkTransitionInput>;
 
 export const bulkResultSchema = z.object({
   changed: z.array(z.string()),
@@ -51,34 +57,38 @@ export function isOverdue(test: Scheduled, today: Day): boolean {
   return field !== undefined && (test[field] ?? today) < today;
 }
 
-export type TestChangePlan =
+export type TestTransitionPlan =
   | {outcome: 'status' | 'moved'; status: Status<'test'>; slotDate: Day | null}
   | {outcome: 'unchanged'}
-  | {outcome: 'refused'; code: MoveRefusal}
-  | {outcome: 'refused'; code: 'invalid'; fault: Fault};
+  | {outcome: 'refused'; code: TransitionErrorCode}
+  | {outcome: 'refused'; code: 'invalid'; error: FieldError};
 
-function refusalOfNewDay(test: Scheduled, movers: readonly Mover[]): MoveRefusal | null {
-  if (!movers.includes('staff')) return 'forbidden';
+function checkMove(test: Scheduled, actorRoles: readonly ActorRole[]): TransitionErrorCode | null {
+  if (!actorRoles.includes('staff')) return 'forbidden';
   return test.status === 'scheduled' ? null : 'wrong_state';
 }
 
 /** A day with no status moves a scheduled test; it stays scheduled. */
-export function planTestChange(
+export function planTestTransition(
   test: Scheduled & {centreActive: boolean},
-  {status, slotDate}: Pick<TestChange, 'status' | 'slotDate'>,
-  movers: readonly Mover[],
+  {status, slotDate}: Pick<TestTransition, 'status' | 'slotDate'>,
+  actorRoles: readonly ActorRole[],
   today: Day,
-): TestChangePlan {
+): TestTransitionPlan {
   const code = status
-    ? refusalOfMove('test', test.status, status, movers)
-    : refusalOfNewDay(test, movers);
+    ? checkTransition('test', test.status, status, actorRoles)
+    : checkMove(test, actorRoles);
   if (code) return {outcome: 'refused', code};
   if (status && status !== 'scheduled') return {outcome: 'status', status, slotDate: test.slotDate};
 
-  const invalid = (fault: Fault): TestChangePlan => ({outcome: 'refused', code: 'invalid', fault});
-  if (!slotDate) return invalid(faultAt('slotDate', 'choose'));
-  if (slotDate < today) return invalid(faultAt('slotDate', 'day_past'));
+  const invalid = (error: FieldError): TestTransitionPlan => ({
+    outcome: 'refused',
+    code: 'invalid',
+    error,
+  });
+  if (!slotDate) return invalid(fieldError('slotDate', 'choose'));
+  if (slotDate < today) return invalid(fieldError('slotDate', 'day_past'));
   if (!status && slotDate === test.slotDate) return {outcome: 'unchanged'};
-  if (!test.centreActive) return invalid(faultAt('facilityId', 'centre_unavailable'));
+  if (!test.centreActive) return invalid(fieldError('facilityId', 'centre_unavailable'));
   return {outcome: status ? 'status' : 'moved', status: 'scheduled', slotDate};
 }

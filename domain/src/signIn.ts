@@ -24,14 +24,14 @@ export interface SignInHistory {
   wrongAtMs: number[];
 }
 
-export interface SignInRefusal {
+export interface SignInError {
   code: 'resend_limit' | 'slow_down' | 'wrong_code';
   waitMs?: number;
 }
 
 export interface SignInStep {
   history: SignInHistory;
-  refusal: SignInRefusal | null;
+  error: SignInError | null;
 }
 
 function waitForRoom(timesMs: number[], allowed: number, windowMs: number, nowMs: number): number {
@@ -39,7 +39,7 @@ function waitForRoom(timesMs: number[], allowed: number, windowMs: number, nowMs
   return oldestThatCounts === undefined ? 0 : Math.max(0, oldestThatCounts + windowMs - nowMs);
 }
 
-function lockOf({wrongAtMs}: SignInHistory, nowMs: number): SignInRefusal | null {
+function lockOf({wrongAtMs}: SignInHistory, nowMs: number): SignInError | null {
   const waitMs = Math.max(
     ...wrongTryLimits.map(({tries, windowMs}) => waitForRoom(wrongAtMs, tries, windowMs, nowMs)),
   );
@@ -50,9 +50,9 @@ export function afterSending(history: SignInHistory, code: SentCode): SignInStep
   const recent = history.sent.filter(({atMs}) => code.atMs - atMs < sendWindowMs);
   const sentAtMs = recent.map(({atMs}) => atMs);
   const waitMs = waitForRoom(sentAtMs, sendsAllowed, sendWindowMs, code.atMs);
-  const refusal: SignInRefusal | null =
+  const error: SignInError | null =
     lockOf(history, code.atMs) ?? (waitMs > 0 ? {code: 'resend_limit', waitMs} : null);
-  return {history: refusal ? history : {...history, sent: [...recent, code]}, refusal};
+  return {history: error ? history : {...history, sent: [...recent, code]}, error};
 }
 
 export function resendsLeftIn({sent}: SignInHistory): number {
@@ -70,12 +70,12 @@ export function afterFailedSend(history: SignInHistory, code: SentCode): SignInH
 /** Each code is good for its own five minutes, because texts arrive late and out of order. */
 export function afterTrying(history: SignInHistory, digest: string, nowMs: number): SignInStep {
   const lock = lockOf(history, nowMs);
-  if (lock) return {history, refusal: lock};
+  if (lock) return {history, error: lock};
   if (history.sent.some(code => code.digest === digest && nowMs - code.atMs <= codeLifeMs)) {
-    return {history: {...history, sent: []}, refusal: null};
+    return {history: {...history, sent: []}, error: null};
   }
   const wrongAtMs = [...history.wrongAtMs.filter(atMs => nowMs - atMs < signInMemoryMs), nowMs];
-  return {history: {...history, wrongAtMs}, refusal: {code: 'wrong_code'}};
+  return {history: {...history, wrongAtMs}, error: {code: 'wrong_code'}};
 }
 
 export function sessionLifeMs(role: Role): number {

@@ -1,10 +1,10 @@
 import * as z from 'zod';
 
 import {hourMs} from './calendar';
-import {raising} from './faults';
+import {withCode} from './fieldErrors';
 import {blankable, codePoints, idField, noteField, oneOf} from './fields';
-import {statuses} from './moves';
-import {changeFields, requestSchema} from './request';
+import {transitionFields, requestSchema} from './request';
+import {statuses} from './transitions';
 
 export const ticketKinds = ['query', 'complaint'] as const;
 export type TicketKind = (typeof ticketKinds)[number];
@@ -26,11 +26,11 @@ export const ticketInput = z.object({
   category: oneOf(ticketCategories),
   districtId: idField,
   facilityId: blankable(idField),
-  text: noteField.refine(text => codePoints(text) >= 10, raising('text_too_short')),
+  text: noteField.refine(text => codePoints(text) >= 10, withCode('text_too_short')),
 });
 export type TicketInput = z.output<typeof ticketInput>;
 
-export const ticketChangeInput = changeFields.extend({status: oneOf(statuses.ticket)});
+export const ticketTransitionInput = transitionFields.extend({status: oneOf(statuses.ticket)});
 
 export const ticketSchema = requestSchema.extend({
   kind: z.enum(ticketKinds),

@@ -2,10 +2,10 @@ import * as z from 'zod';
 
 import {allowanceSchema} from './allowance';
 import {declarationSchema, type Declaration} from './declaration';
-import type {RequestKind} from './moves';
 import {registrationSchema, type Registration} from './registration';
 import {pushSchema, timelineEntrySchema, type TimelineEntry} from './request';
 import {ticketSchema, type Ticket} from './ticket';
+import type {RequestKind} from './transitions';
 
 interface RequestRecords {
   test: Registration;

@@ -5,6 +5,7 @@ import {setFlagsFromString} from 'node:v8';
 import {backUp, restore} from './backup/commands';
 import {offerBackups} from './backup/live';
 import {clockIn} from './clock';
+import {ConfigError} from './configError';
 import type {Context} from './context';
 import type {Database} from './db/database';
 import {openInMemory} from './db/embedded';
@@ -14,7 +15,6 @@ import {startJobs} from './jobs/schedule';
 import {createLog} from './log';
 import {createContext, listen} from './server';
 import {readDemoSettings, readSettings, type Settings} from './settings';
-import {StartRefusal} from './startRefusal';
 
 const longestStopMs = 25_000;
 
@@ -108,7 +108,7 @@ const commands = new Map<string, (...args: string[]) => Promise<void>>(
 
 // Node's own report would print the error's message, which can hold health data.
 process.on('uncaughtException', error => {
-  if (error instanceof StartRefusal) process.stderr.write(`${error.message}\n`);
+  if (error instanceof ConfigError) process.stderr.write(`${error.message}\n`);
   else createLog(process.stderr).fatal({error}, 'Stopped by a fault');
   process.exit(1);
 });
@@ -117,4 +117,4 @@ const [name = 'start', ...args] = process.argv.slice(2);
 const command = commands.get(name);
 if ([name, ...args].some(word => ['help', '--help', '-h'].includes(word))) say(usage);
 else if (command?.length === args.length) await command(...args);
-else throw new StartRefusal(usage);
+else throw new ConfigError(usage);

@@ -1,6 +1,7 @@
 import type {Logger} from 'pino';
 
 import type {Clock} from './clock';
+import {throwConfigError} from './configError';
 import type {Context} from './context';
 import type {Database} from './db/database';
 import {smsGateway} from './gateways/sms';
@@ -8,7 +9,6 @@ import {startWakeups} from './gateways/wakeups';
 import {buildApp} from './http/app';
 import {appointAdministrator} from './models/users';
 import type {Settings} from './settings';
-import {refuseStart} from './startRefusal';
 
 export interface Parts {
   settings: Settings;
@@ -42,7 +42,7 @@ export async function listen(context: Context): Promise<Listening> {
   const app = await buildApp(context);
   const url = await app
     .listen({host, port, backlog: 4096})
-    .catch(error => refuseStart(`HOST ${host} and PORT ${port} cannot be listened on`, error));
+    .catch(error => throwConfigError(`HOST ${host} and PORT ${port} cannot be listened on`, error));
   return {
     url,
     close: async () => {

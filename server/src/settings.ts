@@ -1,7 +1,7 @@
 import {mobileField} from '@covid-health/domain';
 import * as z from 'zod';
 
-import {StartRefusal} from './startRefusal';
+import {ConfigError} from './configError';
 import {webFolder} from '../folders';
 
 export interface SmsGatewaySettings {
@@ -58,7 +58,7 @@ function settingsFrom(env: Environment, demo: boolean): Settings {
     const text = env[name]?.trim();
     if (!text) return undefined;
     const {success, data} = schema.safeParse(text);
-    if (!success) throw new StartRefusal(`${name} must be ${need}.`);
+    if (!success) throw new ConfigError(`${name} must be ${need}.`);
     return data;
   };
   const port = z.string().regex(/^\d+$/).transform(Number).pipe(z.number().max(65_535));
@@ -67,7 +67,7 @@ function settingsFrom(env: Environment, demo: boolean): Settings {
   const token = read('SMS_GATEWAY_TOKEN', z.string().regex(/^[ -~]+$/), 'one line of ASCII');
   const adminMobile = read('ADMIN_MOBILE', mobileField, 'a 10-digit mobile number');
   const sentryDsn = read('EXPO_PUBLIC_SENTRY_DSN', webAddress, 'an http:// or https:// address');
-  if (url && !adminMobile) throw new StartRefusal('ADMIN_MOBILE must be set with SMS_GATEWAY_URL.');
+  if (url && !adminMobile) throw new ConfigError('ADMIN_MOBILE must be set with SMS_GATEWAY_URL.');
   return {
     port: read('PORT', port, 'a number from 0 to 65535') ?? 3000,
     host: read('HOST', z.string(), 'an address') ?? '127.0.0.1',
@@ -90,9 +90,9 @@ function settingsFrom(env: Environment, demo: boolean): Settings {
 export function readSettings(env: Environment): Settings {
   const settings = settingsFrom(env, false);
   if (settings.smsGateway) return settings;
-  if (settings.smsAlerts) throw new StartRefusal('SMS_ALERTS=on needs SMS_GATEWAY_URL to be set.');
+  if (settings.smsAlerts) throw new ConfigError('SMS_ALERTS=on needs SMS_GATEWAY_URL to be set.');
   if (!loopback.test(settings.host)) {
-    throw new StartRefusal(
+    throw new ConfigError(
       'HOST must be a loopback address until SMS_GATEWAY_URL is set, because until then anyone can sign in as anyone.',
     );
   }

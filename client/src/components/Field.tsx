@@ -1,4 +1,4 @@
-import {faultCodeOf} from '@covid-health/domain';
+import {fieldErrorCodeOf} from '@covid-health/domain';
 import {use, useEffect, useRef, type ReactElement, type RefObject} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -72,7 +72,7 @@ export function Field<Value>({
     });
   }, [register, reveal, input]);
 
-  const fault = fieldState.error && t(`fault.${faultCodeOf(fieldState.error.message)}`);
+  const fault = fieldState.error && t(`fault.${fieldErrorCodeOf(fieldState.error.message)}`);
   return (
     <View ref={frame} collapsable={false} style={layout.snug}>
       {!labelHidden && (

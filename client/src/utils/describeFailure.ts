@@ -1,4 +1,4 @@
-import {faultCodeOf} from '@covid-health/domain';
+import {fieldErrorCodeOf} from '@covid-health/domain';
 import type {TFunction} from 'i18next';
 
 import {isRefusal, type Failure} from './failures';
@@ -9,7 +9,7 @@ export function describeFailure(failure: Failure, t: TFunction): string {
   if (!isRefusal(failure))
     return t(`problem.${failure.code}`, {defaultValue: t('problem.internal')});
   const {code, errors, ref, retryAfter, usedBy} = failure;
-  if (errors?.length === 1) return t(`fault.${faultCodeOf(errors[0]?.code)}`);
+  if (errors?.length === 1) return t(`fault.${fieldErrorCodeOf(errors[0]?.code)}`);
   const names = users.filter(name => usedBy?.includes(name)).map(name => t(`usedBy.${name}`));
   const reason = t(`problem.${code}`, {
     ref,

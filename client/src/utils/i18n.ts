@@ -1,4 +1,4 @@
-import {faultMessages, type FaultCode} from '@covid-health/domain';
+import {fieldErrorMessages, type FieldErrorCode} from '@covid-health/domain';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
@@ -8,7 +8,7 @@ import en from '../locales/en.json';
 import hi from '../locales/hi.json';
 
 // English field messages are the server's own, so the two never disagree.
-const english = {...en, fault: faultMessages as Record<FaultCode, string>};
+const english = {...en, fault: fieldErrorMessages as Record<FieldErrorCode, string>};
 
 export const catalogues: Record<Language, typeof english> = {en: english, hi};
 

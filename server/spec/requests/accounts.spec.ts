@@ -3,7 +3,7 @@ import {describe, expect, test} from 'vitest';
 
 import {aMobile, districtForm} from '../factories/forms';
 import {setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, pluck} from '../support/client';
+import {fieldErrorsIn, outcomeOf, pluck} from '../support/client';
 import {setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -23,10 +23,12 @@ describe('a profile', () => {
 
   test('may have no home district, and cannot move to an inactive one', async () => {
     const {id} = await here.admin.create('/districts', districtForm({active: false}));
-    expect(await faultsIn(here.citizen.patch('/me', {name: 'A', homeDistrictId: id}))).toEqual({
-      name: 'name_too_short',
-      homeDistrictId: 'district_unavailable',
-    });
+    expect(await fieldErrorsIn(here.citizen.patch('/me', {name: 'A', homeDistrictId: id}))).toEqual(
+      {
+        name: 'name_too_short',
+        homeDistrictId: 'district_unavailable',
+      },
+    );
     expect(await outcomeOf(here.citizen.patch('/me', {name: 'Om', homeDistrictId: null}))).toBe(
       200,
     );
@@ -83,8 +85,8 @@ describe('officers', () => {
   });
 
   test("the administrator's mobile, and another officer's, are refused", async () => {
-    expect(await faultsIn(appoint('+91 90000 00000'))).toEqual({mobile: 'admin_mobile'});
-    expect(await faultsIn(appoint(here.officer.user.mobile))).toEqual({mobile: 'taken'});
+    expect(await fieldErrorsIn(appoint('+91 90000 00000'))).toEqual({mobile: 'admin_mobile'});
+    expect(await fieldErrorsIn(appoint(here.officer.user.mobile))).toEqual({mobile: 'taken'});
     expect(await outcomeOf(here.admin.delete(`/officers/${here.admin.user.id}`))).toBe('not_found');
   });
 

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
 import {aDistrict, setUpDistrict, tests} from '../factories/state';
-import {faultsIn, pluck, times} from '../support/client';
+import {fieldErrorsIn, pluck, times} from '../support/client';
 import {setUpServer, today, tomorrow} from '../support/testServer';
 
 const server = setUpServer();
@@ -59,11 +59,11 @@ describe('many at once', () => {
 
   test('more than 500, or a day that has passed, is refused whole', async () => {
     const ids = times(501, () => randomUUID());
-    expect(await faultsIn(here.officer.patch(tests, {ids, ...schedule}))).toEqual({
+    expect(await fieldErrorsIn(here.officer.patch(tests, {ids, ...schedule}))).toEqual({
       ids: 'too_many',
     });
     const past = {ids: ids.slice(1), slotDate: '2021-05-09'};
-    expect(await faultsIn(here.officer.patch(tests, past))).toEqual({slotDate: 'day_past'});
+    expect(await fieldErrorsIn(here.officer.patch(tests, past))).toEqual({slotDate: 'day_past'});
   });
 });
 

@@ -2,7 +2,7 @@ import {expect, test} from 'vitest';
 
 import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
 import {setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, pluck, times} from '../support/client';
+import {fieldErrorsIn, outcomeOf, pluck, times} from '../support/client';
 import {tomorrow, setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -28,11 +28,11 @@ test("the period is the district's at the time of submission", async () => {
 
 test('the result must be from the last ten days, with consent, in an active district', async () => {
   expect(await outcomeOf(declare({positiveDate: '2021-04-30'}))).toBe(201);
-  expect(await faultsIn(declare({positiveDate: '2021-04-29'}))).toEqual({
+  expect(await fieldErrorsIn(declare({positiveDate: '2021-04-29'}))).toEqual({
     positiveDate: 'positive_too_old',
   });
   await here.admin.change(`/districts/${here.district.id}`, {active: false});
-  expect(await faultsIn(declare({positiveDate: tomorrow, consent: false}))).toEqual({
+  expect(await fieldErrorsIn(declare({positiveDate: tomorrow, consent: false}))).toEqual({
     positiveDate: 'day_future',
     consent: 'consent_needed',
     districtId: 'district_unavailable',

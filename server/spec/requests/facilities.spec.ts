@@ -3,7 +3,7 @@ import {describe, expect, test} from 'vitest';
 
 import {facilityForm} from '../factories/forms';
 import {aDistrict, setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, pluck, tallyOf, times} from '../support/client';
+import {fieldErrorsIn, outcomeOf, pluck, tallyOf, times} from '../support/client';
 import {setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -50,8 +50,8 @@ describe('beds', () => {
 
   test('are needed by a care centre and refused by a test centre', async () => {
     const setBeds = (path: string, beds: unknown) =>
-      faultsIn(here.officer.put(`${path}/beds`, {beds}));
-    expect(await faultsIn(add({type: 'ccc'}))).toEqual({beds: 'beds_needed'});
+      fieldErrorsIn(here.officer.put(`${path}/beds`, {beds}));
+    expect(await fieldErrorsIn(add({type: 'ccc'}))).toEqual({beds: 'beds_needed'});
     expect(await setBeds(await aCareCentre(), [])).toEqual({beds: 'beds_needed'});
     expect(await setBeds(`/facilities/${here.centre.id}`, general(1, 0))).toEqual({
       beds: 'beds_unwanted',
@@ -70,7 +70,7 @@ describe('a facility', () => {
     const path = `/facilities/${here.centre.id}`;
     expect(await outcomeOf(here.officer.patch(path, here.centre))).toBe(200);
     expect(
-      await faultsIn(here.admin.patch(path, {districtId: district.id, type: 'ccc', lat: 91})),
+      await fieldErrorsIn(here.admin.patch(path, {districtId: district.id, type: 'ccc', lat: 91})),
     ).toEqual({
       districtId: 'unchangeable',
       type: 'unchangeable',

@@ -3,7 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {districtForm} from '../factories/forms';
 import {aPicture} from '../factories/pictures';
 import {setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, pluck, tallyOf, times} from '../support/client';
+import {fieldErrorsIn, outcomeOf, pluck, tallyOf, times} from '../support/client';
 import {setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -88,7 +88,7 @@ describe('a district', () => {
       201: 1,
       invalid: 2,
     });
-    expect(await faultsIn(add('raebareli', here.district.code.toLowerCase()))).toEqual({
+    expect(await fieldErrorsIn(add('raebareli', here.district.code.toLowerCase()))).toEqual({
       name: 'taken',
       code: 'taken',
     });
@@ -126,7 +126,7 @@ test('contacts keep their number as typed, and follow their order', async () => 
     '02982 -200000',
   ]);
   const twoNumbers = contact({phone: '0141-2000000, 0141-2000001', districtId: here.centre.id});
-  expect(await faultsIn(here.admin.post('/contacts', twoNumbers))).toEqual({
+  expect(await fieldErrorsIn(here.admin.post('/contacts', twoNumbers))).toEqual({
     phone: 'phone_several',
     districtId: 'district_unavailable',
   });

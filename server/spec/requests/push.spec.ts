@@ -2,7 +2,7 @@ import {myRequestsSchema} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
 import {setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, pluck} from '../support/client';
+import {fieldErrorsIn, outcomeOf, pluck} from '../support/client';
 import {tomorrow, setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -95,6 +95,6 @@ describe('a held poll', () => {
   });
 
   test('waits 25 seconds at most', async () => {
-    expect(await faultsIn(poll(await cursorNow(), '&wait=26'))).toEqual({wait: 'wait_range'});
+    expect(await fieldErrorsIn(poll(await cursorNow(), '&wait=26'))).toEqual({wait: 'wait_range'});
   });
 });

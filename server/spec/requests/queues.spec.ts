@@ -3,7 +3,7 @@ import {describe, expect, test} from 'vitest';
 
 import {facilityForm} from '../factories/forms';
 import {aDistrict, tests, setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, pluck, tallyOf} from '../support/client';
+import {fieldErrorsIn, outcomeOf, pluck, tallyOf} from '../support/client';
 import {today, tomorrow, setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -71,7 +71,7 @@ describe('the test queue', () => {
     const call = here.officer.get(
       `${tests}?status=open&limit=201&cursor=x&slotDate=2021-02-30&facilityId=1`,
     );
-    expect(await faultsIn(call)).toEqual({
+    expect(await fieldErrorsIn(call)).toEqual({
       status: 'invalid',
       limit: 'limit_range',
       cursor: 'invalid',

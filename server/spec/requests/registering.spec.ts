@@ -4,7 +4,7 @@ import {describe, expect, test} from 'vitest';
 
 import {facilityForm} from '../factories/forms';
 import {aDistrict, setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, tallyOf, times} from '../support/client';
+import {fieldErrorsIn, outcomeOf, tallyOf, times} from '../support/client';
 import {today, tomorrow, setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -40,7 +40,7 @@ describe('the form', () => {
       contactWithPositive: null,
     };
     const call = here.register({...faulty, facilityId: randomUUID(), preferredDate: '2021-05-09'});
-    expect(await faultsIn(call)).toEqual({
+    expect(await fieldErrorsIn(call)).toEqual({
       personName: 'name_too_short',
       age: 'age_range',
       onsetDate: 'onset_needs_symptom',
@@ -63,7 +63,7 @@ describe('the form', () => {
     await here.admin.change(`/districts/${there.district.id}`, {active: false});
     await here.admin.change(`/facilities/${here.centre.id}`, {active: false});
     for (const {id} of [hospital, there.centre, here.centre]) {
-      expect(await faultsIn(here.register({facilityId: id}))).toEqual({
+      expect(await fieldErrorsIn(here.register({facilityId: id}))).toEqual({
         facilityId: 'centre_unavailable',
       });
     }

@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 
 import {tests, setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, tallyOf, times} from '../support/client';
+import {fieldErrorsIn, outcomeOf, tallyOf, times} from '../support/client';
 import {today, tomorrow, setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -51,8 +51,8 @@ describe('one test', () => {
   test('scheduling needs a day from today on, and cannot be skipped or repeated', async () => {
     const {path} = await here.submit('test');
     const on = (slotDate?: string) => here.officer.patch(path, {status: 'scheduled', slotDate});
-    expect(await faultsIn(on())).toEqual({slotDate: 'choose'});
-    expect(await faultsIn(on('2021-05-09'))).toEqual({slotDate: 'day_past'});
+    expect(await fieldErrorsIn(on())).toEqual({slotDate: 'choose'});
+    expect(await fieldErrorsIn(on('2021-05-09'))).toEqual({slotDate: 'day_past'});
     expect(await outcomeOf(here.officer.patch(path, {status: 'sampled'}))).toBe('wrong_state');
     expect(await outcomeOf(here.officer.patch(path, {slotDate: today}))).toBe('wrong_state');
     expect([await outcomeOf(on(today)), await outcomeOf(on(tomorrow))]).toEqual([
@@ -102,7 +102,7 @@ describe('one test', () => {
       await here.move(await here.submit('test'), 'scheduled'),
     ];
     await here.officer.change(`/facilities/${here.centre.id}`, {active: false});
-    expect(await faultsIn(here.officer.patch(waiting.path, schedule))).toEqual({
+    expect(await fieldErrorsIn(here.officer.patch(waiting.path, schedule))).toEqual({
       facilityId: 'centre_unavailable',
     });
     expect(await here.officer.read(`${tests}/counts?facilityId=${here.centre.id}`)).toEqual({

@@ -3,7 +3,7 @@ import {connect} from 'node:net';
 import {text} from 'node:stream/consumers';
 import {describe, expect, test} from 'vitest';
 
-import {Client, faultsIn, outcomeOf, tallyOf, times} from '../support/client';
+import {Client, fieldErrorsIn, outcomeOf, tallyOf, times} from '../support/client';
 import {setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -43,7 +43,7 @@ describe('codes', () => {
 
   test('a mobile that starts with 91 keeps it, and one that starts with 5 is refused', async () => {
     expect((await server.nobody.signIn('9100000001')).user.mobile).toBe('9100000001');
-    expect(await faultsIn(send('5000000001'))).toEqual({mobile: 'mobile_format'});
+    expect(await fieldErrorsIn(send('5000000001'))).toEqual({mobile: 'mobile_format'});
   });
 
   test('a code works only once it has been asked for, and only once', async () => {

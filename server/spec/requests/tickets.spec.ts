@@ -5,7 +5,7 @@ import {describe, expect, test} from 'vitest';
 import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
 import {aPicture} from '../factories/pictures';
 import {aDistrict, setUpDistrict} from '../factories/state';
-import {faultsIn, outcomeOf, tallyOf, times} from '../support/client';
+import {fieldErrorsIn, outcomeOf, tallyOf, times} from '../support/client';
 import {setUpServer} from '../support/testServer';
 
 const server = setUpServer();
@@ -18,7 +18,7 @@ describe('a ticket', () => {
   test('needs ten characters, and a facility of its own district', async () => {
     const {centre} = await aDistrict(here.admin);
     const form = here.formOf('ticket', {text: 'Too short', facilityId: centre.id});
-    expect(await faultsIn(here.citizen.post('/tickets', form))).toEqual({
+    expect(await fieldErrorsIn(here.citizen.post('/tickets', form))).toEqual({
       text: 'text_too_short',
       facilityId: 'facility_unknown',
     });
@@ -49,7 +49,7 @@ describe('a ticket', () => {
       {kind: 'reply'},
     ]);
 
-    expect(await faultsIn(here.citizen.post(replies, {text: 'x'.repeat(1001)}))).toEqual({
+    expect(await fieldErrorsIn(here.citizen.post(replies, {text: 'x'.repeat(1001)}))).toEqual({
       text: 'note_too_long',
     });
     await here.move(ticket, 'in_progress', 'resolved', 'closed');

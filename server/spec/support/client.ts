@@ -79,7 +79,7 @@ async function bodyOf(call: Promise<Answer>, expectedStatus: number) {
 }
 
 /** A refusal's faults as `{field: code}`. */
-export async function faultsIn(call: Promise<Answer>) {
+export async function fieldErrorsIn(call: Promise<Answer>) {
   const {errors} = await bodyOf(call, 422);
   return Object.fromEntries(errors.map(({field, code}: any) => [field, code]));
 }

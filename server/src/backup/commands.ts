@@ -2,20 +2,20 @@ import {dump} from './dump';
 import {batchesIn, checkBackup, saveBackup} from './file';
 import {dumpFromServer} from './live';
 import {load} from './load';
+import {ConfigError, throwConfigError} from '../configError';
 import {FolderInUse, holdsDatabase} from '../db/embedded';
 import {readMigrations} from '../db/migrations';
 import {inOneTransaction, type DatabasePlace} from '../db/open';
-import {StartRefusal, refuseStart} from '../startRefusal';
 
 export async function backUp(place: DatabasePlace, file: string): Promise<void> {
   // Run in the wrong folder, it would otherwise make an empty database there.
   if (!place.databaseUrl && !holdsDatabase(place.dataDir)) {
-    throw new StartRefusal(`DATA_DIR (${place.dataDir}) holds no database to back up.`);
+    throw new ConfigError(`DATA_DIR (${place.dataDir}) holds no database to back up.`);
   }
   try {
     await inOneTransaction(place, tx => saveBackup(file, dump(tx)));
   } catch (error) {
-    if (!(error instanceof FolderInUse)) refuseStart(`${file} was not written`, error);
+    if (!(error instanceof FolderInUse)) throwConfigError(`${file} was not written`, error);
     await saveBackup(file, dumpFromServer(place.dataDir));
   }
 }
@@ -27,6 +27,6 @@ export async function restore(
 ): Promise<void> {
   const backup = {schemaVersion: await checkBackup(file), batches: batchesIn(file)};
   await inOneTransaction(place, tx => load(tx, backup, migrations)).catch(error =>
-    refuseStart('Nothing was restored, because the database refused the backup', error),
+    throwConfigError('Nothing was restored, because the database refused the backup', error),
   );
 }

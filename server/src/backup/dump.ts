@@ -2,10 +2,10 @@ import {sql} from 'drizzle-orm';
 
 import {backupText, type Batch} from './file';
 import {tablesOf} from './tables';
+import {ConfigError} from '../configError';
 import type {Db} from '../db/database';
 import {schemaVersionOf} from '../db/migrations';
 import {rowsOf} from '../db/statements';
-import {StartRefusal} from '../startRefusal';
 
 async function* batchesOf(tx: Db): AsyncGenerator<Batch> {
   for (const {name, holdsPictures} of await tablesOf(tx)) {
@@ -27,6 +27,6 @@ async function* batchesOf(tx: Db): AsyncGenerator<Batch> {
 export async function* dump(tx: Db): AsyncGenerator<string> {
   await tx.execute(sql`set transaction isolation level repeatable read, read only`);
   const schemaVersion = await schemaVersionOf(tx);
-  if (schemaVersion === 0) throw new StartRefusal('That database has nothing to back up.');
+  if (schemaVersion === 0) throw new ConfigError('That database has nothing to back up.');
   yield* backupText(schemaVersion, batchesOf(tx));
 }

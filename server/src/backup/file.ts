@@ -7,7 +7,7 @@ import {pipeline as chain} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {createGunzip, createGzip} from 'node:zlib';
 
-import {StartRefusal, refuseStart} from '../startRefusal';
+import {ConfigError, throwConfigError} from '../configError';
 
 const heading = 'Covid Health Services backup of schema ';
 const lastLine = 'End of backup';
@@ -57,11 +57,11 @@ export async function checkBackup(file: string): Promise<number> {
     }
   } catch (error) {
     const isDamage = (error as NodeJS.ErrnoException).code?.startsWith('Z_');
-    if (!isDamage) refuseStart(`${file} cannot be read`, error);
+    if (!isDamage) throwConfigError(`${file} cannot be read`, error);
     last = '';
   }
   if (first.startsWith(heading) && last === lastLine) return Number(first.slice(heading.length));
-  throw new StartRefusal(`${file} is cut short, damaged or not a backup of Covid Health Services.`);
+  throw new ConfigError(`${file} is cut short, damaged or not a backup of Covid Health Services.`);
 }
 
 /** The file takes its name only once it is whole and on the disk. */
@@ -75,6 +75,8 @@ export async function saveBackup(file: string, text: AsyncIterable<unknown>): Pr
     );
     await rename(draft, file);
   } catch (error) {
-    await rm(draft, {force: true}).finally(() => refuseStart(`${file} was not written`, error));
+    await rm(draft, {force: true}).finally(() =>
+      throwConfigError(`${file} was not written`, error),
+    );
   }
 }

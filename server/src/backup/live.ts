@@ -9,9 +9,9 @@ import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
 
 import {dump} from './dump';
+import {ConfigError} from '../configError';
 import type {Context} from '../context';
 import {digestOf} from '../models/digest';
-import {StartRefusal} from '../startRefusal';
 
 const host = '127.0.0.1';
 // Calls wait while a backup is read, so a reader that has stopped is dropped.
@@ -46,6 +46,6 @@ export async function* dumpFromServer(dataDir: string): AsyncGenerator<Buffer> {
   const {port, key} = JSON.parse(offer) as {port: number; key: string};
   const request = get({host, port, headers: {authorization: key}, agent: false});
   const [response] = (await once(request, 'response')) as [IncomingMessage];
-  if (response.statusCode !== 200) throw new StartRefusal('The server refused to make a backup.');
+  if (response.statusCode !== 200) throw new ConfigError('The server refused to make a backup.');
   yield* response;
 }

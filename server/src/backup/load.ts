@@ -3,10 +3,10 @@ import type {MigrationMeta} from 'drizzle-orm/migrator';
 
 import type {Batch} from './file';
 import {tablesOf} from './tables';
+import {ConfigError} from '../configError';
 import type {Db} from '../db/database';
 import {lockSchema, migrate, schemaVersionOf} from '../db/migrations';
 import {columnList, rowsOf} from '../db/statements';
-import {StartRefusal} from '../startRefusal';
 
 /** What a first start, and the administrator's signing in, leave behind. */
 const bookkeeping = ['list_revisions', 'sessions', 'sign_in_histories', 'sign_in_rates'];
@@ -18,7 +18,7 @@ async function refuseIfHoldingData(tx: Db): Promise<void> {
     await tx.execute(sql`lock table ${table} in exclusive mode`);
     const isData = name === 'users' ? sql`role <> 'admin'` : sql`true`;
     const [row] = await rowsOf(tx, sql`select from ${table} where ${isData} limit 1`);
-    if (row) throw new StartRefusal('That database already holds data, so restore into a new one.');
+    if (row) throw new ConfigError('That database already holds data, so restore into a new one.');
   }
 }
 
@@ -42,11 +42,11 @@ export async function load(
   migrations: MigrationMeta[],
 ): Promise<void> {
   const known = migrations.findIndex(({folderMillis}) => folderMillis === backup.schemaVersion);
-  if (known < 0) throw new StartRefusal('That backup is from a later version, so upgrade first.');
+  if (known < 0) throw new ConfigError('That backup is from a later version, so upgrade first.');
   await lockSchema(tx);
   await refuseIfHoldingData(tx);
   if ((await schemaVersionOf(tx)) > backup.schemaVersion) {
-    throw new StartRefusal(
+    throw new ConfigError(
       'That backup is from an earlier version, so restore into a database that no server has used.',
     );
   }

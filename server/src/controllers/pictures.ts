@@ -4,10 +4,10 @@ import type {Context} from '../context';
 import {viewerOf} from '../http/access';
 import {fileOf, idParams, type Api} from '../http/api';
 import {acceptUploads, receivePicture} from '../http/uploads';
+import {HttpError} from '../httpError';
 import {readArticle, setArticleImage} from '../models/articles';
 import {readImage} from '../models/images';
 import {attachPhoto, readPhoto} from '../models/requests/photos';
-import {Refusal} from '../refusal';
 
 const jpeg = 'image/jpeg';
 
@@ -50,7 +50,7 @@ export async function pictureRoutes(api: Api, {store}: Context): Promise<void> {
     async (request, reply) => {
       const {published, imageKey} = await readArticle(store.db, request.params.id);
       if (!published && (await viewerOf(store, request))?.role !== 'admin') {
-        throw new Refusal('not_found');
+        throw new HttpError('not_found');
       }
       const image = await readImage(store.db, imageKey);
       // An address that names the image's key can never show another image.

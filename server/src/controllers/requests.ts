@@ -1,6 +1,6 @@
 import {
   dashboardSchema,
-  declarationChangeInput,
+  declarationTransitionInput,
   declarationFields,
   declarationSchema,
   detailFields,
@@ -14,8 +14,8 @@ import {
   replyInput,
   requestKinds,
   requestPaths,
-  testChangeInput,
-  ticketChangeInput,
+  testTransitionInput,
+  ticketTransitionInput,
   ticketInput,
   ticketSchema,
   type QueueFilters,
@@ -44,16 +44,16 @@ const schemas: Record<RequestKind, KindSchemas> = {
   test: {
     noun: 'test registration',
     input: registrationFields,
-    move: testChangeInput,
+    move: testTransitionInput,
     record: registrationSchema,
   },
   declaration: {
     noun: 'declaration',
     input: declarationFields,
-    move: declarationChangeInput,
+    move: declarationTransitionInput,
     record: declarationSchema,
   },
-  ticket: {noun: 'ticket', input: ticketInput, move: ticketChangeInput, record: ticketSchema},
+  ticket: {noun: 'ticket', input: ticketInput, move: ticketTransitionInput, record: ticketSchema},
 };
 
 function recordRoutes(api: Api, {store}: Context, kind: RequestKind): void {

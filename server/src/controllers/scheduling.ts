@@ -1,6 +1,6 @@
 import {
   bulkResultSchema,
-  bulkTestChangeInput,
+  bulkTransitionInput,
   dayListQuery,
   dueCountSchema,
   placeFilters,
@@ -22,7 +22,7 @@ export function schedulingRoutes(api: Api, {store}: Context): void {
       config,
       schema: {
         summary: 'Move many test registrations on at once',
-        body: bulkTestChangeInput,
+        body: bulkTransitionInput,
         response: {200: bulkResultSchema},
       },
     },

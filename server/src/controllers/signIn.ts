@@ -4,15 +4,15 @@ import type {Context} from '../context';
 import {signInText} from '../gateways/texts';
 import type {Api} from '../http/api';
 import {cameFromAfar} from '../http/proxies';
+import {HttpError} from '../httpError';
 import {countSignInCall, issueCode, signIn} from '../models/signIn';
-import {Refusal} from '../refusal';
 
 export function signInRoutes(api: Api, {store, settings, sendText}: Context): void {
   // The stand-in code would let anyone who can reach a proxy in as the administrator.
   const isLocalOnly = store.acceptsStandInCode && !settings.demo;
   api.addHook('onRequest', async request => {
     if (isLocalOnly && cameFromAfar(request)) {
-      throw new Refusal('forbidden', {
+      throw new HttpError('forbidden', {
         detail: 'Until an SMS gateway is set, signing in works only on the server’s own machine.',
       });
     }
@@ -33,7 +33,7 @@ export function signInRoutes(api: Api, {store, settings, sendText}: Context): vo
       const {code, withdraw, ...sent} = await issueCode(store, mobile);
       if (sendText && !(await sendText(mobile, signInText(code)))) {
         await withdraw();
-        throw new Refusal('unavailable', {
+        throw new HttpError('unavailable', {
           detail: 'The code could not be sent. Try again shortly.',
         });
       }

@@ -5,7 +5,7 @@ import pg from 'pg';
 import type {Connection, Database, Db, Listener} from './database';
 import {isOutage} from './failures';
 import {migrate} from './migrations';
-import {refuseStart} from '../startRefusal';
+import {throwConfigError} from '../configError';
 
 const reconnectMs = 500;
 const reach = {connectionTimeoutMillis: 3000, keepAlive: true, keepAliveInitialDelayMillis: 10_000};
@@ -21,14 +21,16 @@ export async function connectPostgres(connectionString: string): Promise<Connect
     const db = drizzle(client);
     return {db, transaction: work => db.transaction(work), close: () => client.end()};
   } catch (error) {
-    return refuseStart('The database at DATABASE_URL cannot be reached', error);
+    return throwConfigError('The database at DATABASE_URL cannot be reached', error);
   }
 }
 
 async function migrateAlone(connectionString: string): Promise<void> {
   const {transaction, close} = await connectPostgres(connectionString);
   await transaction(migrate)
-    .catch(error => refuseStart('The tables at DATABASE_URL cannot be brought up to date', error))
+    .catch(error =>
+      throwConfigError('The tables at DATABASE_URL cannot be brought up to date', error),
+    )
     .finally(close);
 }
 

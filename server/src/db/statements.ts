@@ -8,7 +8,7 @@ export type Statement<Row> = (db: Db, values?: Values) => Promise<Row[]>;
 
 const dialect = new PgDialect();
 
-export const given = sql.placeholder;
+export const placeholder = sql.placeholder;
 
 /** Built once, and planned once per connection. Its values are named by `given`. */
 export function prepared<Row>(name: string | undefined, query: SQL): Statement<Row> {
@@ -35,7 +35,7 @@ export function jsonRows(query: SQL): SQL {
 
 /** The rows in a JSON list, typed as a table's, so that any number are written in one statement. */
 export function givenRows(table: PgTable, name: string): SQL {
-  return sql`json_populate_recordset(null::${table}, ${given(name)}::json)`;
+  return sql`json_populate_recordset(null::${table}, ${placeholder(name)}::json)`;
 }
 
 export function columnList(names: readonly string[], source?: string): SQL {

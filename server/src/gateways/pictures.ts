@@ -1,6 +1,6 @@
 import sharp, {type Metadata} from 'sharp';
 
-import {Refusal, tryAgainIn} from '../refusal';
+import {HttpError, tryAgainIn} from '../httpError';
 
 const maxSide = 65_535;
 const longestLine = 40;
@@ -29,12 +29,12 @@ function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
 function refuseIfTooBig({width, height, format, isProgressive}: Metadata): void {
   const megapixels = ['jpeg', 'png'].includes(format) && !isProgressive ? 120 : 25;
   if (width * height > megapixels * 1e6) {
-    throw new Refusal('too_large', {
+    throw new HttpError('too_large', {
       detail: `Choose a picture of ${megapixels} megapixels or fewer.`,
     });
   }
   if (Math.max(width, height) > maxSide) {
-    throw new Refusal('too_large', {detail: 'Choose a picture that is less long and thin.'});
+    throw new HttpError('too_large', {detail: 'Choose a picture that is less long and thin.'});
   }
 }
 
@@ -52,6 +52,6 @@ export async function reducedPicture(upload: Buffer): Promise<Buffer> {
         .toBuffer(),
     );
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('not_an_image');
+    throw error instanceof HttpError ? error : new HttpError('not_an_image');
   }
 }

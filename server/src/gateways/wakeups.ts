@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 import type {Logger} from 'pino';
 
 import type {Database} from '../db/database';
-import {given, prepared} from '../db/statements';
+import {placeholder, prepared} from '../db/statements';
 
 /** Tells held polls, on every server, that an account has something new. */
 export interface Wakeups {
@@ -23,7 +23,7 @@ const idsPerPayload = 200;
 
 const notify = prepared(
   'notify',
-  sql`select pg_notify(${channel}, payload) from unnest(${given('payloads')}::text[]) payload`,
+  sql`select pg_notify(${channel}, payload) from unnest(${placeholder('payloads')}::text[]) payload`,
 );
 
 function payloadsOf(userIds: string[]): string[] {

@@ -2,9 +2,9 @@ import type {Role} from '@covid-health/domain';
 import type {FastifyRequest} from 'fastify';
 
 import type {Api} from './api';
+import {HttpError} from '../httpError';
 import {readCaller, type Caller} from '../models/sessions';
 import type {Store} from '../models/store';
-import {Refusal} from '../refusal';
 
 /** `token` is `signedIn` for the busiest routes, whose models check it within their own read. */
 export type Access = 'anyone' | 'token' | 'signedIn' | 'staff' | 'admin';
@@ -27,7 +27,7 @@ const rolesAllowed: Partial<Record<Access, Role[]>> = {
 
 export function tokenOf(request: FastifyRequest): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw new Refusal('signed_out');
+  if (!token) throw new HttpError('signed_out');
   return token;
 }
 
@@ -37,7 +37,7 @@ export async function admit(
   access: Access,
 ): Promise<Caller> {
   const caller = await readCaller(store, tokenOf(request));
-  if (!rolesAllowed[access]?.includes(caller.role)) throw new Refusal('forbidden');
+  if (!rolesAllowed[access]?.includes(caller.role)) throw new HttpError('forbidden');
   return caller;
 }
 
@@ -46,7 +46,7 @@ export async function viewerOf(store: Store, request: FastifyRequest): Promise<C
   try {
     return await readCaller(store, tokenOf(request));
   } catch (error) {
-    if (error instanceof Refusal) return null;
+    if (error instanceof HttpError) return null;
     throw error;
   }
 }

@@ -4,8 +4,8 @@ import Fastify, {type FastifyInstance} from 'fastify';
 import {guardRoutes} from './access';
 import type {Api} from './api';
 import {setHeaders} from './headers';
+import {documentRoutes} from './openapi';
 import {problemSender} from './problems';
-import {documentRoutes} from './reference';
 import {applySchemas} from './schemas';
 import {webApp} from './webApp';
 import type {Context} from '../context';
@@ -18,7 +18,7 @@ import {requestRoutes} from '../controllers/requests';
 import {schedulingRoutes} from '../controllers/scheduling';
 import {serviceRoutes} from '../controllers/service';
 import {signInRoutes} from '../controllers/signIn';
-import {Refusal} from '../refusal';
+import {HttpError} from '../httpError';
 
 const controllers: ((api: Api, context: Context) => void | Promise<void>)[] = [
   serviceRoutes,
@@ -44,7 +44,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   });
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(() => {
-    throw new Refusal('not_found');
+    throw new HttpError('not_found');
   });
   applySchemas(app);
   setHeaders(app, context);

@@ -4,30 +4,30 @@ import {STATUS_CODES} from 'node:http';
 import type {Logger} from 'pino';
 
 import {isMissingReference, isOutage} from '../db/failures';
-import {Refusal, invalidAt} from '../refusal';
+import {HttpError, invalidAt} from '../httpError';
 
-function refusalFor(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  if (isOutage(error)) return new Refusal('unavailable');
+function toHttpError(error: unknown): HttpError {
+  if (error instanceof HttpError) return error;
+  if (isOutage(error)) return new HttpError('unavailable');
   // Of all that records refer to, only a district can be deleted while a call is under way.
   if (isMissingReference(error)) return invalidAt('districtId', 'district_unavailable');
   const {statusCode = 500} = error as {statusCode?: number};
-  if (statusCode === 413) return new Refusal('too_large');
-  if ([403, 404, 414].includes(statusCode)) return new Refusal('not_found');
-  return new Refusal(statusCode < 500 ? 'unreadable' : 'internal');
+  if (statusCode === 413) return new HttpError('too_large');
+  if ([403, 404, 414].includes(statusCode)) return new HttpError('not_found');
+  return new HttpError(statusCode < 500 ? 'unreadable' : 'internal');
 }
 
 export type ProblemSender = (error: unknown, request: FastifyRequest, reply: FastifyReply) => void;
 
 export function problemSender(log: Logger): ProblemSender {
   return (error, request, reply) => {
-    const {code, message: detail, particulars} = refusalFor(error);
+    const {code, message: detail, details} = toHttpError(error);
     const {status} = problemKinds[code];
     const problem: Problem = {
       status,
       title: STATUS_CODES[status] ?? '',
       code,
-      ...particulars,
+      ...details,
       detail,
     };
 

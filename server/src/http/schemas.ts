@@ -1,9 +1,9 @@
-import {faultsOf} from '@covid-health/domain';
+import {fieldErrorsOf} from '@covid-health/domain';
 import fastJson, {type Schema} from 'fast-json-stringify';
 import type {FastifyInstance, FastifySchemaCompiler} from 'fastify';
 import * as z from 'zod';
 
-import {Refusal, invalid} from '../refusal';
+import {HttpError, invalid} from '../httpError';
 
 const checkPart: FastifySchemaCompiler<unknown> =
   ({schema, httpPart}) =>
@@ -11,7 +11,8 @@ const checkPart: FastifySchemaCompiler<unknown> =
     const {success, data, error} = (schema as z.ZodType).safeParse(sent ?? {});
     if (!success) {
       return {
-        error: httpPart === 'params' ? new Refusal('not_found') : invalid(faultsOf(error.issues)),
+        error:
+          httpPart === 'params' ? new HttpError('not_found') : invalid(fieldErrorsOf(error.issues)),
       };
     }
     return {value: httpPart === 'headers' ? Object.assign(sent as object, data) : data};

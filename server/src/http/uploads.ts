@@ -4,7 +4,7 @@ import type {FastifyRequest} from 'fastify';
 
 import type {Api} from './api';
 import {reducedPicture} from '../gateways/pictures';
-import {Refusal, invalidAt, tryAgainIn} from '../refusal';
+import {HttpError, invalidAt, tryAgainIn} from '../httpError';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -17,8 +17,8 @@ const roomForFormParts = 64 * 1024;
 const uploadsAtOnce = 5;
 const uploadsByAccount = new Map<string, number>();
 
-function tooLarge(): Refusal {
-  return new Refusal('too_large', {detail: 'Choose a picture of 5 MB or less.'});
+function tooLarge(): HttpError {
+  return new HttpError('too_large', {detail: 'Choose a picture of 5 MB or less.'});
 }
 
 export async function acceptUploads(api: Api): Promise<void> {
@@ -36,9 +36,9 @@ async function uploadIn(request: FastifyRequest, fields: string[]): Promise<Buff
     const upload = await file?.toBuffer();
     return file && fields.includes(file.fieldname) ? upload : undefined;
   } catch (error) {
-    if (error instanceof Refusal) throw error;
+    if (error instanceof HttpError) throw error;
     if ((error as {statusCode?: number}).statusCode === 413) throw tooLarge();
-    throw new Refusal('unreadable', {detail: 'Send the picture as multipart/form-data.'});
+    throw new HttpError('unreadable', {detail: 'Send the picture as multipart/form-data.'});
   }
 }
 

@@ -3,7 +3,7 @@ import type {FastifyInstance} from 'fastify';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-import {Refusal} from '../refusal';
+import {HttpError} from '../httpError';
 
 const contentHashed = /[.-][0-9a-f]{20,}[.@][^/]*$/;
 
@@ -23,7 +23,7 @@ export async function webApp(app: FastifyInstance, {folder}: {folder: string}): 
   app.setNotFoundHandler((request, reply) => {
     const [address = ''] = request.url.split('?');
     const isScreen = ['GET', 'HEAD'].includes(request.method) && !contentHashed.test(address);
-    if (!isScreen || !existsSync(path.join(folder, 'index.html'))) throw new Refusal('not_found');
+    if (!isScreen || !existsSync(path.join(folder, 'index.html'))) throw new HttpError('not_found');
     return reply.sendFile('index.html');
   });
 }

@@ -15,7 +15,7 @@ import type {Store} from './store';
 import type {Db} from '../db/database';
 import {articles} from '../db/schema/reference';
 import {onlyRow} from '../db/statements';
-import {found} from '../refusal';
+import {found} from '../httpError';
 
 const articleChange = articleInput.partial();
 const newestFirst = desc(sql`coalesce(${articles.publishedAt}, ${articles.createdAt})`);

@@ -3,7 +3,7 @@ import {
   districtInput,
   readingKey,
   type District,
-  type Fault,
+  type FieldError,
 } from '@covid-health/domain';
 import {eq, or, sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
@@ -24,7 +24,7 @@ import {districts} from '../db/schema/districts';
 import {contacts, facilities} from '../db/schema/reference';
 import {declarations, registrations, tickets} from '../db/schema/requests';
 import {onlyRow, rowsOf} from '../db/statements';
-import {Refusal} from '../refusal';
+import {HttpError} from '../httpError';
 
 export async function findDistrict(db: Db, id: string): Promise<District | undefined> {
   const [district] = await db.select().from(districts).where(eq(districts.id, id));
@@ -32,7 +32,7 @@ export async function findDistrict(db: Db, id: string): Promise<District | undef
 }
 
 /** An inactive district will do, since one is set up before it is opened. */
-export async function districtFaults(db: Db, form: Form): Promise<Fault[]> {
+export async function districtFaults(db: Db, form: Form): Promise<FieldError[]> {
   const id = soundId(form, 'districtId');
   return faultIf(id && !(await findDistrict(db, id)), 'districtId', 'district_unavailable');
 }
@@ -41,7 +41,7 @@ export function inActiveDistrict(districtId: PgColumn): SQL {
   return sql`${districtId} in (select id from ${districts} where active)`;
 }
 
-async function takenFaults(tx: Db, form: Form, ownId?: string): Promise<Fault[]> {
+async function takenFaults(tx: Db, form: Form, ownId?: string): Promise<FieldError[]> {
   const others = (await tx.select().from(districts)).filter(({id}) => id !== ownId);
   return (['name', 'code'] as const).flatMap(field => {
     const typed = soundField(form, field, districtInput.shape[field]);
@@ -102,7 +102,7 @@ export const districtList: KeptList<District> = {
       const usedBy = await usesOf(tx, id);
       if (usedBy.length > 0) {
         const detail = `This district still has ${new Intl.ListFormat('en').format(usedBy)}. Deactivate it instead.`;
-        throw new Refusal('in_use', {usedBy, detail});
+        throw new HttpError('in_use', {usedBy, detail});
       }
       await deleteRow(tx, districts, id);
     }),

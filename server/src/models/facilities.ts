@@ -1,14 +1,14 @@
 import {
-  bedListFault,
+  bedListError,
   bedListField,
   bedsInput,
   facilityFields,
   facilityInput,
-  faultAt,
+  fieldError,
   managesDistrict,
   type Actor,
   type Facility,
-  type Fault,
+  type FieldError,
 } from '@covid-health/domain';
 import {eq, sql} from 'drizzle-orm';
 import type * as z from 'zod';
@@ -23,7 +23,7 @@ import type {Db} from '../db/database';
 import {districts} from '../db/schema/districts';
 import {facilities, type StoredBedCount} from '../db/schema/reference';
 import {onlyRow} from '../db/statements';
-import {Refusal, found} from '../refusal';
+import {HttpError, found} from '../httpError';
 
 const facilityChange = facilityFields.partial();
 
@@ -41,7 +41,7 @@ export async function readFacility(
   const isVisible =
     (viewer && managesDistrict(viewer, facility.districtId)) ||
     (facility.active && (await findDistrict(db, facility.districtId))?.active);
-  if (!isVisible) throw new Refusal('not_found');
+  if (!isVisible) throw new HttpError('not_found');
   return withFreeBeds(facility);
 }
 
@@ -75,15 +75,15 @@ export async function createFacility(store: Store, caller: Actor, form: Form): P
   );
 }
 
-function changeFaults(facility: StoredFacility, form: Form): Fault[] {
+function changeFaults(facility: StoredFacility, form: Form): FieldError[] {
   const beds = soundField(form, 'beds', bedListField);
-  const bedFault = beds && bedListFault(facility.type, beds.length);
+  const bedFault = beds && bedListError(facility.type, beds.length);
   return [
     ...(['districtId', 'type'] as const).flatMap(field => {
       const sent = soundField<string>(form, field, facilityFields.shape[field]);
       return faultIf(sent && sent !== facility[field], field, 'unchangeable');
     }),
-    ...(bedFault ? [faultAt('beds', bedFault)] : []),
+    ...(bedFault ? [fieldError('beds', bedFault)] : []),
   ];
 }
 

@@ -1,7 +1,13 @@
-import {faultAt, faultsOf, idField, type Fault, type FaultCode} from '@covid-health/domain';
+import {
+  fieldError,
+  fieldErrorsOf,
+  idField,
+  type FieldError,
+  type FieldErrorCode,
+} from '@covid-health/domain';
 import type * as z from 'zod';
 
-import {invalid} from '../refusal';
+import {invalid} from '../httpError';
 
 /**
  * A body as it was sent. A model that takes one checks it against its schema and the database
@@ -19,15 +25,19 @@ export function soundId(form: Form, name: string): string | null {
   return soundField(form, name, idField);
 }
 
-export function faultIf(isFaulty: unknown, field: string, code: FaultCode): Fault[] {
-  return isFaulty ? [faultAt(field, code)] : [];
+export function faultIf(isFaulty: unknown, field: string, code: FieldErrorCode): FieldError[] {
+  return isFaulty ? [fieldError(field, code)] : [];
 }
 
 /** Refuses with the schema's faults, and those `others` that are at other fields. */
-export function accept<Input>(schema: z.ZodType<Input>, form: Form, others: Fault[] = []): Input {
+export function accept<Input>(
+  schema: z.ZodType<Input>,
+  form: Form,
+  others: FieldError[] = [],
+): Input {
   const parsed = schema.safeParse(form);
   if (parsed.success && others.length === 0) return parsed.data;
-  const own = faultsOf(parsed.error?.issues ?? []);
-  const isNew = ({field}: Fault): boolean => !own.some(fault => fault.field === field);
+  const own = fieldErrorsOf(parsed.error?.issues ?? []);
+  const isNew = ({field}: FieldError): boolean => !own.some(fault => fault.field === field);
   throw invalid([...own, ...others.filter(isNew)]);
 }

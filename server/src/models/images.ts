@@ -3,7 +3,7 @@ import {eq} from 'drizzle-orm';
 import type {Db} from '../db/database';
 import {images} from '../db/schema/reference';
 import {onlyRow} from '../db/statements';
-import {found} from '../refusal';
+import {found} from '../httpError';
 
 export async function readImage(db: Db, key: string | null): Promise<Buffer> {
   const [image] = await db

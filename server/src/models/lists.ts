@@ -6,7 +6,7 @@ import type {Form} from './forms';
 import type {Store} from './store';
 import type {Db} from '../db/database';
 import {listRevisions} from '../db/schema/districts';
-import {found} from '../refusal';
+import {found} from '../httpError';
 
 type ListName = 'districts' | 'staff' | 'contacts' | 'faqs' | 'articles';
 

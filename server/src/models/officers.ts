@@ -1,4 +1,4 @@
-import {mobileField, officerInput, type Fault, type User} from '@covid-health/domain';
+import {mobileField, officerInput, type FieldError, type User} from '@covid-health/domain';
 import {and, eq} from 'drizzle-orm';
 import type * as z from 'zod';
 
@@ -10,7 +10,7 @@ import {asCitizen} from './users';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
 import {onlyRow} from '../db/statements';
-import {found} from '../refusal';
+import {found} from '../httpError';
 
 const isOfficer = eq(users.role, 'officer');
 const officerChange = officerInput.partial();
@@ -23,7 +23,7 @@ async function findOfficer(tx: Db, id: string): Promise<User> {
   return found(officer);
 }
 
-async function officerFaults(tx: Db, form: Form, ownId?: string): Promise<Fault[]> {
+async function officerFaults(tx: Db, form: Form, ownId?: string): Promise<FieldError[]> {
   const mobile = soundField(form, 'mobile', mobileField);
   const [holder] = mobile ? await tx.select().from(users).where(eq(users.mobile, mobile)) : [];
   return [

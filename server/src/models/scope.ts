@@ -1,21 +1,24 @@
-import {managesDistrict, moversOf, type Actor, type Mover} from '@covid-health/domain';
+import {managesDistrict, actorRolesOf, type Actor, type ActorRole} from '@covid-health/domain';
 import {eq} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
 import {facilities} from '../db/schema/reference';
-import {Refusal} from '../refusal';
+import {HttpError} from '../httpError';
 
 // Every refusal on grounds of district or ownership is made in this file.
 
 export function requireDistrict(actor: Actor, districtId: string): void {
-  if (!managesDistrict(actor, districtId)) throw new Refusal('forbidden');
+  if (!managesDistrict(actor, districtId)) throw new HttpError('forbidden');
 }
 
 /** In what capacities the caller may act on a request. It refuses one who has none. */
-export function requireMovers(actor: Actor, request: Parameters<typeof moversOf>[1]): Mover[] {
-  const movers = moversOf(actor, request);
-  if (movers.length === 0) throw new Refusal('forbidden');
-  return movers;
+export function requireMovers(
+  actor: Actor,
+  request: Parameters<typeof actorRolesOf>[1],
+): ActorRole[] {
+  const actorRoles = actorRolesOf(actor, request);
+  if (actorRoles.length === 0) throw new HttpError('forbidden');
+  return actorRoles;
 }
 
 export interface Place {

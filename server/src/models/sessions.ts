@@ -8,8 +8,8 @@ import {batched} from '../db/batches';
 import {toIso} from '../db/columns';
 import type {Db} from '../db/database';
 import {sessions, users} from '../db/schema/accounts';
-import {columnList, given, onlyRow, prepared} from '../db/statements';
-import {Refusal} from '../refusal';
+import {columnList, placeholder, onlyRow, prepared} from '../db/statements';
+import {HttpError} from '../httpError';
 
 export interface Caller extends Actor {
   name: string | null;
@@ -34,7 +34,7 @@ const askedTypes = {
 };
 type Asked = Partial<Record<keyof typeof askedTypes, string | number | null>>;
 
-const askedRows = sql`rows from (json_to_recordset(${given('calls')}::json) as (${sql.join(
+const askedRows = sql`rows from (json_to_recordset(${placeholder('calls')}::json) as (${sql.join(
   Object.entries(askedTypes).map(([name, type]) => sql`${sql.identifier(name)} ${sql.raw(type)}`),
   sql`, `,
 )})) with ordinality asked(${columnList(Object.keys(askedTypes))}, place)`;
@@ -79,7 +79,7 @@ export function callerRead<More>(name: string, ...columns: SQL[]): CallerRead<Mo
   });
   return async (store, token, values) => {
     const caller = await readTogether(store.db, {tokenHash: digestOf(token), ...values});
-    if (!caller || !isLive(store, caller)) throw new Refusal('signed_out');
+    if (!caller || !isLive(store, caller)) throw new HttpError('signed_out');
     return caller;
   };
 }

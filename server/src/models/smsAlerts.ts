@@ -4,7 +4,7 @@ import {and, eq, sql} from 'drizzle-orm';
 import type {Store} from './store';
 import {smsAlerts} from '../db/schema/history';
 import {registrations} from '../db/schema/requests';
-import {given, prepared} from '../db/statements';
+import {placeholder, prepared} from '../db/statements';
 
 /** How long phones have to receive a push before it is texted. */
 export const alertAfterMs = 30_000;
@@ -20,7 +20,7 @@ const deleteReceived = prepared(
   'delete_received_alerts',
   sql`delete from ${smsAlerts} where "registrationId" = any(array(
       select "registrationId" from ${smsAlerts}
-      where "userId" = ${given('userId')} and "accountVersion" <= ${given('version')}
+      where "userId" = ${placeholder('userId')} and "accountVersion" <= ${placeholder('version')}
       for update skip locked))`,
 );
 
@@ -32,11 +32,11 @@ export async function noteReceived({db}: Store, userId: string, version: number)
 const claim = prepared<Alert>(
   'claim_alerts',
   sql`update ${smsAlerts} alert set tries = tries + 1,
-      "dueAt" = ${given('now')}::timestamptz + interval '15 seconds' * (2 ^ least(tries, 4))
+      "dueAt" = ${placeholder('now')}::timestamptz + interval '15 seconds' * (2 ^ least(tries, 4))
     from ${registrations} test join users on users.id = test."userId"
     where test.id = alert."registrationId" and alert."registrationId" = any(array(
-      select "registrationId" from ${smsAlerts} where "dueAt" <= ${given('now')}
-      order by "dueAt" limit ${given('count')} for update skip locked))
+      select "registrationId" from ${smsAlerts} where "dueAt" <= ${placeholder('now')}
+      order by "dueAt" limit ${placeholder('count')} for update skip locked))
     returning alert."registrationId", alert."accountVersion", users.mobile,
       test.ref, test.status, test."slotDate"`,
 );

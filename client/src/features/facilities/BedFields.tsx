@@ -1,4 +1,4 @@
-import {bedTypes, faultCodeOf, type BedType} from '@covid-health/domain';
+import {bedTypes, fieldErrorCodeOf, type BedType} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useFieldArray, useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -37,7 +37,7 @@ export function BedFields(): ReactElement {
           />
         ))}
       </View>
-      {listFault && <FaultText text={t(`fault.${faultCodeOf(listFault)}`)} />}
+      {listFault && <FaultText text={t(`fault.${fieldErrorCodeOf(listFault)}`)} />}
       {fields.map(({id, bedType}, index) => (
         <View key={id} style={styles.pair}>
           {(['total', 'occupied'] as const).map(count => (

@@ -1,4 +1,4 @@
-import {bedsInput, raisingAt} from '@covid-health/domain';
+import {bedsInput, withCodeAt} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
@@ -20,7 +20,7 @@ const {useSaveBedsMutation} = api.injectEndpoints({
   }),
 });
 
-const someBeds = bedsInput.refine(({beds}) => beds.length > 0, raisingAt('beds', 'beds_needed'));
+const someBeds = bedsInput.refine(({beds}) => beds.length > 0, withCodeAt('beds', 'beds_needed'));
 
 export function BedsScreen({route}: ScreenProps<'Beds'>): ReactElement {
   const [saveBeds] = useSaveBedsMutation();

@@ -3,7 +3,7 @@ import {
   dayField,
   defaultSlot,
   noteField,
-  raising,
+  withCode,
   type Day,
   type QueueRow,
 } from '@covid-health/domain';
@@ -27,7 +27,7 @@ import {useToday} from '../../utils/useClock';
 function changeSchema(step: Step, today: Day): z.ZodType<Change, Record<string, unknown>> {
   const slotDate = z.preprocess(
     choice => (choice === eachPreferred || !needsDay(step) ? undefined : choice),
-    dayField.refine(day => day >= today, raising('day_past')).optional(),
+    dayField.refine(day => day >= today, withCode('day_past')).optional(),
   );
   return z
     .object({slotDate, note: step === 'cancelled' ? noteField : blankable(noteField)})

@@ -1,4 +1,4 @@
-import {raisingAt, registrationInputOn} from '@covid-health/domain';
+import {withCodeAt, registrationInputOn} from '@covid-health/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -32,7 +32,7 @@ export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
     () =>
       registrationInputOn(today).refine(
         ({facilityId}) => !centresKnown || centres.some(({id}) => id === facilityId),
-        raisingAt('facilityId', 'centre_unavailable'),
+        withCodeAt('facilityId', 'centre_unavailable'),
       ),
     [today, centres, centresKnown],
   );

@@ -1,5 +1,5 @@
 import {
-  clockMoveDueMs,
+  timedTransitionDueMs,
   type DailyTally,
   type Day,
   type Push,
@@ -16,7 +16,7 @@ import {toIso} from '../../db/columns';
 import type {Db} from '../../db/database';
 import {users} from '../../db/schema/accounts';
 import {pushes, smsAlerts, statusEvents} from '../../db/schema/history';
-import {columnList, given, givenRows, jsonRows, onlyRow, prepared} from '../../db/statements';
+import {columnList, placeholder, givenRows, jsonRows, onlyRow, prepared} from '../../db/statements';
 import {alertAfterMs} from '../smsAlerts';
 import type {Store} from '../store';
 
@@ -50,7 +50,7 @@ const ownColumns = {test: ['slotDate'], declaration: [], ticket: ['photoKey']};
 
 const statements = forEachKind(kind => {
   const table = requestTables[kind];
-  const chosen = sql`from ${table} request where request.id = any(${given('ids')}::uuid[])`;
+  const chosen = sql`from ${table} request where request.id = any(${placeholder('ids')}::uuid[])`;
   const changing = ['version', 'status', 'clockMoveAt', ...ownColumns[kind]];
   return {
     // One fixed order, so that two bulk moves never deadlock.
@@ -68,11 +68,11 @@ const statements = forEachKind(kind => {
       sql`with changed as (
           update ${table} request set (${columnList(changing)}) = (${columnList(changing, 'next')})
           from ${givenRows(table, 'records')} next
-          where request.id = next.id and request.id = any(${given('ids')}::uuid[])
+          where request.id = next.id and request.id = any(${placeholder('ids')}::uuid[])
         ), raised as (
           update users set version = next.version, tally = next.tally
           from ${givenRows(users, 'accounts')} next
-          where users.id = next.id and users.id = any(${given('userIds')}::uuid[])
+          where users.id = next.id and users.id = any(${placeholder('userIds')}::uuid[])
         ), logged as (
           insert into ${statusEvents} select * from ${givenRows(statusEvents, 'events')}
         ), pushed as (
@@ -89,7 +89,7 @@ function nextRecord({clock}: Store, {record, set, at}: Change): object {
     Change['set'] & {endDate?: Day};
   const next = {id, version: version + 1, status, clockMoveAt, slotDate, photoKey, ...set};
   if (next.status !== status) {
-    const dueMs = clockMoveDueMs(
+    const dueMs = timedTransitionDueMs(
       {status: next.status, endDate},
       Date.parse(at),
       clock.startOfDayMs,

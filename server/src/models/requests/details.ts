@@ -11,8 +11,8 @@ import {
   withUtcTime,
 } from './tables';
 import {statusEvents} from '../../db/schema/history';
-import {given, jsonRow, jsonRows, onlyRow, prepared} from '../../db/statements';
-import {found} from '../../refusal';
+import {placeholder, jsonRow, jsonRows, onlyRow, prepared} from '../../db/statements';
+import {found} from '../../httpError';
 import {requireMovers} from '../scope';
 import type {Store} from '../store';
 
@@ -26,7 +26,7 @@ const detailReads = forEachKind(kind =>
     `read_${kind}_detail`,
     sql`select ${jsonRow(
       sql`select ${recordColumns(kind)}, ${mobileColumn}, ${timeline} as timeline
-        from ${requestTables[kind]} request where id = ${given('id')}`,
+        from ${requestTables[kind]} request where id = ${placeholder('id')}`,
     )} as detail`,
   ),
 );

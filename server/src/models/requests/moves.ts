@@ -1,21 +1,21 @@
 import {
   defaultSlot,
-  faultAt,
-  moversOf,
-  planTestChange,
-  refusalOfMove,
+  fieldError,
+  actorRolesOf,
+  planTestTransition,
+  checkTransition,
   type Actor,
   type BulkResult,
-  type BulkTestChange,
+  type BulkTransition,
   type Day,
-  type Fault,
-  type Mover,
+  type FieldError,
+  type ActorRole,
   type ProblemCode,
   type RequestDetail,
   type RequestKind,
   type Role,
   type Status,
-  type TestChange,
+  type TestTransition,
 } from '@covid-health/domain';
 
 import {changeRequests, type Change} from './changes';
@@ -23,32 +23,33 @@ import {makeClockMoveOf} from './clockMoves';
 import {readRequest} from './details';
 import type {Standing} from './standings';
 import type {Moment} from '../../clock';
-import {Refusal, found, invalid} from '../../refusal';
+import {HttpError, found, invalid} from '../../httpError';
 import type {Store} from '../store';
 
-export type AskedMove = Omit<TestChange, 'status'> & {status?: Status | null};
+export type AskedMove = Omit<TestTransition, 'status'> & {status?: Status | null};
 
-type Refused = {outcome: 'refused'; code: ProblemCode; fault?: Fault};
+type Refused = {outcome: 'refused'; code: ProblemCode; error?: FieldError};
 type Plan =
   | {outcome: 'status' | 'moved'; status: Status; slotDate?: Day | null}
   | {outcome: 'unchanged'}
   | Refused;
 
 /** An officer acting on their own request in another district does so as a citizen. */
-export function authorOf(caller: Actor, movers: Mover[]): {byUserId: string; byRole: Role} {
-  return {byUserId: caller.id, byRole: movers.includes('staff') ? caller.role : 'citizen'};
+export function authorOf(caller: Actor, actorRoles: ActorRole[]): {byUserId: string; byRole: Role} {
+  return {byUserId: caller.id, byRole: actorRoles.includes('staff') ? caller.role : 'citizen'};
 }
 
 function planOf(
   kind: RequestKind,
   record: Standing,
   asked: AskedMove,
-  movers: Mover[],
+  actorRoles: ActorRole[],
   today: Day,
 ): Plan {
-  if ('centreActive' in record) return planTestChange(record, asked as TestChange, movers, today);
+  if ('centreActive' in record)
+    return planTestTransition(record, asked as TestTransition, actorRoles, today);
   const status = asked.status ?? record.status;
-  const code = refusalOfMove(kind, record.status, status, movers);
+  const code = checkTransition(kind, record.status, status, actorRoles);
   return code ? {outcome: 'refused', code} : {outcome: 'status', status};
 }
 
@@ -59,8 +60,8 @@ function decideMove(
   asked: AskedMove,
   now: Moment,
 ): Change[] | Refused {
-  const movers = moversOf(caller, record);
-  const plan = planOf(kind, record, asked, movers, now.today);
+  const actorRoles = actorRolesOf(caller, record);
+  const plan = planOf(kind, record, asked, actorRoles, now.today);
   if (plan.outcome === 'refused' && plan.code === 'forbidden') return plan;
   if ((asked.ifVersion ?? record.version) !== record.version) {
     return {outcome: 'refused', code: 'wrong_state'};
@@ -76,9 +77,9 @@ function decideMove(
       record,
       at: now.iso,
       set: {status, slotDate},
-      event: {kind: 'status', ...move, note: asked.note, ...authorOf(caller, movers)},
+      event: {kind: 'status', ...move, note: asked.note, ...authorOf(caller, actorRoles)},
       push: plan.outcome,
-      alert: movers.includes('staff') && (isScheduling || status === 'cancelled'),
+      alert: actorRoles.includes('staff') && (isScheduling || status === 'cancelled'),
     },
   ];
 }
@@ -94,7 +95,7 @@ export async function moveRequest<Kind extends RequestKind>(
   await changeRequests<RequestKind>(store, kind, [id], ([record]) => {
     const decision = decideMove(caller, kind, found(record), asked, store.clock.now());
     if (Array.isArray(decision)) return decision;
-    throw decision.fault ? invalid([decision.fault]) : new Refusal(decision.code);
+    throw decision.error ? invalid([decision.error]) : new HttpError(decision.code);
   });
   return readRequest(store, caller, kind, id);
 }
@@ -103,10 +104,11 @@ export async function moveRequest<Kind extends RequestKind>(
 export async function moveTests(
   store: Store,
   caller: Actor,
-  {ids, ifVersions, ...asked}: BulkTestChange,
+  {ids, ifVersions, ...asked}: BulkTransition,
 ): Promise<BulkResult> {
   const now = store.clock.now();
-  if ((asked.slotDate ?? now.today) < now.today) throw invalid([faultAt('slotDate', 'day_past')]);
+  if ((asked.slotDate ?? now.today) < now.today)
+    throw invalid([fieldError('slotDate', 'day_past')]);
   const {status, note} = asked;
   const versions = new Map(
     Object.entries(ifVersions ?? {}).map(([id, version]) => [id.toLowerCase(), version]),

@@ -3,7 +3,7 @@ import {takesAdditions, type Actor, type RequestDetail, type Ticket} from '@covi
 import {changeRequests, type Account} from './changes';
 import {readRequest} from './details';
 import {countAction} from './tally';
-import {Refusal, found} from '../../refusal';
+import {HttpError, found} from '../../httpError';
 import {readImage, replaceImage} from '../images';
 import {requireMovers} from '../scope';
 import type {Caller} from '../sessions';
@@ -13,8 +13,8 @@ function requireRoomForPhoto(
   caller: Actor,
   ticket: Pick<Ticket, 'userId' | 'districtId' | 'status'>,
 ): void {
-  if (!requireMovers(caller, ticket).includes('owner')) throw new Refusal('forbidden');
-  if (!takesAdditions('ticket', ticket.status)) throw new Refusal('wrong_state');
+  if (!requireMovers(caller, ticket).includes('owner')) throw new HttpError('forbidden');
+  if (!takesAdditions('ticket', ticket.status)) throw new HttpError('wrong_state');
 }
 
 /**

@@ -13,8 +13,8 @@ import {readRequest} from './details';
 import {authorOf} from './moves';
 import {bodyDigestOf, keyUseColumn, requireSameBody, retryingClashes, type KeyUse} from './retries';
 import {countAction} from './tally';
-import {given, onlyRow, prepared} from '../../db/statements';
-import {Refusal, found} from '../../refusal';
+import {placeholder, onlyRow, prepared} from '../../db/statements';
+import {HttpError, found} from '../../httpError';
 import {requireMovers} from '../scope';
 import type {Store} from '../store';
 
@@ -25,7 +25,7 @@ export interface Reply {
 
 const readKeyUse = prepared<{keyUse: KeyUse | null}>(
   'read_key_use',
-  sql`select ${keyUseColumn(given('userId'), given('idempotencyKey'))}`,
+  sql`select ${keyUseColumn(placeholder('userId'), placeholder('idempotencyKey'))}`,
 );
 
 export async function replyToRequest<Kind extends RequestKind>(
@@ -44,8 +44,8 @@ export async function replyToRequest<Kind extends RequestKind>(
       [id],
       async ([stored], {tx, accounts}): Promise<Change[]> => {
         const record = found(stored);
-        const movers = requireMovers(caller, record);
-        if (!mayReply(kind, movers)) throw new Refusal('forbidden');
+        const actorRoles = requireMovers(caller, record);
+        if (!mayReply(kind, actorRoles)) throw new HttpError('forbidden');
         if (bodyDigest) {
           const {keyUse} = onlyRow(await readKeyUse(tx, {userId: caller.id, idempotencyKey}));
           if (keyUse) {
@@ -53,7 +53,7 @@ export async function replyToRequest<Kind extends RequestKind>(
             return [];
           }
         }
-        if (!takesAdditions(kind, record.status)) throw new Refusal('wrong_state');
+        if (!takesAdditions(kind, record.status)) throw new HttpError('wrong_state');
 
         const change: Change = {
           record,
@@ -63,10 +63,10 @@ export async function replyToRequest<Kind extends RequestKind>(
             note: text,
             idempotencyKey,
             bodyDigest,
-            ...authorOf(caller, movers),
+            ...authorOf(caller, actorRoles),
           },
         };
-        return movers.includes('staff')
+        return actorRoles.includes('staff')
           ? [{...change, push: 'reply'}]
           : [{...change, tally: countAction(store, accounts.get(caller.id) as Account, 'replies')}];
       },

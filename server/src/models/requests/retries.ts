@@ -3,7 +3,7 @@ import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {isUniqueViolation} from '../../db/failures';
 import {statusEvents} from '../../db/schema/history';
 import {jsonRow} from '../../db/statements';
-import {Refusal} from '../../refusal';
+import {HttpError} from '../../httpError';
 import {digestOf} from '../digest';
 
 /** A key is kept on the event that its call wrote, so a refused call uses up none. */
@@ -25,7 +25,7 @@ export function bodyDigestOf(target: string, input: unknown): string {
 }
 
 export function requireSameBody(keyUse: KeyUse, bodyDigest: string): void {
-  if (keyUse.bodyDigest !== bodyDigest) throw new Refusal('key_reused');
+  if (keyUse.bodyDigest !== bodyDigest) throw new HttpError('key_reused');
 }
 
 /** Starts again when a parallel call took the same key. */

@@ -4,7 +4,7 @@ import {
   isolationEnd,
   needsReview,
   openStatuses,
-  refusalOfRegistration,
+  checkRegistration,
   registrationFields,
   registrationInputOn,
   ticketInput,
@@ -21,7 +21,7 @@ import {centreColumns, type Stored} from './tables';
 import {facilities} from '../../db/schema/reference';
 import {registrations} from '../../db/schema/requests';
 import {jsonRow, jsonRows} from '../../db/statements';
-import {Refusal, found} from '../../refusal';
+import {HttpError, found} from '../../httpError';
 import {inActiveDistrict} from '../districts';
 import {faultIf} from '../forms';
 import {asked} from '../sessions';
@@ -53,14 +53,14 @@ const test = submitter<'test', RegistrationInput, FacilityFact & {earlier: Store
   fields: registrationFields,
   inputOn: registrationInputOn,
   factColumns: [listedFacility, currentTests],
-  faultsIn: ({facility}, {facilityId}) =>
+  fieldErrorsIn: ({facility}, {facilityId}) =>
     faultIf(facilityId && facility?.type !== 'test', 'facilityId', 'centre_unavailable'),
   decide: (input, facts, today) => {
-    const refusal = refusalOfRegistration(input, facts.earlier, today);
+    const refusal = checkRegistration(input, facts.earlier, today);
     if (refusal?.code === 'duplicate') {
-      throw new Refusal('duplicate', {ref: refusal.earlier.ref, id: refusal.earlier.id});
+      throw new HttpError('duplicate', {ref: refusal.earlier.ref, id: refusal.earlier.id});
     }
-    if (refusal) throw new Refusal(refusal.code);
+    if (refusal) throw new HttpError(refusal.code);
     const facility = found(facts.facility);
     return {
       onsetDate: null,
@@ -78,7 +78,7 @@ const declaration = submitter<'declaration', DeclarationInput, DistrictFact>({
   fields: declarationFields,
   inputOn: declarationInputOn,
   factColumns: [activeDistrict],
-  faultsIn: ({district}, {districtId}) =>
+  fieldErrorsIn: ({district}, {districtId}) =>
     faultIf(districtId && !district, 'districtId', 'district_unavailable'),
   decide: (input, {district}) => ({
     ...input,
@@ -93,7 +93,7 @@ const ticket = submitter<'ticket', TicketInput, DistrictFact & FacilityFact>({
   fields: ticketInput,
   inputOn: () => ticketInput,
   factColumns: [activeDistrict, listedFacility],
-  faultsIn: ({district, facility}, {districtId, facilityId}) => [
+  fieldErrorsIn: ({district, facility}, {districtId, facilityId}) => [
     ...faultIf(districtId && !district, 'districtId', 'district_unavailable'),
     ...faultIf(
       facilityId && (!facility || (districtId && facility.districtId !== districtId)),

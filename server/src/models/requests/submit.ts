@@ -1,10 +1,10 @@
 import {
   readingKey,
-  referenceCount,
-  referenceOf,
+  refCount,
+  formatRef,
   statuses,
   type Day,
-  type Fault,
+  type FieldError,
   type RequestKind,
   type RequestRecord,
 } from '@covid-health/domain';
@@ -36,7 +36,7 @@ export interface SubmissionRules<Kind extends RequestKind, Input, Facts> {
   inputOn: (today: Day) => z.ZodType<Input>;
   /** Read with the caller. They may use `users`, and the asked `today` and chosen ids. */
   factColumns: SQL[];
-  faultsIn: (facts: Facts, chosen: ChosenIds) => Fault[];
+  fieldErrorsIn: (facts: Facts, chosen: ChosenIds) => FieldError[];
   /** The record's own fields, and the name that a search finds it by. It may refuse. */
   decide: (
     input: Input,
@@ -97,13 +97,13 @@ export function submitter<Kind extends RequestKind, Input, Facts>(
     }
 
     if (known.today !== today) known = {today, schema: rules.inputOn(today)};
-    const input = accept(known.schema, form, rules.faultsIn(facts, chosen));
+    const input = accept(known.schema, form, rules.fieldErrorsIn(facts, chosen));
     const own = rules.decide(input, facts, today);
     const tally = countAction(store, facts, 'requests');
     // V8 builds an object several times faster when its spread comes last.
     const record = {
       id: timeOrderedId(ms),
-      ref: referenceOf(kind, randomInt(referenceCount)),
+      ref: formatRef(kind, randomInt(refCount)),
       userId: facts.id,
       status: statuses[kind][0],
       version: 1,

@@ -1,7 +1,7 @@
 import {addDays, tallyAfter, type CappedAction, type DailyTally} from '@covid-health/domain';
 
 import type {Account} from './changes';
-import {tryAgainIn} from '../../refusal';
+import {tryAgainIn} from '../../httpError';
 import type {Store} from '../store';
 
 /** The account's tally with this action counted. Past the day's cap, it refuses until midnight. */

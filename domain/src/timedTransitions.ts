@@ -1,9 +1,9 @@
 import {addDays, type Day} from './calendar';
-import type {Status} from './moves';
 import {reopenWindowMs} from './ticket';
+import type {Status} from './transitions';
 
 /** When the clock will move on a request that has just reached this status; null if it never will. */
-export function clockMoveDueMs(
+export function timedTransitionDueMs(
   {status, endDate}: {status: Status; endDate?: Day},
   nowMs: number,
   startOfDayMs: (day: Day) => number,

@@ -21,9 +21,9 @@ export function isOpen(kind: RequestKind, status: Status): boolean {
 }
 
 /** An officer who registers in their own district is both owner and staff. */
-export type Mover = 'owner' | 'staff' | 'clock';
+export type ActorRole = 'owner' | 'staff' | 'clock';
 
-type Transition<Kind extends RequestKind> = [from: Status<Kind>, to: Status<Kind>, by: Mover[]];
+type Transition<Kind extends RequestKind> = [from: Status<Kind>, to: Status<Kind>, by: ActorRole[]];
 
 const transitions: {[Kind in RequestKind]: Transition<Kind>[]} = {
   test: [
@@ -46,27 +46,34 @@ const transitions: {[Kind in RequestKind]: Transition<Kind>[]} = {
   ],
 };
 
-function transitionsBy(kind: RequestKind, movers: readonly Mover[]): Transition<RequestKind>[] {
+function transitionsBy(
+  kind: RequestKind,
+  actorRoles: readonly ActorRole[],
+): Transition<RequestKind>[] {
   const all: Transition<RequestKind>[] = transitions[kind];
-  return all.filter(([, , by]) => by.some(mover => movers.includes(mover)));
+  return all.filter(([, , by]) => by.some(actorRole => actorRoles.includes(actorRole)));
 }
 
-export function nextStatuses(kind: RequestKind, from: Status, movers: readonly Mover[]): Status[] {
-  return transitionsBy(kind, movers)
+export function nextStatuses(
+  kind: RequestKind,
+  from: Status,
+  actorRoles: readonly ActorRole[],
+): Status[] {
+  return transitionsBy(kind, actorRoles)
     .filter(([start]) => start === from)
     .map(([, to]) => to);
 }
 
-export type MoveRefusal = 'forbidden' | 'wrong_state';
+export type TransitionErrorCode = 'forbidden' | 'wrong_state';
 
 /** An owner who is merely too late gets `wrong_state`; one who never had the right, `forbidden`. */
-export function refusalOfMove(
+export function checkTransition(
   kind: RequestKind,
   from: Status,
   to: Status,
-  movers: readonly Mover[],
-): MoveRefusal | null {
-  if (nextStatuses(kind, from, movers).includes(to)) return null;
-  const everAllowed = transitionsBy(kind, movers).some(([, end]) => end === to);
-  return everAllowed || movers.includes('staff') ? 'wrong_state' : 'forbidden';
+  actorRoles: readonly ActorRole[],
+): TransitionErrorCode | null {
+  if (nextStatuses(kind, from, actorRoles).includes(to)) return null;
+  const everAllowed = transitionsBy(kind, actorRoles).some(([, end]) => end === to);
+  return everAllowed || actorRoles.includes('staff') ? 'wrong_state' : 'forbidden';
 }

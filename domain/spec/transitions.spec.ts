@@ -4,48 +4,53 @@ import {expect, test} from 'vitest';
 import {holds} from './support';
 import {
   isOverdue,
-  moversOf,
+  actorRolesOf,
   nextStatuses,
-  planTestChange,
-  refusalOfMove,
+  planTestTransition,
+  checkTransition,
   requestKinds,
   statuses,
-  type Mover,
+  type ActorRole,
 } from '../src';
 
-function movesBy(mover: Mover) {
+function transitionsBy(actorRole: ActorRole) {
   return requestKinds.flatMap(kind =>
     statuses[kind].flatMap(from =>
-      nextStatuses(kind, from, [mover]).map(to => `${kind}: ${from} → ${to}`),
+      nextStatuses(kind, from, [actorRole]).map(to => `${kind}: ${from} → ${to}`),
     ),
   );
 }
 
 test('owners only cancel and reopen, and the clock only completes and closes', () => {
-  expect(movesBy('owner')).toEqual(['test: submitted → cancelled', 'ticket: resolved → open']);
-  expect(movesBy('clock')).toEqual([
+  expect(transitionsBy('owner')).toEqual([
+    'test: submitted → cancelled',
+    'ticket: resolved → open',
+  ]);
+  expect(transitionsBy('clock')).toEqual([
     'declaration: accepted → completed',
     'ticket: resolved → closed',
   ]);
 });
 
 test('a refusal tells someone too late from someone with no right', () => {
-  expect(refusalOfMove('test', 'scheduled', 'cancelled', ['owner'])).toBe('wrong_state');
-  expect(refusalOfMove('test', 'submitted', 'scheduled', ['owner'])).toBe('forbidden');
-  expect(refusalOfMove('test', 'submitted', 'cancelled', [])).toBe('forbidden');
-  expect(refusalOfMove('test', 'sampled', 'cancelled', ['staff'])).toBe('wrong_state');
-  expect(refusalOfMove('test', 'scheduled', 'cancelled', ['owner', 'staff'])).toBeNull();
+  expect(checkTransition('test', 'scheduled', 'cancelled', ['owner'])).toBe('wrong_state');
+  expect(checkTransition('test', 'submitted', 'scheduled', ['owner'])).toBe('forbidden');
+  expect(checkTransition('test', 'submitted', 'cancelled', [])).toBe('forbidden');
+  expect(checkTransition('test', 'sampled', 'cancelled', ['staff'])).toBe('wrong_state');
+  expect(checkTransition('test', 'scheduled', 'cancelled', ['owner', 'staff'])).toBeNull();
 });
 
 test('staff are the administrator and the officers of that district', () => {
   const request = {userId: 'owner', districtId: 'here'};
-  expect(moversOf({id: 'a', role: 'admin', officerDistrictId: null}, request)).toEqual(['staff']);
-  expect(moversOf({id: 'owner', role: 'officer', officerDistrictId: 'here'}, request)).toEqual([
+  expect(actorRolesOf({id: 'a', role: 'admin', officerDistrictId: null}, request)).toEqual([
+    'staff',
+  ]);
+  expect(actorRolesOf({id: 'owner', role: 'officer', officerDistrictId: 'here'}, request)).toEqual([
     'owner',
     'staff',
   ]);
-  expect(moversOf({id: 'o', role: 'officer', officerDistrictId: 'there'}, request)).toEqual([]);
-  expect(moversOf({id: 'c', role: 'citizen', officerDistrictId: 'here'}, request)).toEqual([]);
+  expect(actorRolesOf({id: 'o', role: 'officer', officerDistrictId: 'there'}, request)).toEqual([]);
+  expect(actorRolesOf({id: 'c', role: 'citizen', officerDistrictId: 'here'}, request)).toEqual([]);
 });
 
 test('whatever is asked, a test never goes back, and gets a day only from staff, from today on, at an open centre', () => {
@@ -53,7 +58,7 @@ test('whatever is asked, a test never goes back, and gets a day only from staff,
   const ask = fc.record({
     status: fc.constantFrom(null, 'scheduled', ...statuses.test),
     slotDate: fc.constantFrom(null, '2021-05-09', today, '2021-05-11'),
-    mover: fc.constantFrom<Mover>('owner', 'staff', 'staff'),
+    actorRole: fc.constantFrom<ActorRole>('owner', 'staff', 'staff'),
     centreActive: fc.boolean(),
   });
   holds(
@@ -63,15 +68,15 @@ test('whatever is asked, a test never goes back, and gets a day only from staff,
         preferredDate: today,
         slotDate: null,
       };
-      for (const {mover, centreActive, ...change} of asks) {
-        const plan = planTestChange({...current, centreActive}, change, [mover], today);
+      for (const {actorRole, centreActive, ...change} of asks) {
+        const plan = planTestTransition({...current, centreActive}, change, [actorRole], today);
         if (plan.outcome === 'refused' || plan.outcome === 'unchanged') continue;
         const steps = statuses.test.indexOf(plan.status) - statuses.test.indexOf(current.status);
         if (plan.status === 'cancelled')
           expect(['submitted', 'scheduled']).toContain(current.status);
         else expect(steps).toBe(plan.outcome === 'moved' ? 0 : 1);
         if (plan.slotDate !== current.slotDate) {
-          expect([mover, centreActive, (plan.slotDate ?? '') >= today]).toEqual([
+          expect([actorRole, centreActive, (plan.slotDate ?? '') >= today]).toEqual([
             'staff',
             true,
             true,

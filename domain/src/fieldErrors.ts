@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 
 /** What can be wrong with one field. Schemas raise the code; the app translates by it. */
-export const faultMessages = {
+export const fieldErrorMessages = {
   required: 'Fill this in.',
   choose: 'Choose one.',
   invalid: 'This value is not one that is allowed here.',
@@ -47,51 +47,53 @@ export const faultMessages = {
   wait_range: 'Wait for 0 to 25 seconds.',
 } as const;
 
-export type FaultCode = keyof typeof faultMessages;
+export type FieldErrorCode = keyof typeof fieldErrorMessages;
 
-export interface Fault {
+export interface FieldError {
   field: string;
-  code: FaultCode;
+  code: FieldErrorCode;
   message: string;
 }
 
-export function faultAt(field: string, code: FaultCode): Fault {
-  return {field, code, message: faultMessages[code]};
+export function fieldError(field: string, code: FieldErrorCode): FieldError {
+  return {field, code, message: fieldErrorMessages[code]};
 }
 
-export function faultCodeOf(message: string | undefined): FaultCode {
-  return message && Object.hasOwn(faultMessages, message) ? (message as FaultCode) : 'invalid';
+export function fieldErrorCodeOf(message: string | undefined): FieldErrorCode {
+  return message && Object.hasOwn(fieldErrorMessages, message)
+    ? (message as FieldErrorCode)
+    : 'invalid';
 }
 
-/** The first fault of each field. A fault in a list of plain values belongs to the list. */
-export function faultsOf(issues: readonly z.core.$ZodIssue[]): Fault[] {
-  const byField = new Map<string, Fault>();
+/** The first error of each field. An error in a list of plain values belongs to the list. */
+export function fieldErrorsOf(issues: readonly z.core.$ZodIssue[]): FieldError[] {
+  const byField = new Map<string, FieldError>();
   for (const {path, message} of issues) {
     const field = (typeof path.at(-1) === 'number' ? path.slice(0, -1) : path).join('.');
-    if (!byField.has(field)) byField.set(field, faultAt(field, faultCodeOf(message)));
+    if (!byField.has(field)) byField.set(field, fieldError(field, fieldErrorCodeOf(message)));
   }
   return [...byField.values()];
 }
 
-export function raising(code: FaultCode): {error: FaultCode} {
+export function withCode(code: FieldErrorCode): {error: FieldErrorCode} {
   return {error: code};
 }
 
 /** For a value of the wrong type, which is most often a value left out. */
-export function raisingUnlessEmpty(
-  code: FaultCode,
-  empty: FaultCode = 'required',
-): {error: (issue: {input?: unknown}) => FaultCode} {
+export function withCodeUnlessEmpty(
+  code: FieldErrorCode,
+  empty: FieldErrorCode = 'required',
+): {error: (issue: {input?: unknown}) => FieldErrorCode} {
   return {error: ({input}) => (input == null || input === '' ? empty : code)};
 }
 
 /**
- * For a rule across fields. Zod skips such rules when any field is faulty; this one runs whenever
- * the fields that it reads are sound, so that every fault is reported at once.
+ * For a rule across fields. Zod skips such rules when any field is wrong; this one runs whenever
+ * the fields that it reads are sound, so that every error is reported at once.
  */
-export function raisingAt(
+export function withCodeAt(
   field: string,
-  code: FaultCode,
+  code: FieldErrorCode,
   alsoReads: string[] = [],
 ): z.core.$ZodCustomParams {
   const reads: unknown[] = [field, ...alsoReads];
