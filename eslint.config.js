@@ -4,7 +4,6 @@ import promise from 'eslint-plugin-promise';
 import reactNative from 'eslint-plugin-react-native';
 import accessibility from 'eslint-plugin-react-native-a11y';
 import globals from 'globals';
-import {readdirSync} from 'node:fs';
 import tseslint from 'typescript-eslint';
 
 const root = import.meta.dirname;
@@ -21,17 +20,17 @@ function oneWay(base, layers) {
   }));
 }
 
-const features = readdirSync(`${root}/client/src/features`);
-
 const importZones = [
   ...oneWay('server/src', [['controllers', 'jobs'], ['models', 'gateways'], ['db']]),
-  ...oneWay('client/src', [['app'], ['features'], ['components'], ['utils'], ['device']]),
-  ...features.map(feature => ({
-    target: `client/src/features/${feature}`,
-    from: 'client/src/features',
-    except: [feature],
-    message: 'Features do not import each other. Move what they share to components or utils.',
-  })),
+  ...oneWay('client/src', [
+    ['app'],
+    ['features'],
+    ['components'],
+    ['api'],
+    ['utils'],
+    ['device'],
+    ['locales'],
+  ]),
   {target: 'client', from: 'server', message: 'The app and the server share only the domain.'},
   {target: 'server', from: 'client', message: 'The app and the server share only the domain.'},
   {target: 'domain', from: ['client', 'server'], message: 'The domain stands alone.'},
@@ -72,7 +71,6 @@ export default defineConfig(
     ignores: tests,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
-      'import/no-cycle': ['error', {ignoreExternal: true}],
       'import/no-restricted-paths': ['error', {basePath: root, zones: importZones}],
       'no-console': 'error',
     },

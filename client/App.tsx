@@ -6,22 +6,22 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
-import {Obstacle} from './src/app/Obstacle';
+import {ErrorScreen} from './src/app/ErrorScreen';
 import {Root} from './src/app/Root';
 import type {AppStore} from './src/app/store';
 import {darkTheme, lightTheme} from './src/app/theme';
-import {layout} from './src/components/layout';
-import {GestureRoot} from './src/device/GestureRoot';
-import {paperIcon} from './src/device/Icon';
-import {CrashBoundary} from './src/device/crashReports';
-import {keepPageInStep, recover} from './src/device/page';
+import {layout} from './src/components/ui/layout';
+import {CrashBoundary} from './src/device/crashReports/crashReports';
+import {paperIcon} from './src/device/icons/Icon';
+import {syncPage, recover} from './src/device/lifecycle/page';
+import {GestureRoot} from './src/device/system/GestureRoot';
 
 const paperSettings = {icon: paperIcon};
 
 export function App({store}: {store: AppStore}): ReactElement {
   const {t, i18n} = useTranslation();
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  useEffect(() => keepPageInStep(i18n.language), [i18n.language]);
+  useEffect(() => syncPage(i18n.language), [i18n.language]);
   return (
     <GestureRoot>
       <SafeAreaProvider>
@@ -30,7 +30,7 @@ export function App({store}: {store: AppStore}): ReactElement {
           <View style={[layout.fill, {backgroundColor: theme.colors.background}]}>
             <CrashBoundary
               fallback={retry => (
-                <Obstacle title={t('common.crashed')} onRetry={() => recover(retry)} />
+                <ErrorScreen title={t('common.crashed')} onRetry={() => recover(retry)} />
               )}>
               <Provider store={store}>
                 <Root />

@@ -4,8 +4,8 @@ import {createElement} from 'react';
 import {App} from './App';
 import {pollInBackground} from './src/app/backgroundPoll';
 import {makeStore} from './src/app/store';
-import {defineBackgroundTask} from './src/device/backgroundTask';
-import {startCrashReports} from './src/device/crashReports';
+import {startCrashReports} from './src/device/crashReports/crashReports';
+import {defineBackgroundTask} from './src/device/lifecycle/backgroundTask';
 
 startCrashReports();
 const store = makeStore();

@@ -11,6 +11,8 @@ const UNCOMPILED_PACKAGES = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
+  'p-limit',
+  'yocto-queue',
 ];
 
 function project(platform) {

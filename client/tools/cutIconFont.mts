@@ -5,7 +5,7 @@ import {join} from 'node:path';
 const require = createRequire(import.meta.url);
 const subsetFont: (font: Buffer, text: string) => Promise<Buffer> = require('subset-font');
 
-const {iconNames}: {iconNames: string[]} = require('../src/device/iconNames');
+const {iconNames}: {iconNames: string[]} = require('../src/device/icons/iconNames');
 
 const vendor = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const folder = join(import.meta.dirname, '../generated');

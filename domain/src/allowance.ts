@@ -45,8 +45,13 @@ export function limitReached(allowance: Allowance): 'open_limit' | 'daily_limit'
   return allowance.leftToday === 0 ? 'daily_limit' : null;
 }
 
+/** Equal for two entries that name the same person. The age may be as typed in a form. */
+export function personKey(name: string, age: number | string | null): string {
+  return `${readingKey(name)}:${age}`;
+}
+
 export function isSamePerson(one: Person, other: Person): boolean {
-  return one.age === other.age && readingKey(one.personName) === readingKey(other.personName);
+  return personKey(one.personName, one.age) === personKey(other.personName, other.age);
 }
 
 export type RegistrationError<Earlier> =

@@ -52,6 +52,9 @@ export const dueDayFields: Partial<Record<Status, 'preferredDate' | 'slotDate'>>
   scheduled: 'slotDate',
 };
 
+/** A test in one of these has yet to be sampled. */
+export const waitingStatuses = Object.keys(dueDayFields) as Status[];
+
 export function isOverdue(test: Scheduled, today: Day): boolean {
   const field = dueDayFields[test.status];
   return field !== undefined && (test[field] ?? today) < today;
@@ -63,9 +66,13 @@ export type TestTransitionPlan =
   | {outcome: 'refused'; code: TransitionErrorCode}
   | {outcome: 'refused'; code: 'invalid'; error: FieldError};
 
+export function isMovable(status: Status): boolean {
+  return status === 'scheduled';
+}
+
 function checkMove(test: Scheduled, actorRoles: readonly ActorRole[]): TransitionErrorCode | null {
   if (!actorRoles.includes('staff')) return 'forbidden';
-  return test.status === 'scheduled' ? null : 'wrong_state';
+  return isMovable(test.status) ? null : 'wrong_state';
 }
 
 /** A day with no status moves a scheduled test; it stays scheduled. */

@@ -14,6 +14,19 @@ interface RequestRecords {
 }
 export type RequestRecord<Kind extends RequestKind = RequestKind> = RequestRecords[Kind];
 
+/** A record with its kind, which narrows it. */
+export type TaggedRequest = {
+  [Kind in RequestKind]: {kind: Kind; record: RequestRecord<Kind>};
+}[RequestKind];
+
+/** A record does not say its kind: that is known from the list or path that it came from. */
+export function tagRequest<Kind extends RequestKind>(
+  kind: Kind,
+  record: RequestRecord<Kind>,
+): TaggedRequest {
+  return {kind, record} as TaggedRequest;
+}
+
 export const requestPaths: Record<RequestKind, string> = {
   test: '/test-registrations',
   declaration: '/declarations',

@@ -12,19 +12,19 @@ import {fill, tap, until} from './user';
 import {App} from '../../App';
 // Compiled now, and not while a test waits for it.
 import '../../src/app/SignedInApp';
+import {api} from '../../src/api/api';
 import {pollInBackground} from '../../src/app/backgroundPoll';
 import {makeStore} from '../../src/app/store';
-import {defineBackgroundTask} from '../../src/device/backgroundTask';
-import {forgetTaps} from '../../src/device/notificationTaps';
-import {storageKeys} from '../../src/device/storageKeys';
-import {api} from '../../src/utils/api';
+import {defineBackgroundTask} from '../../src/device/lifecycle/backgroundTask';
+import {forgetTaps} from '../../src/device/notifications/notificationTaps';
+import {storageKeys} from '../../src/device/storage/storageKeys';
 import {i18n} from '../../src/utils/i18n';
 
 export * from './server';
 export * from './user';
 export {device, network, timers};
 
-export const complaints: string[] = [];
+export const consoleErrors: string[] = [];
 let running = null;
 
 const nextTurn = () => new Promise(resolve => setTimeout(resolve, 5));
@@ -106,7 +106,7 @@ export const signOut = () => tap('Account', 'Sign out', 'Yes, sign out');
 
 i18n.options.saveMissing = true;
 i18n.options.missingKeyHandler = (_languages, _namespace, key) =>
-  complaints.push(`No translation for ${key}`);
+  consoleErrors.push(`No translation for ${key}`);
 
 beforeEach(async () => {
   // Replies arrive whenever the real server sends them, never inside `act`.
@@ -114,16 +114,16 @@ beforeEach(async () => {
   for (const level of ['error', 'warn']) {
     console[level] = (...parts) => {
       const text = format(...parts);
-      if (!/\bact\(/.test(text)) complaints.push(text);
+      if (!/\bact\(/.test(text)) consoleErrors.push(text);
     };
   }
   timers.reset();
-  network.mend();
+  network.reset();
   network.forgetCalls();
   await server.reset();
 });
 
 afterEach(async () => {
   await killApp();
-  expect(complaints.splice(0)).toEqual([]);
+  expect(consoleErrors.splice(0)).toEqual([]);
 });

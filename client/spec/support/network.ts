@@ -1,10 +1,10 @@
 // What lies between the app and the server, and the ways in which it goes wrong.
 import {phoneFetch} from './fakes/network';
 
-type Mishap = (reachServer: () => Promise<Response>, signal: AbortSignal) => Promise<Response>;
+type Interceptor = (reachServer: () => Promise<Response>, signal: AbortSignal) => Promise<Response>;
 
 const appsAddress = process.env.EXPO_PUBLIC_SERVER_URL;
-let planned: {pattern: RegExp; mishap: Mishap; times: number}[] = [];
+let planned: {pattern: RegExp; interceptor: Interceptor; times: number}[] = [];
 let calls: {line: string; body: unknown; status?: number; ended: boolean}[] = [];
 
 globalThis.fetch = async (url, init) => {
@@ -16,7 +16,7 @@ globalThis.fetch = async (url, init) => {
   const plan = planned.find(({pattern, times}) => times > 0 && pattern.test(call.line));
   if (plan) plan.times -= 1;
   try {
-    const response = await (plan ? plan.mishap(reachServer, init.signal) : reachServer());
+    const response = await (plan ? plan.interceptor(reachServer, init.signal) : reachServer());
     Object.assign(call, {status: response.status});
     return response;
   } finally {
@@ -24,8 +24,8 @@ globalThis.fetch = async (url, init) => {
   }
 };
 
-function plan(pattern: RegExp, mishap: Mishap, times = 1) {
-  planned.push({pattern, mishap, times});
+function plan(pattern: RegExp, interceptor: Interceptor, times = 1) {
+  planned.push({pattern, interceptor, times});
 }
 
 /** Patterns match a call's method and path, such as `POST /tickets`. */
@@ -33,7 +33,7 @@ export const network = {
   calls: (pattern = /./) => calls.filter(({line}) => pattern.test(line)),
   isQuiet: () => calls.every(({line, ended}) => ended || line.includes('wait=')),
   forgetCalls: () => void (calls = []),
-  mend: () => void (planned = []),
+  reset: () => void (planned = []),
 
   loseReply: (pattern: RegExp) =>
     plan(pattern, async reachServer => {

@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
 
-import {startCrashReports} from '../../src/device/crashReports';
+import {startCrashReports} from '../../src/device/crashReports/crashReports';
 
 const sentryServer = createServer(async (request, response) => {
   const envelope = await text(request);

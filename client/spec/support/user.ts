@@ -1,7 +1,7 @@
 // A test's eyes and fingers. Each waits for what it needs, and an open sheet covers the screen.
 import {configure, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 
-type Words = string | RegExp;
+type TextMatch = string | RegExp;
 
 configure({asyncUtilTimeout: 40_000});
 
@@ -36,19 +36,19 @@ export async function until<Result>(check: () => Result) {
   return result;
 }
 
-function first(found, words: Words) {
-  if (found.length === 0) throw new Error(`Nothing on the screen says ${words}`);
+function first(found, text: TextMatch) {
+  if (found.length === 0) throw new Error(`Nothing on the screen says ${text}`);
   return found[0];
 }
 
-export const shows = (words: Words) => inView().queryAllByText(words).length > 0;
-export const see = (words: Words) => until(() => first(inView().queryAllByText(words), words));
-export const seeNo = (words: Words) => until(() => expect(shows(words)).toBe(false));
+export const shows = (text: TextMatch) => inView().queryAllByText(text).length > 0;
+export const see = (text: TextMatch) => until(() => first(inView().queryAllByText(text), text));
+export const seeNo = (text: TextMatch) => until(() => expect(shows(text)).toBe(false));
 
-export const controls = (name: Words) =>
+export const controls = (name: TextMatch) =>
   inView().queryAllByRole(/^(button|radio|checkbox|tab)$/, {name});
 
-export function control(name: Words) {
+export function control(name: TextMatch) {
   return until(() =>
     first(
       controls(name).filter(({props}) => !props.accessibilityState?.disabled),
@@ -57,7 +57,7 @@ export function control(name: Words) {
   );
 }
 
-export async function tap(...names: Words[]) {
+export async function tap(...names: TextMatch[]) {
   for (const name of names) fireEvent.press(await control(name));
 }
 

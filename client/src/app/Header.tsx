@@ -5,23 +5,23 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useSelector} from 'react-redux';
 
-import {IconAction} from '../components/IconAction';
-import {layout} from '../components/layout';
-import {Icon} from '../device/Icon';
-import {Announcement} from '../features/push/Announcement';
+import {selectOnline} from '../api/connectionSlice';
+import {IconButton} from '../components/ui/IconButton';
+import {layout} from '../components/ui/layout';
+import {Icon} from '../device/icons/Icon';
+import {PushBanner} from '../features/push/PushBanner';
 import {useAppTheme} from '../utils/appTheme';
-import {selectOnline} from '../utils/connectionSlice';
+import {useAppSelector} from '../utils/redux';
 
 function OfflineBanner(): ReactElement {
   const {t} = useTranslation();
-  const {ground, ink} = useAppTheme().tones.warning;
+  const {background, foreground} = useAppTheme().tones.warning;
   return (
-    <View role="alert" style={{backgroundColor: ground}}>
+    <View role="alert" style={{backgroundColor: background}}>
       <View style={[layout.column, layout.row, styles.banner]}>
-        <Icon name="cloud-off-outline" size={20} color={ink} />
-        <Text variant="bodyMedium" style={[layout.fill, {color: ink}]}>
+        <Icon name="cloud-off-outline" size={20} color={foreground} />
+        <Text variant="bodyMedium" style={[layout.fill, {color: foreground}]}>
           {t('common.offline')}
         </Text>
       </View>
@@ -33,19 +33,23 @@ export function Header({navigation, route, options, back}: NativeStackHeaderProp
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {top, left, right} = useSafeAreaInsets();
-  const online = useSelector(selectOnline);
+  const online = useAppSelector(selectOnline);
   const inView = useIsFocused();
   const wide = route.name === 'Dashboard' || route.name === 'Queue';
-  const ground = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
+  const background = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
   return (
     <View
       role="banner"
-      style={[styles.header, ground, {paddingTop: top, paddingLeft: left, paddingRight: right}]}>
+      style={[
+        styles.header,
+        background,
+        {paddingTop: top, paddingLeft: left, paddingRight: right},
+      ]}>
       <View style={[wide ? layout.wideColumn : layout.column, styles.bar]}>
         {back && (
-          <IconAction
+          <IconButton
             icon="arrow-left"
-            colour={colors.onSurface}
+            color={colors.onSurface}
             label={t('common.back')}
             onPress={navigation.goBack}
           />
@@ -59,7 +63,7 @@ export function Header({navigation, route, options, back}: NativeStackHeaderProp
           {options.title}
         </Text>
         {(route.name === 'Home' || route.name === 'Dashboard') && (
-          <IconAction
+          <IconButton
             icon="account"
             label={t('title.Account')}
             onPress={() => navigation.navigate('Account')}
@@ -67,7 +71,7 @@ export function Header({navigation, route, options, back}: NativeStackHeaderProp
         )}
       </View>
       {inView && !online && <OfflineBanner />}
-      {inView && <Announcement />}
+      {inView && <PushBanner />}
     </View>
   );
 }

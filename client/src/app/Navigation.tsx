@@ -9,9 +9,9 @@ import {useTranslation} from 'react-i18next';
 
 import {Header} from './Header';
 import {navigationThemeOf} from './theme';
-import {ToastHost} from '../components/Toast';
+import {ToastProvider} from '../components/ui/Toast';
+import type {Routes} from '../features/navigation/routes';
 import {useAppTheme} from '../utils/appTheme';
-import type {Routes} from '../utils/routes';
 
 export const Stack = createNativeStackNavigator<Routes>();
 
@@ -30,7 +30,7 @@ export function Navigation({first, paths, children, container, onReady}: Props):
   const {t} = useTranslation();
   const theme = useAppTheme();
   return (
-    <ToastHost>
+    <ToastProvider>
       <NavigationContainer
         ref={container}
         onReady={onReady}
@@ -45,6 +45,6 @@ export function Navigation({first, paths, children, container, onReady}: Props):
           {children}
         </Stack.Navigator>
       </NavigationContainer>
-    </ToastHost>
+    </ToastProvider>
   );
 }

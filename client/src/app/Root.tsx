@@ -1,23 +1,24 @@
 import {lazy, Suspense, useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector, useStore} from 'react-redux';
+import {useStore} from 'react-redux';
 
+import {ErrorScreen} from './ErrorScreen';
 import {Navigation, Stack} from './Navigation';
-import {Obstacle} from './Obstacle';
 import type {AppStore} from './store';
-import {useUpkeep} from './useUpkeep';
-import {Loading} from '../components/States';
-import {onForeground} from '../device/foreground';
+import {useAutoRefresh} from './useAutoRefresh';
+import {Loading} from '../components/ui/States';
+import {onForeground} from '../device/lifecycle/foreground';
 import {ContactsScreen} from '../features/contacts/ContactsScreen';
-import {SignInScreen} from '../features/signIn/SignInScreen';
-import {selectTokenStore, selectUser} from '../utils/sessionSlice';
+import {SignInScreen} from '../features/session/SignInScreen';
+import {selectTokenStore, selectUser} from '../features/session/sessionSlice';
+import {useAppSelector} from '../utils/redux';
 
 // On the web this is a second download, which keeps the sign-in screen small.
 const SignedInApp = lazy(() => import('./SignedInApp'));
 
 function Restored(): ReactElement {
-  const user = useSelector(selectUser);
-  useUpkeep();
+  const user = useAppSelector(selectUser);
+  useAutoRefresh();
   return user ? (
     <Suspense fallback={<Loading />}>
       <SignedInApp key={user.id} user={user} />
@@ -33,14 +34,14 @@ function Restored(): ReactElement {
 export function Root(): ReactElement {
   const {t} = useTranslation();
   const {restore} = useStore() as AppStore;
-  const tokenStore = useSelector(selectTokenStore);
+  const tokenStore = useAppSelector(selectTokenStore);
   useEffect(() => {
     void restore();
     return onForeground(() => void restore());
   }, [restore]);
   if (tokenStore === 'unread') return <Loading />;
   return tokenStore === 'locked' ? (
-    <Obstacle title={t('common.locked')} onRetry={restore} />
+    <ErrorScreen title={t('common.locked')} onRetry={restore} />
   ) : (
     <Restored />
   );

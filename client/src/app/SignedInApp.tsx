@@ -1,11 +1,11 @@
 import type {User} from '@covid-health/domain';
 import {useNavigationContainerRef} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Navigation, Stack} from './Navigation';
 import {adminPaths, residentPaths, staffPaths} from './paths';
-import {onNotificationOpened} from '../device/notifications';
+import {onNotificationOpened} from '../device/notifications/notifications';
 import {AccountScreen} from '../features/account/AccountScreen';
 import {ProfileScreen} from '../features/account/ProfileScreen';
 import {WelcomeScreen} from '../features/account/WelcomeScreen';
@@ -23,14 +23,17 @@ import {FaqsScreen} from '../features/faqs/FaqsScreen';
 import {FacilityScreen} from '../features/finder/FacilityScreen';
 import {FinderScreen} from '../features/finder/FinderScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
+import type {Routes} from '../features/navigation/routes';
+import {pollingGateway} from '../features/push/pollingGateway';
 import {usePush} from '../features/push/usePush';
 import {QueueItemScreen} from '../features/queues/QueueItemScreen';
 import {QueueScreen} from '../features/queues/QueueScreen';
 import {RegisterScreen} from '../features/registration/RegisterScreen';
 import {MyRequestsScreen} from '../features/requests/MyRequestsScreen';
 import {RequestScreen} from '../features/requests/RequestScreen';
+import {useMyRequestsSync} from '../features/requests/useMyRequestsSync';
 import {TicketScreen} from '../features/ticket/TicketScreen';
-import type {Routes} from '../utils/routes';
+import {useAppDispatch} from '../utils/redux';
 
 const byId = ({params}: {params: {id: string}}): string => params.id;
 
@@ -119,7 +122,10 @@ function Screens({role}: Pick<User, 'role'>): ReactElement {
 }
 
 export default function SignedInApp({user}: {user: User}): ReactElement {
-  usePush();
+  const dispatch = useAppDispatch();
+  const gateway = useMemo(() => pollingGateway(dispatch), [dispatch]);
+  usePush(gateway);
+  useMyRequestsSync(gateway.deliver);
   if (user.role === 'citizen' && user.name === null) {
     return (
       <Navigation first="Profile" paths={{Profile: 'welcome'}}>

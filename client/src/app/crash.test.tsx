@@ -1,11 +1,11 @@
-import {aTown, complaints, fill, openApp, see, tap, valueOf} from '../../spec/support/app';
+import {aTown, consoleErrors, fill, openApp, see, tap, valueOf} from '../../spec/support/app';
 import {nextEnvelope} from '../../spec/support/sentryStandIn';
-import * as calling from '../components/Calling';
+import * as contactLine from '../features/contacts/ContactLine';
 
 test('a crash in a filled-in form reports the user id and role, none of its text, and keeps the draft', async () => {
   const {citizen, admin, district} = await aTown();
   await admin.create('/contacts', {districtId: district.id, label: 'Ambulance', phone: '108'});
-  const broken = jest.spyOn(calling, 'ContactLine').mockImplementation(() => {
+  const broken = jest.spyOn(contactLine, 'ContactLine').mockImplementation(() => {
     throw new TypeError('Cannot show Meena Kumari');
   });
   await openApp(citizen);
@@ -21,7 +21,7 @@ test('a crash in a filled-in form reports the user id and role, none of its text
     new RegExp(`Meena|Asha|fever|breathless|${citizen.user.mobile}`, 'i'),
   );
   await see('Something went wrong. Your drafts are safe.');
-  expect(complaints.splice(0).join()).toContain('Cannot show Meena Kumari');
+  expect(consoleErrors.splice(0).join()).toContain('Cannot show Meena Kumari');
 
   broken.mockRestore();
   await tap('Retry', 'Register for test');

@@ -2,18 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 import {persistReducer, type Storage} from 'redux-persist';
 
-import {storageInParts} from '../device/storageInParts';
-import {storageKeys} from '../device/storageKeys';
+import {api} from '../api/api';
+import {connectionSlice} from '../api/connectionSlice';
+import {storageInParts} from '../device/storage/storageInParts';
+import {storageKeys} from '../device/storage/storageKeys';
+import {draftsSlice} from '../features/drafts/draftsSlice';
+import {facilitiesSlice} from '../features/facilities/facilitiesSlice';
+import {offlineListsSlice} from '../features/offlineLists/offlineListsSlice';
 import {pushSlice} from '../features/push/pushSlice';
-import {api} from '../utils/api';
-import {connectionSlice} from '../utils/connectionSlice';
-import {draftsSlice} from '../utils/draftsSlice';
-import {facilitiesSlice} from '../utils/facilitiesSlice';
-import {myRequestsSlice} from '../utils/myRequestsSlice';
-import {referenceSlice} from '../utils/referenceSlice';
-import {sessionSlice} from '../utils/sessionSlice';
-import {settingsSlice} from '../utils/settingsSlice';
-import type {SharedState} from '../utils/thunks';
+import {myRequestsSlice} from '../features/requests/myRequestsSlice';
+import {sessionSlice} from '../features/session/sessionSlice';
+import {settingsSlice} from '../features/settings/settingsSlice';
+import type {RootState} from '../utils/redux';
 
 /** Raise it, and add a migration, when the shape of anything stored changes. */
 const storedVersion = 1;
@@ -36,16 +36,34 @@ function stored<State>(
   return persistReducer(config, reducer) as Reducer<State>;
 }
 
-type RootState = SharedState & {api: ReturnType<typeof api.reducer>};
+type StateOf<Slice extends {getInitialState: () => unknown}> = ReturnType<Slice['getInitialState']>;
+
+declare module '../utils/redux' {
+  interface RootState {
+    settings: StateOf<typeof settingsSlice>;
+    session: StateOf<typeof sessionSlice>;
+    myRequests: StateOf<typeof myRequestsSlice>;
+    drafts: StateOf<typeof draftsSlice>;
+    reference: StateOf<typeof offlineListsSlice>;
+    facilities: StateOf<typeof facilitiesSlice>;
+    connection: StateOf<typeof connectionSlice>;
+    push: StateOf<typeof pushSlice>;
+  }
+}
 
 /** A persisted reducer belongs to one store. */
-export function makeRootReducer(): Reducer<RootState> {
+export function makeRootReducer(): Reducer<RootState & {api: ReturnType<typeof api.reducer>}> {
   return combineReducers({
     settings: stored(storageKeys.settings, settingsSlice.reducer),
     session: stored(storageKeys.session, sessionSlice.reducer, ['token', 'tokenStore']),
     myRequests: stored(storageKeys.myRequests, myRequestsSlice.reducer),
     drafts: stored(storageKeys.drafts, draftsSlice.reducer),
-    reference: stored(storageKeys.reference, referenceSlice.reducer, ['failed'], storageInParts),
+    reference: stored(
+      storageKeys.offlineLists,
+      offlineListsSlice.reducer,
+      ['failed'],
+      storageInParts,
+    ),
     facilities: facilitiesSlice.reducer,
     connection: connectionSlice.reducer,
     push: pushSlice.reducer,

@@ -1,27 +1,33 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 
-import {reactions} from './reactions';
+import {listeners} from './listeners';
 import {makeRootReducer} from './rootReducer';
-import {reportCrash} from '../device/crashReports';
-import {eraseUnusedPhotos} from '../device/photoPicker';
-import {readToken} from '../device/tokenStore';
-import {api} from '../utils/api';
+import {api} from '../api/api';
+import {reportCrash} from '../device/crashReports/crashReports';
+import {eraseUnusedPhotos} from '../device/media/photoPicker';
+import {readToken} from '../device/storage/tokenStore';
+import {selectDrafts} from '../features/drafts/draftsSlice';
+import {loadStoredFacilities} from '../features/facilities/syncFacilities';
+import {
+  selectTokenStore,
+  tokenRead,
+  tokenStoreLocked,
+  selectToken,
+} from '../features/session/sessionSlice';
+import {selectLanguage} from '../features/settings/settingsSlice';
 import {i18n, phoneLanguage} from '../utils/i18n';
-import {selectTokenStore, tokenRead, tokenStoreLocked} from '../utils/sessionSlice';
-import {selectLanguage} from '../utils/settingsSlice';
-import {loadStoredFacilities} from '../utils/syncFacilities';
-import type {AppDispatch, SharedState, ThunkTools} from '../utils/thunks';
-import {takeTurns} from '../utils/turns';
+import {createKeyedQueue} from '../utils/keyedQueue';
+import type {AppDispatch, RootState, ThunkExtra} from '../utils/redux';
 
-export interface AppStore extends Store<SharedState> {
+export interface AppStore extends Store<RootState> {
   dispatch: AppDispatch;
   /** Loads what the phone has stored. Call it again if the secure store was locked. */
   restore: () => Promise<void>;
 }
 
 // Here and not in a screen, since the background task writes notifications with no screen mounted.
-function followLanguage(store: Store<SharedState>): void {
+function followLanguage(store: Store<RootState>): void {
   const ofPhone = phoneLanguage();
   store.subscribe(() => {
     const language = selectLanguage(store.getState()) ?? ofPhone;
@@ -30,16 +36,17 @@ function followLanguage(store: Store<SharedState>): void {
 }
 
 export function makeStore(): AppStore {
-  const tools: ThunkTools = {
-    saveNow: async () => void (await persistor.flush()),
-    inTurn: takeTurns(),
+  const extra: ThunkExtra = {
+    flushStorage: async () => void (await persistor.flush()),
+    enqueue: createKeyedQueue(),
+    getToken: () => selectToken(store.getState()),
   };
   const store = configureStore({
     reducer: makeRootReducer(),
     middleware: defaults =>
       // Both checks would walk every cached facility on each keystroke.
-      defaults({thunk: {extraArgument: tools}, serializableCheck: false, immutableCheck: false})
-        .prepend(reactions.middleware)
+      defaults({thunk: {extraArgument: extra}, serializableCheck: false, immutableCheck: false})
+        .prepend(listeners.middleware)
         .concat(api.middleware),
     devTools: false,
   });
@@ -49,7 +56,7 @@ export function makeStore(): AppStore {
   });
   const loaded = Promise.all([
     rehydrated
-      .then(() => eraseUnusedPhotos(JSON.stringify(store.getState().drafts)))
+      .then(() => eraseUnusedPhotos(JSON.stringify(selectDrafts(store.getState()))))
       .catch(reportCrash),
     store.dispatch(loadStoredFacilities()).catch(reportCrash),
   ]);

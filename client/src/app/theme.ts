@@ -5,7 +5,7 @@ import type {AppTheme} from '../utils/appTheme';
 
 // No letter spacing, which breaks the headline that joins Devanagari letters, and lines tall enough
 // for its vowel signs.
-function face(
+function font(
   fontSize: number,
   lineHeight: number,
   fontWeight: '400' | '500' | '600' = '400',
@@ -15,16 +15,16 @@ function face(
 
 const fonts = configureFonts({
   config: {
-    headlineMedium: face(26, 36),
-    headlineSmall: face(24, 34),
-    titleLarge: face(21, 30),
-    titleMedium: face(17, 25, '600'),
-    titleSmall: face(15, 22, '600'),
-    labelLarge: face(15, 22, '500'),
-    labelMedium: face(13, 19, '500'),
-    bodyLarge: face(16, 24),
-    bodyMedium: face(14, 21),
-    bodySmall: face(13, 19),
+    headlineMedium: font(26, 36),
+    headlineSmall: font(24, 34),
+    titleLarge: font(21, 30),
+    titleMedium: font(17, 25, '600'),
+    titleSmall: font(15, 22, '600'),
+    labelLarge: font(15, 22, '500'),
+    labelMedium: font(13, 19, '500'),
+    bodyLarge: font(16, 24),
+    bodyMedium: font(14, 21),
+    bodySmall: font(13, 19),
   },
 });
 
@@ -55,11 +55,11 @@ export const lightTheme = themeOf(
     backdrop: 'rgba(13, 17, 32, 0.55)',
   },
   {
-    info: {ground: '#E0E7FC', ink: '#172D70'},
-    good: {ground: '#D9F2E1', ink: '#0E4D2A'},
-    warning: {ground: '#FDEFC8', ink: '#5C4100'},
-    bad: {ground: '#FCE1DE', ink: '#85160F'},
-    neutral: {ground: '#E5E7EF', ink: '#343948'},
+    info: {background: '#E0E7FC', foreground: '#172D70'},
+    success: {background: '#D9F2E1', foreground: '#0E4D2A'},
+    warning: {background: '#FDEFC8', foreground: '#5C4100'},
+    error: {background: '#FCE1DE', foreground: '#85160F'},
+    neutral: {background: '#E5E7EF', foreground: '#343948'},
   },
 );
 
@@ -82,11 +82,11 @@ export const darkTheme = themeOf(
     backdrop: 'rgba(0, 0, 0, 0.75)',
   },
   {
-    info: {ground: '#222F58', ink: '#D5DFFF'},
-    good: {ground: '#153B27', ink: '#B9EFCB'},
-    warning: {ground: '#43340C', ink: '#FBE2A0'},
-    bad: {ground: '#511C18', ink: '#FFD7D2'},
-    neutral: {ground: '#2B3040', ink: '#D7DAE6'},
+    info: {background: '#222F58', foreground: '#D5DFFF'},
+    success: {background: '#153B27', foreground: '#B9EFCB'},
+    warning: {background: '#43340C', foreground: '#FBE2A0'},
+    error: {background: '#511C18', foreground: '#FFD7D2'},
+    neutral: {background: '#2B3040', foreground: '#D7DAE6'},
   },
 );
 

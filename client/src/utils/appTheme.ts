@@ -1,9 +1,9 @@
 import {useTheme, type MD3Theme} from 'react-native-paper';
 
-export type Tone = 'info' | 'good' | 'warning' | 'bad' | 'neutral';
+export type Tone = 'info' | 'success' | 'warning' | 'error' | 'neutral';
 
 export interface AppTheme extends MD3Theme {
-  tones: Record<Tone, {ground: string; ink: string}>;
+  tones: Record<Tone, {background: string; foreground: string}>;
 }
 
 export function useAppTheme(): AppTheme {

@@ -2,13 +2,15 @@ import {fieldErrorMessages, type FieldErrorCode} from '@covid-health/domain';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
-import {languages, type Language} from './settingsSlice';
-import {deviceLanguages} from '../device/language';
+import {deviceLanguages} from '../device/system/language';
 import en from '../locales/en.json';
 import hi from '../locales/hi.json';
 
+export const languages = ['en', 'hi'] as const;
+export type Language = (typeof languages)[number];
+
 // English field messages are the server's own, so the two never disagree.
-const english = {...en, fault: fieldErrorMessages as Record<FieldErrorCode, string>};
+const english = {...en, fieldError: fieldErrorMessages as Record<FieldErrorCode, string>};
 
 export const catalogues: Record<Language, typeof english> = {en: english, hi};
 

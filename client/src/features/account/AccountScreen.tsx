@@ -1,26 +1,23 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
-import {SignOutButton} from './SignOutButton';
-import {LanguageChoice} from '../../components/LanguageChoice';
-import {LinkCard} from '../../components/LinkCard';
-import {NotifyOffer} from '../../components/NotifyOffer';
-import {Screen} from '../../components/Screen';
-import {Heading} from '../../components/Words';
-import {layout} from '../../components/layout';
-import {selectDistrictName} from '../../utils/referenceSlice';
-import type {ScreenProps} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
-import type {SharedState} from '../../utils/thunks';
+import {LinkCard} from '../../components/ui/LinkCard';
+import {Screen} from '../../components/ui/Screen';
+import {Heading} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
+import {useAppSelector} from '../../utils/redux';
+import type {ScreenProps} from '../navigation/routes';
+import {selectDistrictName} from '../offlineLists/offlineListsSlice';
+import {NotificationPrompt} from '../push/NotificationPrompt';
+import {SignOutButton} from '../session/SignOutButton';
+import {selectUser} from '../session/sessionSlice';
+import {LanguagePicker} from '../settings/LanguagePicker';
 
 export function AccountScreen({navigation}: ScreenProps<'Account'>): ReactElement {
   const {t} = useTranslation();
-  const user = useSelector(selectUser);
-  const district = useSelector((state: SharedState) =>
-    selectDistrictName(state, user?.homeDistrictId),
-  );
+  const user = useAppSelector(selectUser);
+  const district = useAppSelector(state => selectDistrictName(state, user?.homeDistrictId));
   return (
     <Screen>
       <LinkCard
@@ -31,9 +28,9 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>): ReactElemen
       />
       <View style={layout.snug}>
         <Heading>{t('language.label')}</Heading>
-        <LanguageChoice />
+        <LanguagePicker />
       </View>
-      <NotifyOffer />
+      <NotificationPrompt />
       <SignOutButton />
     </Screen>
   );

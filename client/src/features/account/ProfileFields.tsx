@@ -1,18 +1,19 @@
 import {idField, profileInput, type User} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {DistrictField, GenderField} from '../../components/ChoiceFields';
-import {TextField} from '../../components/TextField';
-import {selectDistricts} from '../../utils/referenceSlice';
-import {useSync} from '../../utils/useSync';
+import {GenderField} from './GenderField';
+import {TextField} from '../../components/form/TextField';
+import {useAppSelector} from '../../utils/redux';
+import {DistrictField} from '../offlineLists/DistrictField';
+import {selectDistricts} from '../offlineLists/offlineListsSlice';
+import {useSync} from '../offlineLists/useSync';
 
 const withDistrict = profileInput.extend({homeDistrictId: idField});
 
 /** A home district may be left empty only while the state has none. */
 export function useProfileSchema(): typeof profileInput | typeof withDistrict {
-  return useSelector(selectDistricts).length > 0 ? withDistrict : profileInput;
+  return useAppSelector(selectDistricts).length > 0 ? withDistrict : profileInput;
 }
 
 export function profileOf(user: User | null): Record<string, unknown> {
@@ -22,12 +23,12 @@ export function profileOf(user: User | null): Record<string, unknown> {
 
 export function ProfileFields(): ReactElement {
   const {t} = useTranslation();
-  const hasDistricts = useSelector(selectDistricts).length > 0;
+  const hasDistricts = useAppSelector(selectDistricts).length > 0;
   useSync('districts');
   return (
     <>
-      <TextField name="name" label={t('field.yourName')} typing="name" />
-      <TextField name="age" label={t('field.age')} typing="number" />
+      <TextField name="name" label={t('field.yourName')} inputType="name" />
+      <TextField name="age" label={t('field.age')} inputType="number" />
       <GenderField />
       {hasDistricts && <DistrictField name="homeDistrictId" label={t('field.homeDistrict')} />}
     </>

@@ -1,20 +1,19 @@
 import type {ReactElement} from 'react';
-import {useSelector} from 'react-redux';
 
 import {ProfileFields, profileOf, useProfileSchema} from './ProfileFields';
-import {EditForm} from '../../components/EditForm';
-import {changeAccount} from '../../utils/accountApi';
-import {selectUser} from '../../utils/sessionSlice';
-import {useAppDispatch} from '../../utils/thunks';
+import {updateAccount} from './accountApi';
+import {EditForm} from '../../components/form/EditForm';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {selectUser} from '../session/sessionSlice';
 
 export function ProfileScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const user = useSelector(selectUser);
+  const user = useAppSelector(selectUser);
   return (
     <EditForm
       schema={useProfileSchema()}
-      startValues={profileOf(user)}
-      save={body => dispatch(changeAccount(body))}>
+      defaultValues={profileOf(user)}
+      save={body => dispatch(updateAccount(body))}>
       <ProfileFields />
     </EditForm>
   );

@@ -3,31 +3,31 @@ import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {ProfileFields, profileOf, useProfileSchema} from './ProfileFields';
-import {SignOutButton} from './SignOutButton';
-import {Action} from '../../components/Action';
-import {FailureNotice} from '../../components/FailureNotice';
-import {Screen} from '../../components/Screen';
-import {Body} from '../../components/Words';
-import {useSchemaForm} from '../../components/useSchemaForm';
-import {useSubmit} from '../../components/useSubmit';
-import {changeAccount} from '../../utils/accountApi';
-import {useAppDispatch} from '../../utils/thunks';
+import {updateAccount} from './accountApi';
+import {useSchemaForm} from '../../components/form/useSchemaForm';
+import {useSubmit} from '../../components/form/useSubmit';
+import {Button} from '../../components/ui/Button';
+import {ErrorNotice} from '../../components/ui/ErrorNotice';
+import {Screen} from '../../components/ui/Screen';
+import {Body} from '../../components/ui/Text';
+import {useAppDispatch} from '../../utils/redux';
+import {SignOutButton} from '../session/SignOutButton';
 
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const form = useSchemaForm(useProfileSchema(), profileOf(null));
-  const {submit, busy, refusal} = useSubmit(
+  const {submit, loading, error} = useSubmit(
     form,
-    form.handleSubmit(body => dispatch(changeAccount(body))),
+    form.handleSubmit(body => dispatch(updateAccount(body))),
   );
   return (
     <FormProvider {...form}>
       <Screen>
         <Body>{t('account.why')}</Body>
         <ProfileFields />
-        <FailureNotice failure={refusal} />
-        <Action look="main" label={t('common.continue')} busy={busy} onPress={submit} />
+        <ErrorNotice error={error} />
+        <Button variant="primary" label={t('common.continue')} loading={loading} onPress={submit} />
         <SignOutButton />
       </Screen>
     </FormProvider>

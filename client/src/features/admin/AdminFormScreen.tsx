@@ -4,37 +4,38 @@ import {useTranslation} from 'react-i18next';
 
 import {DeleteButton} from './DeleteButton';
 import {resources} from './resources';
-import {EditForm} from '../../components/EditForm';
-import {ManagedRecord} from '../../components/ManagedList';
-import {uploadImage} from '../../utils/imagesApi';
-import {useSaveManagedMutation, type Managed} from '../../utils/managedApi';
-import type {AdminResource, ScreenProps} from '../../utils/routes';
-import {useAppDispatch} from '../../utils/thunks';
-import {useSync} from '../../utils/useSync';
+import {urls} from '../../api/urls';
+import {EditForm} from '../../components/form/EditForm';
+import {useAppDispatch} from '../../utils/redux';
+import type {AdminResource, ScreenProps} from '../navigation/routes';
+import {useSync} from '../offlineLists/useSync';
+import {uploadImage} from '../photos/imagesApi';
+import {ResourceLoader} from '../resources/ResourceLoader';
+import {useSaveResourceMutation, type ResourceRecords} from '../resources/resourcesApi';
 
 function AdminForm<Name extends AdminResource>({
   resource,
   record,
 }: {
   resource: Name;
-  record?: Managed[Name];
+  record?: ResourceRecords[Name];
 }): ReactElement {
-  const {schema, blank, valuesOf, summarise, fields} = resources[resource];
+  const {schema, emptyValues, valuesOf, summarise, fields} = resources[resource];
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const [saveManaged] = useSaveManagedMutation();
+  const [saveResource] = useSaveResourceMutation();
   // Kept from the first save, so that retrying a failed image makes no second article.
   const [id, setId] = useState(record?.id);
   const [deleted, setDeleted] = useState(false);
   const save = async (body: FieldValues, {image}: FieldValues): Promise<void> => {
-    const saved = await saveManaged({resource, id, body}).unwrap();
+    const saved = await saveResource({resource, id, body}).unwrap();
     setId(saved.id);
-    if (image) await dispatch(uploadImage(`/${resource}/${saved.id}/image`, 'image', image));
+    if (image) await dispatch(uploadImage(urls.articleImage(saved.id), 'image', image));
   };
   return (
     <EditForm
       schema={schema}
-      startValues={{...blank, ...(record && (valuesOf?.(record) ?? record))}}
+      defaultValues={{...emptyValues, ...(record && (valuesOf?.(record) ?? record))}}
       save={save}
       done={deleted}>
       {fields(t, record)}
@@ -54,9 +55,9 @@ export function AdminFormScreen({route}: ScreenProps<'AdminForm'>): ReactElement
   const {resource, id} = route.params;
   useSync('districts');
   return id ? (
-    <ManagedRecord resource={resource} id={id}>
+    <ResourceLoader resource={resource} id={id}>
       {record => <AdminForm resource={resource} record={record} />}
-    </ManagedRecord>
+    </ResourceLoader>
   ) : (
     <AdminForm resource={resource} />
   );

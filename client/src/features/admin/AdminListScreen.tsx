@@ -2,17 +2,17 @@ import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {resources} from './resources';
-import {LinkCard} from '../../components/LinkCard';
-import {ManagedList} from '../../components/ManagedList';
-import {useManagedList, type Managed} from '../../utils/managedApi';
-import {useAppNavigation, type AdminResource, type ScreenProps} from '../../utils/routes';
+import {LinkCard} from '../../components/ui/LinkCard';
+import {useAppNavigation, type AdminResource, type ScreenProps} from '../navigation/routes';
+import {ResourceList} from '../resources/ResourceList';
+import {useResourceList, type ResourceRecords} from '../resources/resourcesApi';
 
 function AdminList<Name extends AdminResource>({resource}: {resource: Name}): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
-  const {data: districts} = useManagedList('districts');
-  const wordsOf = useCallback(
-    (record: Managed[Name]): [string, string] => {
+  const {data: districts} = useResourceList('districts');
+  const searchTextOf = useCallback(
+    (record: ResourceRecords[Name]): [string, string] => {
       const {title, details, districtId} = resources[resource].summarise(record, t);
       const district = districts?.find(({id}) => id === districtId)?.name;
       return [title, [...details, district].filter(Boolean).join(' · ')];
@@ -20,12 +20,12 @@ function AdminList<Name extends AdminResource>({resource}: {resource: Name}): Re
     [resource, districts, t],
   );
   return (
-    <ManagedList
+    <ResourceList
       resource={resource}
-      wordsOf={wordsOf}
+      searchTextOf={searchTextOf}
       onAdd={() => navigate('AdminForm', {resource})}
       renderItem={record => {
-        const [title, detail] = wordsOf(record);
+        const [title, detail] = searchTextOf(record);
         return (
           <LinkCard
             title={title}

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Action} from '../../components/Action';
-import {Confirm} from '../../components/Sheet';
-import {useDeleteManagedMutation} from '../../utils/managedApi';
-import type {AdminResource} from '../../utils/routes';
+import {Button} from '../../components/ui/Button';
+import {ConfirmDialog} from '../../components/ui/Sheet';
+import type {AdminResource} from '../navigation/routes';
+import {useDeleteResourceMutation} from '../resources/resourcesApi';
 
 interface Props {
   resource: AdminResource;
@@ -16,33 +16,33 @@ interface Props {
 export function DeleteButton({resource, id, name, onDeleted}: Props): ReactElement {
   const {t} = useTranslation();
   const [asking, setAsking] = useState(false);
-  const [deleteManaged, {isLoading, error, reset}] = useDeleteManagedMutation();
+  const [deleteResource, {isLoading, error, reset}] = useDeleteResourceMutation();
   const close = (): void => {
     setAsking(false);
     reset();
   };
   const confirm = async (): Promise<void> => {
-    if ((await deleteManaged({resource, id})).error) return;
+    if ((await deleteResource({resource, id})).error) return;
     close();
     onDeleted();
   };
   return (
     <>
-      <Action
-        look="danger"
+      <Button
+        variant="danger"
         icon="delete"
         label={t('common.delete')}
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <Confirm
+        <ConfirmDialog
           title={t('manage.deleteTitle')}
           text={t(resource === 'officers' ? 'manage.deleteOfficerText' : 'manage.deleteText', {
             name,
           })}
           keepLabel={t('manage.keep')}
-          confirm={{label: t('manage.confirmDelete'), busy: isLoading, onPress: confirm}}
-          failure={error}
+          confirm={{label: t('manage.confirmDelete'), loading: isLoading, onPress: confirm}}
+          error={error}
           onClose={close}
         />
       )}

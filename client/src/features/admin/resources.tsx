@@ -11,12 +11,14 @@ import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import type {z} from 'zod';
 
-import {DistrictField, TickField} from '../../components/ChoiceFields';
-import {PrivatePhoto} from '../../components/Photo';
-import {PhotoField} from '../../components/PhotoField';
-import {TextField} from '../../components/TextField';
-import type {Managed} from '../../utils/managedApi';
-import type {AdminResource} from '../../utils/routes';
+import {urls} from '../../api/urls';
+import {CheckboxField} from '../../components/form/ChoiceFields';
+import {PhotoField} from '../../components/form/PhotoField';
+import {TextField} from '../../components/form/TextField';
+import type {AdminResource} from '../navigation/routes';
+import {DistrictField} from '../offlineLists/DistrictField';
+import {PrivatePhoto} from '../photos/PrivatePhoto';
+import type {ResourceRecords} from '../resources/resourcesApi';
 
 export interface Summary {
   title: string;
@@ -24,40 +26,45 @@ export interface Summary {
   districtId?: string | null;
 }
 
-interface Description<Kept> {
+interface ResourceConfig<Item> {
   schema: z.ZodType<FieldValues, FieldValues>;
-  blank: FieldValues;
+  emptyValues: FieldValues;
   /** Where the form's fields are not the record's own. */
-  valuesOf?: (record: Kept) => FieldValues;
-  summarise: (record: Kept, t: TFunction) => Summary;
-  fields: (t: TFunction, record?: Kept) => ReactElement;
+  valuesOf?: (record: Item) => FieldValues;
+  summarise: (record: Item, t: TFunction) => Summary;
+  fields: (t: TFunction, record?: Item) => ReactElement;
 }
 
 const orderField = (t: TFunction): ReactElement => (
-  <TextField name="order" label={t('field.order')} hint={t('manage.orderHint')} typing="number" />
+  <TextField
+    name="order"
+    label={t('field.order')}
+    hint={t('manage.orderHint')}
+    inputType="number"
+  />
 );
 
 /** All that sets one of the console's lists and forms apart from the others. */
-export const resources: {[Name in AdminResource]: Description<Managed[Name]>} = {
+export const resources: {[Name in AdminResource]: ResourceConfig<ResourceRecords[Name]>} = {
   districts: {
     schema: districtInput,
-    blank: {name: '', code: '', isolationDays: String(defaultIsolationDays), active: true},
+    emptyValues: {name: '', code: '', isolationDays: String(defaultIsolationDays), active: true},
     summarise: ({name, code, active}, t) => ({
       title: name,
       details: [code, !active && t('manage.inactive')],
     }),
     fields: t => (
       <>
-        <TextField name="name" label={t('field.name')} typing="name" />
-        <TextField name="code" label={t('field.districtCode')} typing="code" />
-        <TextField name="isolationDays" label={t('field.isolationDays')} typing="number" />
-        <TickField name="active" label={t('field.active')} />
+        <TextField name="name" label={t('field.name')} inputType="name" />
+        <TextField name="code" label={t('field.districtCode')} inputType="code" />
+        <TextField name="isolationDays" label={t('field.isolationDays')} inputType="number" />
+        <CheckboxField name="active" label={t('field.active')} />
       </>
     ),
   },
   officers: {
     schema: officerInput,
-    blank: {mobile: '', districtId: null, name: ''},
+    emptyValues: {mobile: '', districtId: null, name: ''},
     valuesOf: ({mobile, officerDistrictId, name}) => ({
       mobile,
       districtId: officerDistrictId,
@@ -74,29 +81,29 @@ export const resources: {[Name in AdminResource]: Description<Managed[Name]>} = 
           name="mobile"
           label={t('field.mobile')}
           hint={t('manage.officerHint')}
-          typing="phone"
+          inputType="phone"
         />
         <DistrictField name="districtId" label={t('field.district')} />
-        <TextField name="name" label={t('field.optionalName')} typing="name" />
+        <TextField name="name" label={t('field.optionalName')} inputType="name" />
       </>
     ),
   },
   contacts: {
     schema: contactInput,
-    blank: {districtId: null, label: '', phone: '', order: ''},
+    emptyValues: {districtId: null, label: '', phone: '', order: ''},
     summarise: ({label, phone, districtId}) => ({title: label, details: [phone], districtId}),
     fields: t => (
       <>
         <DistrictField name="districtId" label={t('field.district')} />
         <TextField name="label" label={t('field.label')} hint={t('manage.labelHint')} />
-        <TextField name="phone" label={t('field.phone')} typing="phone" />
+        <TextField name="phone" label={t('field.phone')} inputType="phone" />
         {orderField(t)}
       </>
     ),
   },
   faqs: {
     schema: faqInput,
-    blank: {category: '', question: '', answer: '', order: '', published: true},
+    emptyValues: {category: '', question: '', answer: '', order: '', published: true},
     summarise: ({question, category, published}, t) => ({
       title: question,
       details: [category, !published && t('manage.unpublished')],
@@ -105,15 +112,15 @@ export const resources: {[Name in AdminResource]: Description<Managed[Name]>} = 
       <>
         <TextField name="category" label={t('field.category')} />
         <TextField name="question" label={t('field.question')} />
-        <TextField name="answer" label={t('field.answer')} typing="paragraph" />
+        <TextField name="answer" label={t('field.answer')} inputType="paragraph" />
         {orderField(t)}
-        <TickField name="published" label={t('field.published')} />
+        <CheckboxField name="published" label={t('field.published')} />
       </>
     ),
   },
   articles: {
     schema: articleInput,
-    blank: {title: '', body: '', image: null, published: true},
+    emptyValues: {title: '', body: '', image: null, published: true},
     summarise: ({title, published}, t) => ({
       title,
       details: [!published && t('manage.unpublished')],
@@ -121,16 +128,16 @@ export const resources: {[Name in AdminResource]: Description<Managed[Name]>} = 
     fields: (t, article) => (
       <>
         <TextField name="title" label={t('field.title')} />
-        <TextField name="body" label={t('field.body')} typing="paragraph" />
+        <TextField name="body" label={t('field.body')} inputType="paragraph" />
         {article?.imageKey && (
           <PrivatePhoto
-            path={`/articles/${article.id}/image`}
+            path={urls.articleImage(article.id)}
             imageKey={article.imageKey}
             label={article.title}
           />
         )}
         <PhotoField name="image" label={t(article?.imageKey ? 'field.newImage' : 'field.image')} />
-        <TickField name="published" label={t('field.published')} />
+        <CheckboxField name="published" label={t('field.published')} />
       </>
     ),
   },

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {ArticleCard} from '../../components/ArticleCard';
-import {SyncedList} from '../../components/SyncedList';
-import {selectArticles} from '../../utils/referenceSlice';
+import {ArticleCard} from './ArticleCard';
+import {useAppSelector} from '../../utils/redux';
+import {SyncedList} from '../offlineLists/SyncedList';
+import {selectArticles} from '../offlineLists/offlineListsSlice';
 
 export function ArticlesScreen(): ReactElement {
   const {t} = useTranslation();
@@ -12,7 +12,7 @@ export function ArticlesScreen(): ReactElement {
     <SyncedList
       name="articles"
       empty={{icon: 'bullhorn', title: t('articles.none'), hint: t('common.checkLater')}}
-      items={useSelector(selectArticles)}
+      items={useAppSelector(selectArticles)}
       renderItem={article => <ArticleCard article={article} />}
     />
   );

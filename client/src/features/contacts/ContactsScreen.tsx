@@ -1,22 +1,22 @@
 import {matchesSearch} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {ContactLine} from '../../components/Calling';
-import {Card} from '../../components/Card';
-import {SyncedList} from '../../components/SyncedList';
-import {Heading, Muted} from '../../components/Words';
-import {selectContacts, selectDistricts} from '../../utils/referenceSlice';
-import {selectUser} from '../../utils/sessionSlice';
-import {useSync} from '../../utils/useSync';
+import {ContactLine} from './ContactLine';
+import {Card} from '../../components/ui/Card';
+import {Heading, Muted} from '../../components/ui/Text';
+import {useAppSelector} from '../../utils/redux';
+import {SyncedList} from '../offlineLists/SyncedList';
+import {selectContacts, selectDistricts} from '../offlineLists/offlineListsSlice';
+import {useSync} from '../offlineLists/useSync';
+import {selectUser} from '../session/sessionSlice';
 
 export function ContactsScreen(): ReactElement {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const home = useSelector(selectUser)?.homeDistrictId;
-  const contacts = useSelector(selectContacts);
-  const districts = useSelector(selectDistricts)
+  const home = useAppSelector(selectUser)?.homeDistrictId;
+  const contacts = useAppSelector(selectContacts);
+  const districts = useAppSelector(selectDistricts)
     .filter(({name, code}) => matchesSearch(search, name, code))
     .sort((one, other) => Number(other.id === home) - Number(one.id === home));
   useSync('districts');

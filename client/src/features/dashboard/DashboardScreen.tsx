@@ -2,23 +2,22 @@ import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {OpenCounts} from './OpenCounts';
 import {useDashboardQuery} from './dashboardApi';
 import {useSetupStep, type SetupStep} from './useSetupStep';
-import {Action} from '../../components/Action';
-import {LinkCard} from '../../components/LinkCard';
-import {Screen} from '../../components/Screen';
-import {Empty, Pending} from '../../components/States';
-import {Heading} from '../../components/Words';
-import type {IconName} from '../../device/Icon';
-import type {Resource} from '../../utils/managedApi';
-import {countsRefreshMs} from '../../utils/queueCountsApi';
-import {selectDistrictName} from '../../utils/referenceSlice';
-import {useAppNavigation, type ScreenProps} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
-import type {SharedState} from '../../utils/thunks';
+import {Button} from '../../components/ui/Button';
+import {LinkCard} from '../../components/ui/LinkCard';
+import {Screen} from '../../components/ui/Screen';
+import {EmptyState, QueryFallback} from '../../components/ui/States';
+import {Heading} from '../../components/ui/Text';
+import type {IconName} from '../../device/icons/Icon';
+import {useAppSelector} from '../../utils/redux';
+import {useAppNavigation, type ScreenProps} from '../navigation/routes';
+import {selectDistrictName} from '../offlineLists/offlineListsSlice';
+import {countsRefreshMs} from '../queues/queueCountsApi';
+import type {Resource} from '../resources/resourcesApi';
+import {selectUser} from '../session/sessionSlice';
 
 const icons: Record<Resource, IconName> = {
   facilities: 'hospital-building',
@@ -42,21 +41,22 @@ function NextStep({
     step === 'facilities' ? navigate('FacilityForm') : navigate('AdminForm', {resource: step});
   return (
     <Screen>
-      <Empty icon={icons[step]} title={t(`setup.${step}.title`)} hint={t(`setup.${step}.hint`)}>
-        <Action look="main" icon="plus" label={t(`resource.${step}.add`)} onPress={add} />
-        <Action look="text" label={t('setup.skip')} onPress={onSkip} />
-      </Empty>
+      <EmptyState
+        icon={icons[step]}
+        title={t(`setup.${step}.title`)}
+        hint={t(`setup.${step}.hint`)}>
+        <Button variant="primary" icon="plus" label={t(`resource.${step}.add`)} onPress={add} />
+        <Button variant="text" label={t('setup.skip')} onPress={onSkip} />
+      </EmptyState>
     </Screen>
   );
 }
 
 export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactElement {
   const {t} = useTranslation();
-  const user = useSelector(selectUser);
+  const user = useAppSelector(selectUser);
   const isAdmin = user?.role === 'admin';
-  const district = useSelector((state: SharedState) =>
-    selectDistrictName(state, user?.officerDistrictId),
-  );
+  const district = useAppSelector(state => selectDistrictName(state, user?.officerDistrictId));
   const setup = useSetupStep(isAdmin);
   const [skipped, setSkipped] = useState(false);
   const counts = useDashboardQuery(undefined, {
@@ -64,7 +64,7 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
   });
 
   const hasWork = Object.values(counts.data ?? {}).some(count => count > 0);
-  if (!setup.data && !setup.error) return <Pending {...setup} />;
+  if (!setup.data && !setup.error) return <QueryFallback {...setup} />;
   if (setup.data && setup.data !== 'done' && !skipped && !hasWork) {
     return <NextStep step={setup.data} onSkip={() => setSkipped(true)} />;
   }
@@ -79,7 +79,7 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
       <Heading variant="titleLarge">
         {isAdmin ? t('dashboard.statewide') : (district ?? t('dashboard.yourDistrict'))}
       </Heading>
-      {counts.data ? <OpenCounts counts={counts.data} /> : <Pending {...counts} />}
+      {counts.data ? <OpenCounts counts={counts.data} /> : <QueryFallback {...counts} />}
       <Heading>{t(isAdmin ? 'dashboard.console' : 'dashboard.more')}</Heading>
       <View style={styles.links}>
         {resources.map(resource => (

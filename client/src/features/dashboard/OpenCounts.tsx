@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {Card} from '../../components/Card';
-import {Muted} from '../../components/Words';
-import {layout} from '../../components/layout';
-import {Icon, type IconName} from '../../device/Icon';
+import {Card} from '../../components/ui/Card';
+import {Muted} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
+import {Icon, type IconName} from '../../device/icons/Icon';
 import {useAppTheme} from '../../utils/appTheme';
-import {useAppNavigation} from '../../utils/routes';
+import {useAppNavigation} from '../navigation/routes';
 
 const icons: Record<RequestKind, IconName> = {
   test: 'test-tube',

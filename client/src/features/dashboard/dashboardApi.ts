@@ -1,11 +1,12 @@
 import type {Dashboard} from '@covid-health/domain';
 
-import {api} from '../../utils/api';
+import {api} from '../../api/api';
+import {urls} from '../../api/urls';
 
 export const {useDashboardQuery} = api.injectEndpoints({
   endpoints: build => ({
     dashboard: build.query<Dashboard, void>({
-      query: () => ({path: '/dashboard'}),
+      query: () => ({path: urls.dashboard}),
       providesTags: ['Queue'],
     }),
   }),

@@ -1,23 +1,19 @@
 import {comorbidities, declarationInputOn, earliestPositiveDate} from '@covid-health/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {
-  DayField,
-  DistrictField,
-  SomeOfField,
-  TickField,
-  YesNoField,
-} from '../../components/ChoiceFields';
-import {FormSection} from '../../components/FormSection';
-import {RequestForm} from '../../components/RequestForm';
-import {TextField} from '../../components/TextField';
-import {useRequestForm} from '../../components/useRequestForm';
-import {selectUser} from '../../utils/sessionSlice';
-import {useToday} from '../../utils/useClock';
+import {CheckboxGroupField, CheckboxField, YesNoField} from '../../components/form/ChoiceFields';
+import {FormSection} from '../../components/form/FormSection';
+import {TextField} from '../../components/form/TextField';
+import {useAppSelector} from '../../utils/redux';
+import {DayField} from '../clock/DayField';
+import {useToday} from '../clock/useClock';
+import {DistrictField} from '../offlineLists/DistrictField';
+import {RequestForm} from '../requests/RequestForm';
+import {useRequestForm} from '../requests/useRequestForm';
+import {selectUser} from '../session/sessionSlice';
 
-const perishable = ['positiveDate'] as const;
+const timeSensitiveFields = ['positiveDate'] as const;
 
 export function DeclareScreen(): ReactElement {
   const {t} = useTranslation();
@@ -26,15 +22,15 @@ export function DeclareScreen(): ReactElement {
     kind: 'declaration',
     name: 'declaration',
     schema: useMemo(() => declarationInputOn(today), [today]),
-    perishable,
-    blank: {
+    timeSensitiveFields,
+    emptyValues: {
       patientName: '',
       age: '',
       labRef: '',
       positiveDate: null,
       comorbidities: [],
       addressText: '',
-      districtId: useSelector(selectUser)?.homeDistrictId ?? null,
+      districtId: useAppSelector(selectUser)?.homeDistrictId ?? null,
       separateRoom: null,
       caregiverName: '',
       caregiverMobile: '',
@@ -44,16 +40,16 @@ export function DeclareScreen(): ReactElement {
   return (
     <RequestForm draft={draft}>
       <FormSection title={t('declare.patient')}>
-        <TextField name="patientName" label={t('field.patientName')} typing="name" />
-        <TextField name="age" label={t('field.age')} typing="number" />
-        <TextField name="labRef" label={t('field.labRef')} typing="code" />
+        <TextField name="patientName" label={t('field.patientName')} inputType="name" />
+        <TextField name="age" label={t('field.age')} inputType="number" />
+        <TextField name="labRef" label={t('field.labRef')} inputType="code" />
         <DayField
           name="positiveDate"
           label={t('field.positiveDate')}
           min={earliestPositiveDate(today)}
           max={today}
         />
-        <SomeOfField
+        <CheckboxGroupField
           name="comorbidities"
           label={t('field.comorbidities')}
           hint={t('declare.comorbiditiesHint')}
@@ -61,13 +57,13 @@ export function DeclareScreen(): ReactElement {
         />
       </FormSection>
       <FormSection title={t('declare.home')}>
-        <TextField name="addressText" label={t('field.address')} typing="paragraph" />
+        <TextField name="addressText" label={t('field.address')} inputType="paragraph" />
         <DistrictField name="districtId" label={t('field.district')} />
         <YesNoField name="separateRoom" label={t('field.separateRoom')} />
-        <TextField name="caregiverName" label={t('field.caregiverName')} typing="name" />
-        <TextField name="caregiverMobile" label={t('field.caregiverMobile')} typing="phone" />
+        <TextField name="caregiverName" label={t('field.caregiverName')} inputType="name" />
+        <TextField name="caregiverMobile" label={t('field.caregiverMobile')} inputType="phone" />
       </FormSection>
-      <TickField name="consent" label={t('field.consent')} />
+      <CheckboxField name="consent" label={t('field.consent')} />
     </RequestForm>
   );
 }

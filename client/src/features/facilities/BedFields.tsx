@@ -5,19 +5,19 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {BedValues} from './bedValues';
-import {Choice} from '../../components/Choice';
-import {FaultText} from '../../components/Field';
-import {TextField} from '../../components/TextField';
-import {Heading} from '../../components/Words';
-import {layout} from '../../components/layout';
+import {FieldErrorText} from '../../components/form/Field';
+import {TextField} from '../../components/form/TextField';
+import {Chip} from '../../components/ui/Chip';
+import {Heading} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
 
 type Values = {beds: BedValues[]};
 
 export function BedFields(): ReactElement {
   const {t} = useTranslation();
   const {fields, append, remove} = useFieldArray<Values>({name: 'beds'});
-  const {beds: faults} = useFormState<Values>({name: 'beds'}).errors;
-  const listFault = faults?.root?.message ?? faults?.message;
+  const {beds: fieldErrors} = useFormState<Values>({name: 'beds'}).errors;
+  const listError = fieldErrors?.root?.message ?? fieldErrors?.message;
   const indexOf = (type: BedType): number => fields.findIndex(({bedType}) => bedType === type);
   const toggle = (bedType: BedType): void =>
     indexOf(bedType) < 0
@@ -28,16 +28,16 @@ export function BedFields(): ReactElement {
       <Heading>{t('beds.types')}</Heading>
       <View role="group" aria-label={t('beds.types')} style={layout.wrap}>
         {bedTypes.map(type => (
-          <Choice
+          <Chip
             key={type}
             role="checkbox"
             label={t(`bedType.${type}`)}
-            chosen={indexOf(type) >= 0}
+            checked={indexOf(type) >= 0}
             onPress={() => toggle(type)}
           />
         ))}
       </View>
-      {listFault && <FaultText text={t(`fault.${fieldErrorCodeOf(listFault)}`)} />}
+      {listError && <FieldErrorText text={t(`fieldError.${fieldErrorCodeOf(listError)}`)} />}
       {fields.map(({id, bedType}, index) => (
         <View key={id} style={styles.pair}>
           {(['total', 'occupied'] as const).map(count => (
@@ -45,7 +45,7 @@ export function BedFields(): ReactElement {
               <TextField
                 name={`beds.${index}.${count}`}
                 label={t(`beds.${count}`, {type: t(`bedType.${bedType}`)})}
-                typing="number"
+                inputType="number"
               />
             </View>
           ))}

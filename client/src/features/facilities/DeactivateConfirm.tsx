@@ -1,11 +1,11 @@
-import type {Facility} from '@covid-health/domain';
+import {waitingStatuses, type Facility} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Confirm} from '../../components/Sheet';
-import {useSaveManagedMutation} from '../../utils/managedApi';
-import {useQueueCountsQuery} from '../../utils/queueCountsApi';
-import {useAppNavigation} from '../../utils/routes';
+import {ConfirmDialog} from '../../components/ui/Sheet';
+import {useAppNavigation} from '../navigation/routes';
+import {useQueueCountsQuery} from '../queues/queueCountsApi';
+import {useSaveResourceMutation} from '../resources/resourcesApi';
 
 /** Deactivating cancels nothing, so it leads on to whoever is still waiting there. */
 export function DeactivateConfirm({
@@ -18,9 +18,9 @@ export function DeactivateConfirm({
   const {id, name, type} = facility;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const [save, saving] = useSaveManagedMutation();
+  const [save, saving] = useSaveResourceMutation();
   const counts = useQueueCountsQuery({kind: 'test', facilityId: id}, {skip: type !== 'test'});
-  const waiting = (counts.data?.submitted ?? 0) + (counts.data?.scheduled ?? 0);
+  const waiting = waitingStatuses.reduce((sum, status) => sum + (counts.data?.[status] ?? 0), 0);
   const deactivate = async (): Promise<void> => {
     const {error} = await save({resource: 'facilities', id, body: {active: false}});
     if (error) return;
@@ -32,16 +32,16 @@ export function DeactivateConfirm({
     waiting > 0 && t('manage.waiting', {count: waiting}),
   ];
   return (
-    <Confirm
+    <ConfirmDialog
       title={t('manage.deactivateTitle')}
       text={text.filter(Boolean).join('\n\n')}
       keepLabel={t('manage.keepActive')}
       confirm={{
         label: t('manage.confirmDeactivate'),
-        busy: saving.isLoading || counts.isFetching,
+        loading: saving.isLoading || counts.isFetching,
         onPress: deactivate,
       }}
-      failure={saving.error}
+      error={saving.error}
       onClose={onClose}
     />
   );

@@ -2,23 +2,22 @@ import type {Facility} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
+import {BedSummary} from './BedSummary';
 import {DeactivateConfirm} from './DeactivateConfirm';
-import {Action} from '../../components/Action';
-import {Badge} from '../../components/Badge';
-import {BedSummary} from '../../components/BedSummary';
-import {Card} from '../../components/Card';
-import {ManagedList} from '../../components/ManagedList';
-import {useToast} from '../../components/Toast';
-import {Heading, Muted} from '../../components/Words';
-import {layout} from '../../components/layout';
-import {useSaveManagedMutation} from '../../utils/managedApi';
-import {selectDistrictName} from '../../utils/referenceSlice';
-import {useAppNavigation, type ScreenProps} from '../../utils/routes';
-import type {SharedState} from '../../utils/thunks';
+import {Badge} from '../../components/ui/Badge';
+import {Button} from '../../components/ui/Button';
+import {Card} from '../../components/ui/Card';
+import {Heading, Muted} from '../../components/ui/Text';
+import {useToast} from '../../components/ui/Toast';
+import {layout} from '../../components/ui/layout';
+import {useAppSelector} from '../../utils/redux';
+import {useAppNavigation, type ScreenProps} from '../navigation/routes';
+import {selectDistrictName} from '../offlineLists/offlineListsSlice';
+import {ResourceList} from '../resources/ResourceList';
+import {useSaveResourceMutation} from '../resources/resourcesApi';
 
-const wordsOf = ({name, addressText}: Facility): string[] => [name, addressText];
+const searchTextOf = ({name, addressText}: Facility): string[] => [name, addressText];
 
 function FacilityRow({
   facility,
@@ -31,14 +30,19 @@ function FacilityRow({
   const {t} = useTranslation();
   const toast = useToast();
   const {navigate} = useAppNavigation();
-  const [save] = useSaveManagedMutation();
-  const district = useSelector((state: SharedState) => selectDistrictName(state, districtId));
+  const [save] = useSaveResourceMutation();
+  const district = useAppSelector(state => selectDistrictName(state, districtId));
   const activate = async (): Promise<void> => {
     const {error} = await save({resource: 'facilities', id, body: {active: true}});
-    if (error) toast.fail(error, activate);
+    if (error) toast.showError(error, activate);
   };
-  const action = (label: string, onPress: () => unknown, look?: 'text'): ReactElement => (
-    <Action look={look} label={label} spokenLabel={`${label}: ${name}`} onPress={onPress} />
+  const button = (label: string, onPress: () => unknown, variant?: 'text'): ReactElement => (
+    <Button
+      variant={variant}
+      label={label}
+      accessibilityLabel={`${label}: ${name}`}
+      onPress={onPress}
+    />
   );
   return (
     <Card>
@@ -50,12 +54,12 @@ function FacilityRow({
       <BedSummary beds={beds} />
       <View style={layout.wrap}>
         {type === 'test'
-          ? action(t('manage.seeWaiting'), () => navigate('Queue', {kind: 'test', facilityId: id}))
-          : action(t('title.Beds'), () => navigate('Beds', {id}))}
-        {action(t('common.edit'), () => navigate('FacilityForm', {id}), 'text')}
+          ? button(t('manage.seeWaiting'), () => navigate('Queue', {kind: 'test', facilityId: id}))
+          : button(t('title.Beds'), () => navigate('Beds', {id}))}
+        {button(t('common.edit'), () => navigate('FacilityForm', {id}), 'text')}
         {active
-          ? action(t('manage.deactivate'), onDeactivate, 'text')
-          : action(t('manage.activate'), activate, 'text')}
+          ? button(t('manage.deactivate'), onDeactivate, 'text')
+          : button(t('manage.activate'), activate, 'text')}
       </View>
     </Card>
   );
@@ -65,9 +69,9 @@ export function FacilitiesScreen({navigation}: ScreenProps<'Facilities'>): React
   const [closing, setClosing] = useState<Facility | null>(null);
   return (
     <>
-      <ManagedList
+      <ResourceList
         resource="facilities"
-        wordsOf={wordsOf}
+        searchTextOf={searchTextOf}
         onAdd={() => navigation.navigate('FacilityForm')}
         renderItem={facility => (
           <FacilityRow facility={facility} onDeactivate={() => setClosing(facility)} />

@@ -7,19 +7,20 @@ import {
 import type {ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import {BedFields} from './BedFields';
-import {Action} from '../../components/Action';
-import {DistrictField, OneOfField} from '../../components/ChoiceFields';
-import {EditForm} from '../../components/EditForm';
-import {ManagedRecord} from '../../components/ManagedList';
-import {TextField} from '../../components/TextField';
-import {useToast} from '../../components/Toast';
-import {currentPosition} from '../../device/location';
-import {useSaveManagedMutation} from '../../utils/managedApi';
-import type {ScreenProps} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
+import {RadioGroupField} from '../../components/form/ChoiceFields';
+import {EditForm} from '../../components/form/EditForm';
+import {TextField} from '../../components/form/TextField';
+import {Button} from '../../components/ui/Button';
+import {useToast} from '../../components/ui/Toast';
+import {currentPosition} from '../../device/location/location';
+import {useAppSelector} from '../../utils/redux';
+import type {ScreenProps} from '../navigation/routes';
+import {DistrictField} from '../offlineLists/DistrictField';
+import {ResourceLoader} from '../resources/ResourceLoader';
+import {useSaveResourceMutation} from '../resources/resourcesApi';
+import {selectUser} from '../session/sessionSlice';
 
 const editableInput = facilityFields.omit({districtId: true, type: true, active: true, beds: true});
 
@@ -29,7 +30,7 @@ function PlaceFields(): ReactElement {
   const {setValue} = useFormContext();
   const fillPosition = async (): Promise<void> => {
     const position = await currentPosition();
-    if (!position) return toast.say(t('manage.noPosition'));
+    if (!position) return toast.show(t('manage.noPosition'));
     for (const name of ['lat', 'lng'] as const) {
       setValue(name, position[name].toFixed(6), {shouldDirty: true, shouldValidate: true});
     }
@@ -37,17 +38,17 @@ function PlaceFields(): ReactElement {
   return (
     <>
       <TextField name="name" label={t('field.name')} />
-      <TextField name="addressText" label={t('field.address')} typing="paragraph" />
-      <TextField name="phone" label={t('field.phone')} typing="phone" />
+      <TextField name="addressText" label={t('field.address')} inputType="paragraph" />
+      <TextField name="phone" label={t('field.phone')} inputType="phone" />
       <TextField name="hours" label={t('field.hours')} hint={t('manage.hoursHint')} />
       <TextField
         name="lat"
         label={t('field.lat')}
         hint={t('manage.positionHint')}
-        typing="decimal"
+        inputType="decimal"
       />
-      <TextField name="lng" label={t('field.lng')} typing="decimal" />
-      <Action icon="map-marker" label={t('manage.useMyPosition')} onPress={fillPosition} />
+      <TextField name="lng" label={t('field.lng')} inputType="decimal" />
+      <Button icon="map-marker" label={t('manage.useMyPosition')} onPress={fillPosition} />
     </>
   );
 }
@@ -59,11 +60,11 @@ function NewFacilityFields({askDistrict}: {askDistrict: boolean}): ReactElement 
   return (
     <>
       {askDistrict && <DistrictField name="districtId" label={t('field.district')} />}
-      <OneOfField
+      <RadioGroupField
         name="type"
         label={t('field.facilityType')}
         options={facilityTypes.map(value => ({value, label: t(`facilityType.${value}`)}))}
-        onChosen={chosen => chosen === 'test' && setValue('beds', [])}
+        onValueChange={chosen => chosen === 'test' && setValue('beds', [])}
       />
       <PlaceFields />
       {type !== 'test' && <BedFields />}
@@ -73,22 +74,22 @@ function NewFacilityFields({askDistrict}: {askDistrict: boolean}): ReactElement 
 
 export function FacilityFormScreen({route}: ScreenProps<'FacilityForm'>): ReactElement {
   const id = route.params?.id;
-  const districtId = useSelector(selectUser)?.officerDistrictId ?? null;
-  const [saveManaged] = useSaveManagedMutation();
+  const districtId = useAppSelector(selectUser)?.officerDistrictId ?? null;
+  const [saveResource] = useSaveResourceMutation();
   const save = (body: object): Promise<unknown> =>
-    saveManaged({resource: 'facilities', id, body}).unwrap();
+    saveResource({resource: 'facilities', id, body}).unwrap();
   if (id) {
     return (
-      <ManagedRecord resource="facilities" id={id}>
+      <ResourceLoader resource="facilities" id={id}>
         {facility => (
-          <EditForm schema={editableInput} startValues={facility} save={save}>
+          <EditForm schema={editableInput} defaultValues={facility} save={save}>
             <PlaceFields />
           </EditForm>
         )}
-      </ManagedRecord>
+      </ResourceLoader>
     );
   }
-  const blank = {
+  const emptyValues = {
     districtId,
     type: 'test',
     name: '',
@@ -100,7 +101,7 @@ export function FacilityFormScreen({route}: ScreenProps<'FacilityForm'>): ReactE
     beds: [],
   };
   return (
-    <EditForm schema={facilityInput} startValues={blank} save={save}>
+    <EditForm schema={facilityInput} defaultValues={emptyValues} save={save}>
       <NewFacilityFields askDistrict={!districtId} />
     </EditForm>
   );

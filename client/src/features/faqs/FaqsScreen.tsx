@@ -3,15 +3,15 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
-import {useSelector} from 'react-redux';
 
-import {Card} from '../../components/Card';
-import {SyncedList} from '../../components/SyncedList';
-import {Body, Heading} from '../../components/Words';
-import {gutter, layout} from '../../components/layout';
-import {Icon} from '../../device/Icon';
+import {Card} from '../../components/ui/Card';
+import {Body, Heading} from '../../components/ui/Text';
+import {gutter, layout} from '../../components/ui/layout';
+import {Icon} from '../../device/icons/Icon';
 import {useAppTheme} from '../../utils/appTheme';
-import {selectFaqs} from '../../utils/referenceSlice';
+import {useAppSelector} from '../../utils/redux';
+import {SyncedList} from '../offlineLists/SyncedList';
+import {selectFaqs} from '../offlineLists/offlineListsSlice';
 
 function byCategory(faqs: Faq[]): (Faq & {opensCategory: boolean})[] {
   const groups = new Map<string, Faq[]>();
@@ -29,7 +29,7 @@ export function FaqsScreen(): ReactElement {
   const {colors} = useAppTheme();
   const [search, setSearch] = useState('');
   const [expanded, setExpanded] = useState<Record<string, boolean>>({});
-  const found = useSelector(selectFaqs).filter(faq =>
+  const found = useAppSelector(selectFaqs).filter(faq =>
     matchesSearch(search, faq.category, faq.question, faq.answer),
   );
   return (

@@ -2,17 +2,17 @@ import type {Facility} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {BedSummary} from '../../components/BedSummary';
-import {LinkCard} from '../../components/LinkCard';
-import {Muted} from '../../components/Words';
+import {LinkCard} from '../../components/ui/LinkCard';
+import {Muted} from '../../components/ui/Text';
+import {BedSummary} from '../facilities/BedSummary';
 
-export type Found = Facility & {km?: number};
+export type NearbyFacility = Facility & {km?: number};
 
 export function FacilityCard({
   facility,
   onOpen,
 }: {
-  facility: Found;
+  facility: NearbyFacility;
   onOpen: (id: string) => void;
 }): ReactElement {
   const {t} = useTranslation();

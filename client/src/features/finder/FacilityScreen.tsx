@@ -2,30 +2,29 @@ import {freeTotal} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
-import {Action} from '../../components/Action';
-import {BedFreshness} from '../../components/BedSummary';
-import {Whereabouts} from '../../components/Calling';
-import {Card} from '../../components/Card';
-import {Screen} from '../../components/Screen';
-import {Missing} from '../../components/States';
-import {LastSynced, OnceSynced} from '../../components/Synced';
-import {Body, Heading, Muted} from '../../components/Words';
-import {layout} from '../../components/layout';
-import {selectFacility} from '../../utils/facilitiesSlice';
-import type {ScreenProps} from '../../utils/routes';
-import type {SharedState} from '../../utils/thunks';
-import {useSync} from '../../utils/useSync';
+import {Button} from '../../components/ui/Button';
+import {Card} from '../../components/ui/Card';
+import {Screen} from '../../components/ui/Screen';
+import {NotFound} from '../../components/ui/States';
+import {Body, Heading, Muted} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
+import {useAppSelector} from '../../utils/redux';
+import {BedFreshness} from '../facilities/BedSummary';
+import {PlaceDetails} from '../facilities/PlaceDetails';
+import {selectFacility} from '../facilities/facilitiesSlice';
+import type {ScreenProps} from '../navigation/routes';
+import {LastSynced, OnceSynced} from '../offlineLists/Synced';
+import {useSync} from '../offlineLists/useSync';
 
 export function FacilityScreen({route, navigation}: ScreenProps<'Facility'>): ReactElement {
   const {t} = useTranslation();
-  const facility = useSelector((state: SharedState) => selectFacility(state, route.params.id));
+  const facility = useAppSelector(state => selectFacility(state, route.params.id));
   useSync('facilities');
   if (!facility) {
     return (
       <OnceSynced name="facilities">
-        <Missing />
+        <NotFound />
       </OnceSynced>
     );
   }
@@ -33,13 +32,13 @@ export function FacilityScreen({route, navigation}: ScreenProps<'Facility'>): Re
   return (
     <Screen>
       <Card>
-        <Whereabouts place={facility}>
+        <PlaceDetails place={facility}>
           <Muted>{t(`facilityType.${type}`)}</Muted>
-        </Whereabouts>
+        </PlaceDetails>
       </Card>
       {type === 'test' ? (
-        <Action
-          look="main"
+        <Button
+          variant="primary"
           icon="test-tube"
           label={t('facility.registerHere')}
           onPress={() => navigation.navigate('Register', {facilityId: id})}

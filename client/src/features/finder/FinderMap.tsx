@@ -2,25 +2,25 @@ import {areaAround, closestSpan, clustersOf} from '@covid-health/domain';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {FacilityCard, type Found} from './FacilityCard';
-import {Sheet} from '../../components/Sheet';
-import {MapSurface} from '../../device/MapSurface';
-import type {MapControls} from '../../device/mapSurfaceProps';
+import {FacilityCard, type NearbyFacility} from './FacilityCard';
+import {Sheet} from '../../components/ui/Sheet';
+import {MapSurface} from '../../device/location/MapSurface';
+import type {MapControls} from '../../device/location/mapSurfaceProps';
 
 export function FinderMap({
   facilities,
   onOpen,
 }: {
-  facilities: Found[];
+  facilities: NearbyFacility[];
   onOpen: (id: string) => void;
 }): ReactElement {
   const {t} = useTranslation();
   const map = useRef<MapControls>(null);
   const startArea = areaAround(facilities);
   const [lngSpan, setLngSpan] = useState(startArea.lngSpan);
-  const [together, setTogether] = useState<Found[] | null>(null);
+  const [together, setTogether] = useState<NearbyFacility[] | null>(null);
 
-  const enter = (places: Found[]): void => {
+  const enter = (places: NearbyFacility[]): void => {
     const area = areaAround(places);
     if (Math.max(area.latSpan, area.lngSpan) > closestSpan) map.current?.show(area);
     else setTogether(places);

@@ -2,31 +2,31 @@ import {facilityTypes, nearbyKm} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {FacilityCard} from './FacilityCard';
 import {FinderMap} from './FinderMap';
 import {useFinder} from './useFinder';
-import {Action} from '../../components/Action';
-import {Choices} from '../../components/Choice';
-import {List} from '../../components/List';
-import {Picker} from '../../components/Picker';
-import {Frame} from '../../components/Screen';
-import {Empty, Loading} from '../../components/States';
-import {LastSynced, OnceSynced} from '../../components/Synced';
-import {Muted} from '../../components/Words';
-import {layout} from '../../components/layout';
-import {hasMap} from '../../device/MapSurface';
-import {selectDistricts} from '../../utils/referenceSlice';
-import type {ScreenProps} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
-import {useSync} from '../../utils/useSync';
+import {Button} from '../../components/ui/Button';
+import {RadioGroup} from '../../components/ui/Chip';
+import {List} from '../../components/ui/List';
+import {Picker} from '../../components/ui/Picker';
+import {ScreenContainer} from '../../components/ui/Screen';
+import {EmptyState, Loading} from '../../components/ui/States';
+import {Muted} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
+import {hasMap} from '../../device/location/MapSurface';
+import {useAppSelector} from '../../utils/redux';
+import type {ScreenProps} from '../navigation/routes';
+import {LastSynced, OnceSynced} from '../offlineLists/Synced';
+import {selectDistricts} from '../offlineLists/offlineListsSlice';
+import {useSync} from '../offlineLists/useSync';
+import {selectUser} from '../session/sessionSlice';
 
 export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactElement {
   const {type} = route.params;
   const {t} = useTranslation();
-  const districts = useSelector(selectDistricts);
-  const [districtId, setDistrictId] = useState(useSelector(selectUser)?.homeDistrictId ?? null);
+  const districts = useAppSelector(selectDistricts);
+  const [districtId, setDistrictId] = useState(useAppSelector(selectUser)?.homeDistrictId ?? null);
   const [mapWanted, setMapWanted] = useState(false);
   const {basis, found} = useFinder(type, districtId);
   useSync('facilities');
@@ -36,7 +36,7 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
   const mappable = hasMap && found.length > 0;
   const header = (
     <>
-      <Choices
+      <RadioGroup
         label={t('field.facilityType')}
         options={facilityTypes.map(value => ({value, label: t(`tile.${value}.title`)}))}
         value={type}
@@ -60,9 +60,9 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
     ) : (
       <OnceSynced name="facilities">
         {basis === 'noneListed' ? (
-          <Empty icon="map-marker" title={t('finder.none')} hint={t('finder.noneHint')} />
+          <EmptyState icon="map-marker" title={t('finder.none')} hint={t('finder.noneHint')} />
         ) : (
-          <Empty
+          <EmptyState
             icon="map-marker"
             title={t(districtId ? 'finder.noneInDistrict' : 'finder.pickDistrict')}
           />
@@ -70,14 +70,14 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
       </OnceSynced>
     );
   const viewSwitch = (
-    <Action
+    <Button
       icon={mapWanted ? 'format-list-bulleted' : 'map'}
       label={t(mapWanted ? 'finder.showList' : 'finder.showMap')}
       onPress={() => setMapWanted(!mapWanted)}
     />
   );
   return (
-    <Frame footer={mappable && viewSwitch}>
+    <ScreenContainer footer={mappable && viewSwitch}>
       {mappable && mapWanted ? (
         <>
           <View style={[layout.column, layout.snug, styles.aboveMap]}>{header}</View>
@@ -91,7 +91,7 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
           renderItem={facility => <FacilityCard facility={facility} onOpen={open} />}
         />
       )}
-    </Frame>
+    </ScreenContainer>
   );
 }
 

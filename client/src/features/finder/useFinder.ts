@@ -1,20 +1,20 @@
 import {byDistance, nearby, type FacilityType, type Point} from '@covid-health/domain';
 import {useEffect, useMemo, useState} from 'react';
-import {useSelector} from 'react-redux';
 
-import type {Found} from './FacilityCard';
-import {currentPosition} from '../../device/location';
-import {selectFacilities} from '../../utils/facilitiesSlice';
+import type {NearbyFacility} from './FacilityCard';
+import {currentPosition} from '../../device/location/location';
+import {useAppSelector} from '../../utils/redux';
+import {selectFacilities} from '../facilities/facilitiesSlice';
 
-export interface Finding {
+export interface FinderResult {
   basis: 'noneListed' | 'locating' | 'nearby' | 'nothingNearby' | 'noPosition';
-  found: Found[];
+  found: NearbyFacility[];
 }
 
 const byName = new Intl.Collator();
 
-export function useFinder(type: FacilityType, districtId: string | null): Finding {
-  const all = useSelector(selectFacilities);
+export function useFinder(type: FacilityType, districtId: string | null): FinderResult {
+  const all = useAppSelector(selectFacilities);
   const listed = useMemo(() => all.filter(facility => facility.type === type), [all, type]);
   const [position, setPosition] = useState<Point | null | undefined>();
 

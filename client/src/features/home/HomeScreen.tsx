@@ -2,30 +2,30 @@ import {isOpen} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {RegisterTile, Tiles} from './Tiles';
-import {Action} from '../../components/Action';
-import {ArticleCard} from '../../components/ArticleCard';
-import {Badge} from '../../components/Badge';
-import {LinkCard} from '../../components/LinkCard';
-import {Notice} from '../../components/Notice';
-import {RequestCard} from '../../components/RequestCard';
-import {Screen} from '../../components/Screen';
-import {layout} from '../../components/layout';
-import {selectMyTests, selectUnseenIds} from '../../utils/myRequestsSlice';
-import {selectArticles, selectDistricts} from '../../utils/referenceSlice';
-import type {ScreenProps} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
-import {useSync} from '../../utils/useSync';
+import {Badge} from '../../components/ui/Badge';
+import {Button} from '../../components/ui/Button';
+import {LinkCard} from '../../components/ui/LinkCard';
+import {Notice} from '../../components/ui/Notice';
+import {Screen} from '../../components/ui/Screen';
+import {layout} from '../../components/ui/layout';
+import {useAppSelector} from '../../utils/redux';
+import {ArticleCard} from '../articles/ArticleCard';
+import type {ScreenProps} from '../navigation/routes';
+import {selectArticles, selectDistricts} from '../offlineLists/offlineListsSlice';
+import {useSync} from '../offlineLists/useSync';
+import {RequestCard} from '../requests/RequestCard';
+import {selectMyTests, selectUnseenIds} from '../requests/myRequestsSlice';
+import {selectUser} from '../session/sessionSlice';
 
 export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const {t} = useTranslation();
-  const user = useSelector(selectUser);
-  const [latestArticle] = useSelector(selectArticles);
-  const hasDistricts = useSelector(selectDistricts).length > 0;
-  const unseen = useSelector(selectUnseenIds).length;
-  const open = useSelector(selectMyTests).filter(({status}) => isOpen('test', status));
+  const user = useAppSelector(selectUser);
+  const [latestArticle] = useAppSelector(selectArticles);
+  const hasDistricts = useAppSelector(selectDistricts).length > 0;
+  const unseen = useAppSelector(selectUnseenIds).length;
+  const open = useAppSelector(selectMyTests).filter(({status}) => isOpen('test', status));
   const [nextTest] = open
     .filter(({status}) => status === 'scheduled')
     .sort((one, other) => String(one.slotDate).localeCompare(String(other.slotDate)));
@@ -37,14 +37,14 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
         {latestArticle && <ArticleCard article={latestArticle} />}
         {hasDistricts && user?.role === 'citizen' && !user.homeDistrictId && (
           <Notice tone="info" text={t('home.askDistrict')}>
-            <Action
+            <Button
               label={t('home.chooseDistrict')}
               onPress={() => navigation.navigate('Profile')}
             />
           </Notice>
         )}
         <RegisterTile />
-        {nextTest && <RequestCard kind="test" record={nextTest} />}
+        {nextTest && <RequestCard request={{kind: 'test', record: nextTest}} />}
         <LinkCard
           icon="clipboard-list"
           title={t('title.MyRequests')}
@@ -53,7 +53,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
           }
           onPress={() => navigation.navigate('MyRequests')}>
           {unseen > 0 && (
-            <Badge tone="good" icon="bell" label={t('home.updates', {count: unseen})} />
+            <Badge tone="success" icon="bell" label={t('home.updates', {count: unseen})} />
           )}
         </LinkCard>
       </View>

@@ -3,29 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {Card} from '../../components/Card';
-import {Muted} from '../../components/Words';
-import {layout} from '../../components/layout';
-import {Icon, type IconName} from '../../device/Icon';
+import {Card} from '../../components/ui/Card';
+import {Muted} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
+import {Icon, type IconName} from '../../device/icons/Icon';
 import {useAppTheme} from '../../utils/appTheme';
-import {useAppNavigation} from '../../utils/routes';
+import {useAppNavigation} from '../navigation/routes';
 
 export function RegisterTile(): ReactElement {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const {navigate} = useAppNavigation();
-  const ink = {color: colors.onPrimary};
+  const foreground = {color: colors.onPrimary};
   return (
     <Card
       onPress={() => navigate('Register')}
       style={{backgroundColor: colors.primary, borderColor: colors.primary}}>
       <View style={[layout.row, styles.lead]}>
-        <Icon name="test-tube" size={36} {...ink} />
+        <Icon name="test-tube" size={36} {...foreground} />
         <View style={[layout.fill, layout.tight]}>
-          <Text variant="titleLarge" style={[layout.strong, ink]}>
+          <Text variant="titleLarge" style={[layout.strong, foreground]}>
             {t('tile.register.title')}
           </Text>
-          <Text variant="bodyMedium" style={ink}>
+          <Text variant="bodyMedium" style={foreground}>
             {t('tile.register.hint')}
           </Text>
         </View>

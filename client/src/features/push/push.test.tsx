@@ -1,4 +1,3 @@
-import {backoffMs} from './pollingGateway';
 import {
   aTown,
   device,
@@ -18,6 +17,7 @@ import {
   wakeApp,
 } from '../../../spec/support/app';
 import {newPhoneState, phone} from '../../../spec/support/phone';
+import {backoffMs} from '../requests/watchMyRequests';
 
 const alerts = () => device.notifications.alerts().map(({body}) => body);
 const expectAlerts = (...bodies) => until(() => expect(alerts()).toEqual(bodies));
@@ -144,7 +144,7 @@ test('polling waits while the server is down, and resumes at once on returning t
   }
   await settle();
   Math.random.mockRestore();
-  network.mend();
+  network.reset();
   await town.move(request, 'scheduled');
   device.toForeground();
   await expectAlerts(scheduled);

@@ -1,23 +1,24 @@
 import type {Push} from '@covid-health/domain';
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 
-import {accountWiped, sessionExpired} from '../../utils/sessionSlice';
+import {sessionExpired} from '../../api/request';
+import {accountWiped} from '../session/sessionSlice';
 
-const initialState: {announced: Push | null} = {announced: null};
+const initialState: {bannerPush: Push | null} = {bannerPush: null};
 
 export const pushSlice = createSlice({
   name: 'push',
   initialState,
   reducers: {
-    pushAnnounced: (state, {payload}: PayloadAction<Push>) => {
-      state.announced = payload;
+    pushReceived: (state, {payload}: PayloadAction<Push>) => {
+      state.bannerPush = payload;
     },
-    announcementClosed: () => initialState,
+    bannerDismissed: () => initialState,
   },
   extraReducers: builder =>
     builder.addMatcher(isAnyOf(accountWiped, sessionExpired), () => initialState),
-  selectors: {selectAnnounced: state => state.announced},
+  selectors: {selectBannerPush: state => state.bannerPush},
 });
 
-export const {pushAnnounced, announcementClosed} = pushSlice.actions;
-export const {selectAnnounced} = pushSlice.selectors;
+export const {pushReceived, bannerDismissed} = pushSlice.actions;
+export const {selectBannerPush} = pushSlice.selectors;

@@ -1,13 +1,13 @@
 import type {Push, Status} from '@covid-health/domain';
 import type {TFunction} from 'i18next';
 
-import {pushAnnounced} from './pushSlice';
-import {announce} from '../../device/announce';
-import {reportCrash} from '../../device/crashReports';
-import {showNotification} from '../../device/notifications';
+import {pushReceived} from './pushSlice';
+import {announce} from '../../device/accessibility/announce';
+import {reportCrash} from '../../device/crashReports/crashReports';
+import {showNotification} from '../../device/notifications/notifications';
 import {formatDay} from '../../utils/dates';
 import {i18n} from '../../utils/i18n';
-import type {AppThunk} from '../../utils/thunks';
+import type {AppThunk} from '../../utils/redux';
 
 /** The reference, status and day, and never a person or a symptom: lock screens are public. */
 export function describePush({kind, ref, to, slotDate}: Push, t: TFunction): string {
@@ -23,7 +23,7 @@ export function showPush(push: Push): AppThunk<Promise<void>> {
     const {t} = i18n;
     const {id, entityType, entityId} = push;
     const body = describePush(push, t);
-    dispatch(pushAnnounced(push));
+    dispatch(pushReceived(push));
     announce(body);
     // The change still shows inside the app if the phone fails to notify.
     await showNotification({

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {BulkProgress} from './bulkRun';
-import {Action} from '../../components/Action';
-import {FailureNotice} from '../../components/FailureNotice';
-import {List} from '../../components/List';
-import {Notice} from '../../components/Notice';
-import {SheetFace} from '../../components/Sheet';
-import {Body, Muted} from '../../components/Words';
-import {layout} from '../../components/layout';
+import {Button} from '../../components/ui/Button';
+import {ErrorNotice} from '../../components/ui/ErrorNotice';
+import {List} from '../../components/ui/List';
+import {Notice} from '../../components/ui/Notice';
+import {SheetContent} from '../../components/ui/Sheet';
+import {Body, Muted} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
 import {useAppTheme} from '../../utils/appTheme';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function BulkRunSheet({title, total, progress, onResume, onClose}: Props): ReactElement {
-  const {state, listed, changed, refused, failure} = progress;
+  const {state, listed, changed, refused, error} = progress;
   const {t} = useTranslation();
   const {colors} = useAppTheme();
   const handled = changed + refused.length;
@@ -41,28 +41,28 @@ export function BulkRunSheet({title, total, progress, onResume, onClose}: Props)
     ) : (
       <View style={layout.snug}>
         <Notice
-          spoken
-          tone={changed === total ? 'good' : 'warning'}
+          live
+          tone={changed === total ? 'success' : 'warning'}
           text={t('bulk.result', {changed, total})}
         />
-        <FailureNotice failure={failure} />
+        <ErrorNotice error={error} />
         {refused.length > 0 && <Body>{t('bulk.refused', {count: refused.length})}</Body>}
       </View>
     );
   const reasonOf = (code: string): string =>
     code === 'wrong_state' || code === 'invalid' ? t(`bulk.${code}`) : t('problem.forbidden');
   return (
-    <SheetFace
+    <SheetContent
       title={title}
       tall={refused.length > 0}
       onClose={state === 'running' ? undefined : onClose}
       actions={
         <>
           {state === 'stopped' && (
-            <Action look="main" label={t('bulk.resume')} onPress={onResume} />
+            <Button variant="primary" label={t('bulk.resume')} onPress={onResume} />
           )}
           {state === 'finished' && (
-            <Action look="main" label={t('common.done')} onPress={onClose} />
+            <Button variant="primary" label={t('common.done')} onPress={onClose} />
           )}
         </>
       }>
@@ -82,7 +82,7 @@ export function BulkRunSheet({title, total, progress, onResume, onClose}: Props)
           )}
         />
       )}
-    </SheetFace>
+    </SheetContent>
   );
 }
 

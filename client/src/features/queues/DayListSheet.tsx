@@ -1,25 +1,23 @@
-import {dayField, idField, requestPaths} from '@covid-health/domain';
+import {dayListQuery} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import * as z from 'zod';
 
 import {SlotField} from './SlotField';
+import type {QueueFilter} from './queueCountsApi';
 import {useCentres} from './useCentres';
-import {Action} from '../../components/Action';
-import {PickerField} from '../../components/ChoiceFields';
-import {FailureNotice} from '../../components/FailureNotice';
-import {Sheet} from '../../components/Sheet';
-import {Body} from '../../components/Words';
-import {useSchemaForm} from '../../components/useSchemaForm';
-import {useSubmit} from '../../components/useSubmit';
-import {saveFile} from '../../device/saveFile';
-import {demand} from '../../utils/api';
-import type {QueueFilter} from '../../utils/queueCountsApi';
-import {useAppDispatch} from '../../utils/thunks';
-import {useToday} from '../../utils/useClock';
-
-const dayListInput = z.object({facilityId: idField, slotDate: dayField});
+import {requestOrThrow} from '../../api/request';
+import {urls} from '../../api/urls';
+import {PickerField} from '../../components/form/PickerField';
+import {useSchemaForm} from '../../components/form/useSchemaForm';
+import {useSubmit} from '../../components/form/useSubmit';
+import {Button} from '../../components/ui/Button';
+import {ErrorNotice} from '../../components/ui/ErrorNotice';
+import {Sheet} from '../../components/ui/Sheet';
+import {Body} from '../../components/ui/Text';
+import {saveFile} from '../../device/media/saveFile';
+import {useAppDispatch} from '../../utils/redux';
+import {useToday} from '../clock/useClock';
 
 export function DayListSheet({
   filter,
@@ -32,18 +30,18 @@ export function DayListSheet({
   const dispatch = useAppDispatch();
   const today = useToday();
   const centres = useCentres(filter.districtId);
-  const form = useSchemaForm(dayListInput, {
+  const form = useSchemaForm(dayListQuery, {
     facilityId: filter.facilityId ?? (centres.length === 1 ? centres[0]?.id : null),
     slotDate: filter.slotDate ?? today,
   });
   const facilityId = useWatch({control: form.control, name: 'facilityId'});
-  const {submit, busy, refusal} = useSubmit(
+  const {submit, loading, error} = useSubmit(
     form,
     form.handleSubmit(async query => {
       // As bytes: reading it as text would drop the mark that tells Excel it is UTF-8.
       const file = await dispatch(
-        demand<ArrayBuffer>({
-          path: `${requestPaths.test}/day-list.csv`,
+        requestOrThrow<ArrayBuffer>({
+          path: urls.dayList,
           query,
           read: response => response.arrayBuffer(),
         }),
@@ -63,11 +61,11 @@ export function DayListSheet({
         title={t('queue.dayList')}
         onClose={onClose}
         actions={
-          <Action
-            look="main"
+          <Button
+            variant="primary"
             icon="download"
             label={t('queue.download')}
-            busy={busy}
+            loading={loading}
             onPress={submit}
           />
         }>
@@ -80,7 +78,7 @@ export function DayListSheet({
           }}
           offerPreferred={false}
         />
-        <FailureNotice failure={refusal} />
+        <ErrorNotice error={error} />
       </Sheet>
     </FormProvider>
   );

@@ -2,23 +2,22 @@ import {openStatuses, statuses, type QueueCounts, type Status} from '@covid-heal
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {useCentres} from './useCentres';
-import type {Choosing, QueueFiltering} from './useQueueFilter';
-import {Action} from '../../components/Action';
-import {Choice, Choices, type Option} from '../../components/Choice';
-import {IconAction} from '../../components/IconAction';
-import {Picker} from '../../components/Picker';
-import {SearchBox} from '../../components/SearchBox';
-import {Muted} from '../../components/Words';
-import {layout, useIsDesk} from '../../components/layout';
-import {DayPicker} from '../../device/DayPicker';
-import {api} from '../../utils/api';
-import {useDates} from '../../utils/dates';
-import {selectDistricts} from '../../utils/referenceSlice';
-import {selectUser} from '../../utils/sessionSlice';
-import {useAppDispatch} from '../../utils/thunks';
+import {dayFieldOf, type FilterValues, type QueueFilterState} from './useQueueFilter';
+import {api} from '../../api/api';
+import {Button} from '../../components/ui/Button';
+import {Chip, RadioGroup, type Option} from '../../components/ui/Chip';
+import {IconButton} from '../../components/ui/IconButton';
+import {Picker} from '../../components/ui/Picker';
+import {SearchBox} from '../../components/ui/SearchBox';
+import {Muted} from '../../components/ui/Text';
+import {layout, useIsDesk} from '../../components/ui/layout';
+import {DayPicker} from '../../device/dayPicker/DayPicker';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {useDates} from '../clock/useDates';
+import {selectDistricts} from '../offlineLists/offlineListsSlice';
+import {selectUser} from '../session/sessionSlice';
 
 function Filter({label, children}: {label: string; children: ReactNode}): ReactElement {
   return (
@@ -29,11 +28,13 @@ function Filter({label, children}: {label: string; children: ReactNode}): ReactE
   );
 }
 
-function TestFilters({chosen, choose}: QueueFiltering): ReactElement {
+function TestFilters({values, updateValues}: QueueFilterState): ReactElement {
   const {t} = useTranslation();
   const dates = useDates();
-  const centres = useCentres(chosen.districtId);
-  const dayLabel = t(chosen.status === 'submitted' ? 'field.preferredDate' : 'queue.slot');
+  const centres = useCentres(values.districtId);
+  const dayLabel = t(
+    dayFieldOf(values.status) === 'preferredDate' ? 'field.preferredDate' : 'queue.slot',
+  );
   return (
     <>
       <Filter label={t('field.centre')}>
@@ -42,24 +43,24 @@ function TestFilters({chosen, choose}: QueueFiltering): ReactElement {
           label={t('field.centre')}
           options={centres}
           noneLabel={t('queue.allCentres')}
-          value={chosen.facilityId}
-          onChange={facilityId => choose({facilityId})}
+          value={values.facilityId}
+          onChange={facilityId => updateValues({facilityId})}
         />
       </Filter>
       <Filter label={dayLabel}>
         <DayPicker
           label={dayLabel}
-          value={chosen.day}
-          display={chosen.day ? dates.day(chosen.day) : t('queue.anyDay')}
+          value={values.day}
+          display={values.day ? dates.day(values.day) : t('queue.anyDay')}
           clearLabel={t('common.clearDay')}
-          onChange={day => choose({day})}
+          onChange={day => updateValues({day})}
         />
       </Filter>
-      <Choice
+      <Chip
         role="checkbox"
         label={t('queue.onlyOverdue')}
-        chosen={chosen.overdue}
-        onPress={() => choose({overdue: !chosen.overdue})}
+        checked={values.overdue}
+        onPress={() => updateValues({overdue: !values.overdue})}
         style={styles.overdue}
       />
     </>
@@ -68,24 +69,24 @@ function TestFilters({chosen, choose}: QueueFiltering): ReactElement {
 
 export function QueueFilters({
   counts,
-  ...filtering
-}: QueueFiltering & {counts?: QueueCounts}): ReactElement {
-  const {chosen, choose, filter} = filtering;
+  ...filterState
+}: QueueFilterState & {counts?: QueueCounts}): ReactElement {
+  const {values, updateValues, filter} = filterState;
   const {kind} = filter;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const desk = useIsDesk();
-  const districts = useSelector(selectDistricts);
-  const statewide = useSelector(selectUser)?.role === 'admin';
-  const [unfolded, setUnfolded] = useState(chosen.facilityId !== '');
+  const districts = useAppSelector(selectDistricts);
+  const statewide = useAppSelector(selectUser)?.role === 'admin';
+  const [unfolded, setUnfolded] = useState(values.facilityId !== '');
 
   const ofKind: readonly Status[] = statuses[kind];
-  const options: Option<Choosing['status']>[] = ofKind.map(value => ({
+  const options: Option<FilterValues['status']>[] = ofKind.map(value => ({
     value,
     label: [t(`status.${value}`), counts?.[value]].filter(part => part !== undefined).join(' · '),
   }));
   if (openStatuses[kind].length > 1) options.unshift({value: 'allOpen', label: t('queue.allOpen')});
-  const active = [chosen.districtId, chosen.facilityId, chosen.day, chosen.overdue].filter(
+  const active = [values.districtId, values.facilityId, values.day, values.overdue].filter(
     Boolean,
   ).length;
   const hasMore = statewide || kind === 'test';
@@ -96,11 +97,11 @@ export function QueueFilters({
         <View style={layout.fill}>
           <SearchBox
             label={t('queue.search')}
-            value={chosen.search}
-            onChange={search => choose({search})}
+            value={values.search}
+            onChange={search => updateValues({search})}
           />
         </View>
-        <IconAction
+        <IconButton
           icon="refresh"
           label={t('common.refresh')}
           onPress={() => dispatch(api.util.invalidateTags(['Queue']))}
@@ -112,15 +113,15 @@ export function QueueFilters({
             horizontal
             keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}>
-            <Choices
+            <RadioGroup
               label={t('queue.status')}
               options={options}
-              value={chosen.status}
-              onChange={status => choose({status})}
+              value={values.status}
+              onChange={status => updateValues({status})}
             />
           </ScrollView>
           {hasMore && !desk && (
-            <Action
+            <Button
               icon={unfolded ? 'chevron-up' : 'filter-variant'}
               label={active > 0 ? t('queue.filtersOn', {active}) : t('queue.filters')}
               onPress={() => setUnfolded(!unfolded)}
@@ -135,12 +136,12 @@ export function QueueFilters({
                     label={t('field.district')}
                     options={districts}
                     noneLabel={t('queue.allDistricts')}
-                    value={chosen.districtId}
-                    onChange={districtId => choose({districtId, facilityId: ''})}
+                    value={values.districtId}
+                    onChange={districtId => updateValues({districtId, facilityId: ''})}
                   />
                 </Filter>
               )}
-              {kind === 'test' && <TestFilters {...filtering} />}
+              {kind === 'test' && <TestFilters {...filterState} />}
             </View>
           )}
         </>

@@ -1,48 +1,55 @@
+import {tagRequest, takesAdditions} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {RowBadges} from './RowBadges';
-import {StepButtons} from './StepButtons';
-import {SingleStepSheet, type Intent} from './StepSheet';
-import {stepsFrom} from './steps';
-import {CallButton} from '../../components/Calling';
-import {ReplyBox} from '../../components/ReplyBox';
-import {RequestFacts} from '../../components/RequestFacts';
-import {RequestHeadline} from '../../components/RequestHeadline';
-import {Screen} from '../../components/Screen';
-import {Pending} from '../../components/States';
-import {Timeline} from '../../components/Timeline';
-import {layout} from '../../components/layout';
-import {asFailure, isRefusal} from '../../utils/failures';
-import {useRequestQuery} from '../../utils/requestsApi';
-import type {ScreenProps} from '../../utils/routes';
-import {useToday} from '../../utils/useClock';
+import {TransitionButtons} from './TransitionButtons';
+import {SingleTransitionSheet, type PendingTransition} from './TransitionSheet';
+import {transitionsFrom} from './transitions';
+import {toApiError, isClientError} from '../../api/ApiError';
+import {CallButton} from '../../components/ui/CallButton';
+import {Screen} from '../../components/ui/Screen';
+import {QueryFallback} from '../../components/ui/States';
+import {layout} from '../../components/ui/layout';
+import {useToday} from '../clock/useClock';
+import type {ScreenProps} from '../navigation/routes';
+import {ReplyBox} from '../requests/ReplyBox';
+import {RequestFacts} from '../requests/RequestFacts';
+import {RequestHeadline} from '../requests/RequestHeadline';
+import {Timeline} from '../requests/Timeline';
+import {useGetRequestQuery} from '../requests/requestsApi';
 
 export function QueueItemScreen({route}: ScreenProps<'QueueItem'>): ReactElement {
   const {kind, id} = route.params;
   const {t} = useTranslation();
   const today = useToday();
-  const {currentData: record, error, refetch} = useRequestQuery({kind, id});
-  const [intent, setIntent] = useState<Intent | null>(null);
-  if (!record || (error && isRefusal(asFailure(error))))
-    return <Pending error={error} refetch={refetch} />;
+  const {currentData: record, error, refetch} = useGetRequestQuery({kind, id});
+  const [pending, setPending] = useState<PendingTransition | null>(null);
+  if (!record || (error && isClientError(toApiError(error))))
+    return <QueryFallback error={error} refetch={refetch} />;
 
-  const steps = stepsFrom(kind, [record.status]);
+  const request = tagRequest(kind, record);
+  const transitions = transitionsFrom(kind, [record.status]);
   return (
     <Screen>
-      <RequestHeadline record={record} badges={<RowBadges record={record} today={today} />}>
+      <RequestHeadline request={request} badges={<RowBadges request={request} today={today} />}>
         <View style={layout.wrap}>
-          <StepButtons steps={steps} onStep={step => setIntent({row: record, step})} />
+          <TransitionButtons
+            transitions={transitions}
+            onTransition={transition => setPending({row: record, transition})}
+          />
           <CallButton phone={record.mobile} />
         </View>
       </RequestHeadline>
-      <RequestFacts record={record} />
+      <RequestFacts request={request} />
       <Timeline entries={record.timeline} />
-      {(kind !== 'ticket' || record.status !== 'closed') && (
+      {takesAdditions(kind, record.status) && (
         <ReplyBox kind={kind} id={id} label={t('queue.reply')} />
       )}
-      {intent && <SingleStepSheet kind={kind} {...intent} onClose={() => setIntent(null)} />}
+      {pending && (
+        <SingleTransitionSheet kind={kind} {...pending} onClose={() => setPending(null)} />
+      )}
     </Screen>
   );
 }

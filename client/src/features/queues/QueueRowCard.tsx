@@ -1,21 +1,21 @@
-import {isOpen, type QueueRow, type RequestKind} from '@covid-health/domain';
+import {isOpen, tagRequest, type QueueRow, type RequestKind} from '@covid-health/domain';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text, TouchableRipple} from 'react-native-paper';
 
 import {RowBadges} from './RowBadges';
-import {stepsFrom, type Step} from './steps';
-import {Action} from '../../components/Action';
-import {StatusChip} from '../../components/Badge';
-import {CallButton} from '../../components/Calling';
-import {Card} from '../../components/Card';
-import {IconAction} from '../../components/IconAction';
-import {Muted} from '../../components/Words';
-import {layout, touchTarget} from '../../components/layout';
-import {subjectOf, symptomsOf, titleOf, whenOf} from '../../components/requestWords';
+import {transitionsFrom, type StaffTransition} from './transitions';
+import {Button} from '../../components/ui/Button';
+import {CallButton} from '../../components/ui/CallButton';
+import {Card} from '../../components/ui/Card';
+import {IconButton} from '../../components/ui/IconButton';
+import {Muted} from '../../components/ui/Text';
+import {layout, touchTarget} from '../../components/ui/layout';
 import {useAppTheme} from '../../utils/appTheme';
-import type {DateFormats} from '../../utils/dates';
+import type {DateFormats} from '../clock/useDates';
+import {StatusChip} from '../requests/StatusChip';
+import {subjectOf, symptomsOf, titleOf, whenOf} from '../requests/requestLabels';
 
 interface Props {
   kind: RequestKind;
@@ -25,23 +25,33 @@ interface Props {
   selected: boolean;
   onToggle: (row: QueueRow) => void;
   onOpen: (row: QueueRow) => void;
-  onStep: (row: QueueRow, step: Step) => void;
+  onTransition: (row: QueueRow, transition: StaffTransition) => void;
 }
 
-function Row({kind, row, dates, desk, selected, onToggle, onOpen, onStep}: Props): ReactElement {
+function Row({
+  kind,
+  row,
+  dates,
+  desk,
+  selected,
+  onToggle,
+  onOpen,
+  onTransition,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors} = useAppTheme();
-  const test = 'facility' in row ? row : null;
-  const [step] = test ? stepsFrom(kind, [row.status]) : [];
+  const request = tagRequest(kind, row);
+  const test = request.kind === 'test' ? request.record : null;
+  const [transition] = test ? transitionsFrom(kind, [row.status]) : [];
   const column = desk && layout.fill;
   const actions = (
     <View style={[layout.wrap, desk ? styles.deskActions : styles.phoneActions]}>
       <CallButton phone={row.mobile} />
-      {step && (
-        <Action
-          label={t(`step.${step}`)}
-          spokenLabel={`${t(`step.${step}`)} ${row.ref}`}
-          onPress={() => onStep(row, step)}
+      {transition && (
+        <Button
+          label={t(`transition.${transition}`)}
+          accessibilityLabel={`${t(`transition.${transition}`)} ${row.ref}`}
+          onPress={() => onTransition(row, transition)}
         />
       )}
     </View>
@@ -51,9 +61,9 @@ function Row({kind, row, dates, desk, selected, onToggle, onOpen, onStep}: Props
       bare
       style={selected && {borderColor: colors.primary, backgroundColor: colors.primaryContainer}}>
       <View style={[styles.row, desk && styles.deskRow]}>
-        <View style={test ? styles.tick : styles.inset}>
+        <View style={test ? styles.checkbox : styles.inset}>
           {test && isOpen(kind, row.status) && (
-            <IconAction
+            <IconButton
               icon={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
               checked={selected}
               label={t('queue.select', {ref: row.ref})}
@@ -64,7 +74,7 @@ function Row({kind, row, dates, desk, selected, onToggle, onOpen, onStep}: Props
         <TouchableRipple role="button" onPress={() => onOpen(row)} style={layout.fill}>
           <View style={[styles.facts, desk && layout.row]}>
             <View style={column}>
-              <Text variant="titleSmall">{titleOf(row, t)}</Text>
+              <Text variant="titleSmall">{titleOf(request, t)}</Text>
               <Muted>{row.ref}</Muted>
             </View>
             {test && (
@@ -85,12 +95,12 @@ function Row({kind, row, dates, desk, selected, onToggle, onOpen, onStep}: Props
               </View>
             )}
             <View style={column}>
-              <Text variant="bodyMedium">{whenOf(row, t, dates)}</Text>
-              <Muted numberOfLines={2}>{subjectOf(row)}</Muted>
+              <Text variant="bodyMedium">{whenOf(request, t, dates)}</Text>
+              <Muted numberOfLines={2}>{subjectOf(request)}</Muted>
             </View>
             <View style={[layout.wrap, desk && styles.deskBadges]}>
               <StatusChip status={row.status} />
-              <RowBadges record={row} today={dates.today} />
+              <RowBadges request={request} today={dates.today} />
             </View>
           </View>
         </TouchableRipple>
@@ -106,7 +116,7 @@ export const QueueRowCard = memo(Row);
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   deskRow: {alignItems: 'center'},
-  tick: {width: touchTarget},
+  checkbox: {width: touchTarget},
   inset: {width: 10},
   facts: {gap: 6, paddingVertical: 10, paddingLeft: 4, paddingRight: 12},
   deskBadges: {width: 130, gap: 4},

@@ -4,25 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {BulkStep, type BulkIntent} from './BulkStep';
+import {BulkTransitionSheet, type PendingBulkTransition} from './BulkTransitionSheet';
 import {DayListSheet} from './DayListSheet';
 import {QueueFilters} from './QueueFilters';
 import {QueueRowCard} from './QueueRowCard';
-import {StepButtons} from './StepButtons';
-import {SingleStepSheet, type Intent} from './StepSheet';
-import {stepsFrom, type Step} from './steps';
+import {TransitionButtons} from './TransitionButtons';
+import {SingleTransitionSheet, type PendingTransition} from './TransitionSheet';
+import {transitionsFrom, type StaffTransition} from './transitions';
 import {useQueue} from './useQueue';
 import {useQueueFilter} from './useQueueFilter';
 import {isSelected, useSelection} from './useSelection';
-import {Action} from '../../components/Action';
-import {IconAction} from '../../components/IconAction';
-import {List} from '../../components/List';
-import {Frame} from '../../components/Screen';
-import {Empty, Pending} from '../../components/States';
-import {layout, useIsDesk} from '../../components/layout';
-import {useMove} from '../../components/useMove';
-import {useDates} from '../../utils/dates';
-import type {ScreenProps} from '../../utils/routes';
+import {Button} from '../../components/ui/Button';
+import {IconButton} from '../../components/ui/IconButton';
+import {List} from '../../components/ui/List';
+import {ScreenContainer} from '../../components/ui/Screen';
+import {EmptyState, QueryFallback} from '../../components/ui/States';
+import {layout, useIsDesk} from '../../components/ui/layout';
+import {useDates} from '../clock/useDates';
+import type {ScreenProps} from '../navigation/routes';
+import {useRequestTransition} from '../requests/useRequestTransition';
 
 const doubleTapMs = 600;
 
@@ -31,14 +31,14 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
   const {t} = useTranslation();
   const dates = useDates();
   const desk = useIsDesk();
-  const filtering = useQueueFilter(route.params);
-  const {filter, statuses} = filtering;
-  const queue = useQueue(filtering);
+  const filterState = useQueueFilter(route.params);
+  const {filter, statuses} = filterState;
+  const queue = useQueue(filterState);
   const {data: rows = [], total = 0, counts} = queue;
   const {selection, toggle, selectAll, clear} = useSelection(JSON.stringify(filter));
-  const {move} = useMove(kind);
-  const [intent, setIntent] = useState<Intent | null>(null);
-  const [bulk, setBulk] = useState<BulkIntent | null>(null);
+  const {applyTransition} = useRequestTransition(kind);
+  const [pending, setPending] = useState<PendingTransition | null>(null);
+  const [bulk, setBulk] = useState<PendingBulkTransition | null>(null);
   const [dayListOpen, setDayListOpen] = useState(false);
 
   const open = useCallback(
@@ -46,15 +46,15 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
     [navigation, kind],
   );
   const lastSampledAt = useRef(-Infinity);
-  const takeStep = useCallback(
-    (row: QueueRow, step: Step) => {
-      if (step !== 'sampled') return setIntent({row, step});
+  const startTransition = useCallback(
+    (row: QueueRow, transition: StaffTransition) => {
+      if (transition !== 'sampled') return setPending({row, transition});
       // The row leaves the list at once, and a double tap would mark the next person too.
       if (performance.now() - lastSampledAt.current < doubleTapMs) return;
       lastSampledAt.current = performance.now();
-      void move(row, {status: step});
+      void applyTransition(row, {status: transition});
     },
-    [move],
+    [applyTransition],
   );
 
   const selected = selection.all ? total - selection.marked.size : selection.marked.size;
@@ -64,40 +64,42 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
   const selectionBar = selected > 0 && (
     <View style={[layout.wrap, layout.spread]}>
       <View style={layout.wrap}>
-        <IconAction icon="close" label={t('queue.clearSelection')} onPress={clear} />
+        <IconButton icon="close" label={t('queue.clearSelection')} onPress={clear} />
         <Text variant="titleSmall">{t('queue.selected', {selected})}</Text>
       </View>
       <View style={[layout.wrap, layout.shrink]}>
-        <StepButtons
-          steps={stepsFrom(kind, selectedStatuses)}
-          onStep={step => setBulk({step, filter, selection, shown: rows, total: selected})}
+        <TransitionButtons
+          transitions={transitionsFrom(kind, selectedStatuses)}
+          onTransition={transition =>
+            setBulk({transition, filter, selection, shown: rows, total: selected})
+          }
         />
       </View>
     </View>
   );
 
   return (
-    <Frame wide footer={selectionBar}>
+    <ScreenContainer wide footer={selectionBar}>
       <List
         wide
         items={rows}
         onEndReached={queue.loadMore}
         header={
           <>
-            <QueueFilters {...filtering} counts={counts} />
+            <QueueFilters {...filterState} counts={counts} />
             {kind === 'test' && (
               <View style={layout.wrap}>
                 {total > 0 && (
-                  <Action
-                    look="text"
+                  <Button
+                    variant="text"
                     icon="check-all"
                     label={t('queue.selectAll', {total})}
                     onPress={selectAll}
                   />
                 )}
                 <View style={layout.fill} />
-                <Action
-                  look="text"
+                <Button
+                  variant="text"
                   icon="download"
                   label={t('queue.dayList')}
                   onPress={() => setDayListOpen(true)}
@@ -112,24 +114,26 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
             selected={isSelected(selection, row.id)}
             onToggle={toggle}
             onOpen={open}
-            onStep={takeStep}
+            onTransition={startTransition}
           />
         )}
         empty={
           queue.data && (
-            <Empty
+            <EmptyState
               icon={filter.q ? 'magnify' : 'check-all'}
               title={t(filter.q ? 'common.noMatches' : 'queue.empty')}
               hint={t(filter.q ? 'queue.searchHint' : 'queue.emptyHint')}
             />
           )
         }
-        end={(queue.loading || queue.error !== undefined) && <Pending {...queue} />}
+        end={(queue.loading || queue.error !== undefined) && <QueryFallback {...queue} />}
       />
-      {intent && <SingleStepSheet kind={kind} {...intent} onClose={() => setIntent(null)} />}
+      {pending && (
+        <SingleTransitionSheet kind={kind} {...pending} onClose={() => setPending(null)} />
+      )}
       {bulk && (
-        <BulkStep
-          intent={bulk}
+        <BulkTransitionSheet
+          pending={bulk}
           onClose={ran => {
             setBulk(null);
             if (ran) clear();
@@ -137,6 +141,6 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
         />
       )}
       {dayListOpen && <DayListSheet filter={filter} onClose={() => setDayListOpen(false)} />}
-    </Frame>
+    </ScreenContainer>
   );
 }

@@ -1,22 +1,23 @@
-import {isOverdue, type RequestRecord} from '@covid-health/domain';
+import {isOverdue, type TaggedRequest} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Badge} from '../../components/Badge';
+import {Badge} from '../../components/ui/Badge';
 
-export function RowBadges({record, today}: {record: RequestRecord; today: string}): ReactElement {
+export function RowBadges({request, today}: {request: TaggedRequest; today: string}): ReactElement {
+  const {kind, record} = request;
   const {t} = useTranslation();
-  const test = 'facility' in record ? record : null;
+  const test = kind === 'test' ? record : null;
   return (
     <>
       {test && isOverdue(test, today) && (
-        <Badge tone="bad" icon="alert" label={t('queue.overdue')} />
+        <Badge tone="error" icon="alert" label={t('queue.overdue')} />
       )}
       {test && !test.facility.active && (
         <Badge tone="neutral" icon="cancel" label={t('queue.centreInactive')} />
       )}
-      {'needsReview' in record && record.needsReview && (
-        <Badge tone="bad" icon="alert" label={t('queue.needsReview')} />
+      {kind === 'declaration' && record.needsReview && (
+        <Badge tone="error" icon="alert" label={t('queue.needsReview')} />
       )}
     </>
   );

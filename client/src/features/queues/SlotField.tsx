@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useDueCountsQuery} from './queuesApi';
-import {Action} from '../../components/Action';
-import {Choice, Choices} from '../../components/Choice';
-import {Field} from '../../components/Field';
-import {layout} from '../../components/layout';
-import {DayPicker} from '../../device/DayPicker';
-import {useDates} from '../../utils/dates';
+import {Field} from '../../components/form/Field';
+import {Button} from '../../components/ui/Button';
+import {Chip, RadioGroup} from '../../components/ui/Chip';
+import {layout} from '../../components/ui/layout';
+import {DayPicker} from '../../device/dayPicker/DayPicker';
+import {useDates} from '../clock/useDates';
 
 export const eachPreferred = 'preferred';
 
@@ -55,14 +55,14 @@ export function SlotField({
         return (
           <View style={layout.snug}>
             {offerPreferred && (
-              <Choice
+              <Chip
                 role="radio"
                 label={t('queue.eachPreferred')}
-                chosen={value === eachPreferred}
+                checked={value === eachPreferred}
                 onPress={() => onChange(eachPreferred)}
               />
             )}
-            <Choices grid label={label} options={days} value={value} onChange={onChange} />
+            <RadioGroup grid label={label} options={days} value={value} onChange={onChange} />
             {later ? (
               <DayPicker
                 label={t('queue.laterDay')}
@@ -72,8 +72,8 @@ export function SlotField({
                 onChange={onChange}
               />
             ) : (
-              <Action
-                look="text"
+              <Button
+                variant="text"
                 icon="calendar"
                 label={t('queue.laterDay')}
                 onPress={() => setLater(true)}

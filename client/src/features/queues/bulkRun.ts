@@ -1,17 +1,18 @@
 import {bulkLimit, maxPageSize, type QueuePage, type QueueRow} from '@covid-health/domain';
 
-import {pageCall, queuesApi} from './queuesApi';
+import type {QueueFilter} from './queueCountsApi';
+import {pageRequest, queuesApi} from './queuesApi';
 import {isSelected, type Selection} from './useSelection';
-import {api, demand} from '../../utils/api';
-import {asFailure, type Failure} from '../../utils/failures';
-import type {QueueFilter} from '../../utils/queueCountsApi';
-import type {Change} from '../../utils/requestsApi';
-import type {AppThunk} from '../../utils/thunks';
+import {toApiError, type ApiError} from '../../api/ApiError';
+import {api} from '../../api/api';
+import {requestOrThrow} from '../../api/request';
+import type {AppThunk} from '../../utils/redux';
+import type {TransitionInput} from '../requests/requestsApi';
 
 type Target = Pick<QueueRow, 'id' | 'ref' | 'version'>;
 
-export interface BulkOrder {
-  change: Change;
+export interface BulkJob {
+  input: TransitionInput;
   filter: QueueFilter;
   selection: Selection;
   shown: readonly QueueRow[];
@@ -26,7 +27,7 @@ export interface BulkProgress {
   listed: number;
   changed: number;
   refused: {id: string; ref: string; code: string}[];
-  failure: Failure | null;
+  error: ApiError | null;
 }
 
 export const notStarted: BulkProgress = {
@@ -35,11 +36,11 @@ export const notStarted: BulkProgress = {
   listed: 0,
   changed: 0,
   refused: [],
-  failure: null,
+  error: null,
 };
 
 function listTargets(
-  {filter, selection, shown, total}: BulkOrder,
+  {filter, selection, shown, total}: BulkJob,
   onListed: (count: number) => void,
 ): AppThunk<Promise<Target[]>> {
   return async dispatch => {
@@ -55,7 +56,7 @@ function listTargets(
     let cursor: string | null = null;
     while (targets.size < total) {
       const page: QueuePage = await dispatch(
-        demand<QueuePage>(pageCall(filter, cursor, maxPageSize)),
+        requestOrThrow<QueuePage>(pageRequest(filter, cursor, maxPageSize)),
       );
       add(page.items);
       onListed(Math.min(total, targets.size));
@@ -68,7 +69,7 @@ function listTargets(
 
 /** Carries on from `start`, so a run that lost the network resumes with what is left. */
 export function runBulk(
-  order: BulkOrder,
+  job: BulkJob,
   start: BulkProgress,
   onProgress: (progress: BulkProgress) => void,
 ): AppThunk<Promise<void>> {
@@ -76,16 +77,16 @@ export function runBulk(
     let progress = start;
     const report = (update: Partial<BulkProgress>): void =>
       onProgress((progress = {...progress, ...update}));
-    report({state: 'running', failure: null});
+    report({state: 'running', error: null});
     try {
       let remaining =
-        start.remaining ?? (await dispatch(listTargets(order, listed => report({listed}))));
-      report({remaining, listed: order.total});
+        start.remaining ?? (await dispatch(listTargets(job, listed => report({listed}))));
+      report({remaining, listed: job.total});
       while (remaining.length > 0) {
         const batch = remaining.slice(0, bulkLimit);
         const ifVersions = Object.fromEntries(batch.map(({id, version}) => [id, version]));
         const {changed, refused} = await dispatch(
-          queuesApi.endpoints.changeMany.initiate({...order.change, ifVersions}, {track: false}),
+          queuesApi.endpoints.transitionMany.initiate({...job.input, ifVersions}, {track: false}),
         ).unwrap();
         const refs = new Map(batch.map(({id, ref}) => [id, ref]));
         remaining = remaining.slice(bulkLimit);
@@ -100,7 +101,7 @@ export function runBulk(
       }
       report({state: 'finished'});
     } catch (thrown) {
-      report({state: 'stopped', failure: asFailure(thrown)});
+      report({state: 'stopped', error: toApiError(thrown)});
     }
     dispatch(api.util.invalidateTags(['Queue', 'Request']));
   };

@@ -16,7 +16,7 @@ import {
   tap,
   until,
 } from '../../../spec/support/app';
-import {recordTap} from '../../device/notificationTaps';
+import {recordTap} from '../../device/notifications/notificationTaps';
 
 test('someone at the gate is found by reference and marked sampled in two taps', async () => {
   const {officer, submit, move} = await aTown();
@@ -119,7 +119,7 @@ test('an officer who is moved sees nothing more of the old district', async () =
   await tap('Facilities');
   await see(/Could not reach the server/);
   expect(shows(centre.name)).toBe(false);
-  network.mend();
+  network.reset();
   await tap('Retry');
   await see('Amber Clinic');
 });

@@ -1,36 +1,40 @@
-import {requestPaths, type BulkResult, type DueCount, type QueuePage} from '@covid-health/domain';
+import type {BulkResult, DueCount, QueuePage} from '@covid-health/domain';
 
-import {api} from '../../utils/api';
-import type {Call} from '../../utils/callServer';
-import type {QueueFilter} from '../../utils/queueCountsApi';
-import type {Change} from '../../utils/requestsApi';
+import type {QueueFilter} from './queueCountsApi';
+import {api} from '../../api/api';
+import type {RequestOptions} from '../../api/fetchFromServer';
+import {urls} from '../../api/urls';
+import type {TransitionInput} from '../requests/requestsApi';
 
-export function pageCall(
+export function pageRequest(
   {kind, ...filter}: QueueFilter,
   cursor: string | null,
   limit?: number,
-): Call {
-  return {path: requestPaths[kind], query: {...filter, cursor, limit}};
+): RequestOptions {
+  return {path: urls.requests(kind), query: {...filter, cursor, limit}};
 }
 
 export const queuesApi = api.injectEndpoints({
   endpoints: build => ({
     queue: build.infiniteQuery<QueuePage, QueueFilter, string | null>({
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: ({next}) => next},
-      query: ({queryArg, pageParam}) => pageCall(queryArg, pageParam, 100),
+      query: ({queryArg, pageParam}) => pageRequest(queryArg, pageParam, 100),
       providesTags: ['Queue'],
       keepUnusedDataFor: 0,
     }),
     dueCounts: build.query<{items: DueCount[]}, {facilityId?: string; districtId?: string}>({
-      query: query => ({path: `${requestPaths.test}/due`, query}),
+      query: query => ({path: urls.dueTests, query}),
       providesTags: ['Queue'],
     }),
     // The run refreshes the queue once at its end, not after each batch.
-    changeMany: build.mutation<BulkResult, Change & {ifVersions: Record<string, number>}>({
-      query: change => ({
-        path: requestPaths.test,
+    transitionMany: build.mutation<
+      BulkResult,
+      TransitionInput & {ifVersions: Record<string, number>}
+    >({
+      query: input => ({
+        path: urls.requests('test'),
         method: 'PATCH',
-        body: {...change, ids: Object.keys(change.ifVersions)},
+        body: {...input, ids: Object.keys(input.ifVersions)},
       }),
     }),
   }),

@@ -1,13 +1,13 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Pickable} from '../../components/Picker';
-import {useManagedList} from '../../utils/managedApi';
+import type {PickerOption} from '../../components/ui/Picker';
+import {useResourceList} from '../resources/resourcesApi';
 
 /** The test centres that this member of staff works with, deactivated ones too. */
-export function useCentres(districtId?: string): Pickable[] {
+export function useCentres(districtId?: string): PickerOption[] {
   const {t} = useTranslation();
-  const {data: facilities} = useManagedList('facilities');
+  const {data: facilities} = useResourceList('facilities');
   return useMemo(
     () =>
       (facilities ?? [])

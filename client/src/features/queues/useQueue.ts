@@ -1,12 +1,12 @@
 import {openStatuses, type QueueCounts, type QueueRow, type Status} from '@covid-health/domain';
 import {useEffect, useMemo, useRef} from 'react';
 
+import {countsRefreshMs, useQueueCountsQuery} from './queueCountsApi';
 import {useQueueInfiniteQuery} from './queuesApi';
-import type {QueueFiltering} from './useQueueFilter';
-import type {Loadable} from '../../utils/managedApi';
-import {countsRefreshMs, useQueueCountsQuery} from '../../utils/queueCountsApi';
+import type {QueueFilterState} from './useQueueFilter';
+import type {QueryResult} from '../resources/resourcesApi';
 
-export interface Queue extends Loadable<QueueRow[]> {
+export interface Queue extends QueryResult<QueueRow[]> {
   counts?: QueueCounts;
   /** How many rows match, known when the list holds only open statuses. */
   total?: number;
@@ -14,7 +14,7 @@ export interface Queue extends Loadable<QueueRow[]> {
   loadMore: () => void;
 }
 
-export function useQueue({filter, statuses}: QueueFiltering): Queue {
+export function useQueue({filter, statuses}: QueueFilterState): Queue {
   const {currentData, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage} =
     useQueueInfiniteQuery(filter);
   const {currentData: counts} = useQueueCountsQuery(

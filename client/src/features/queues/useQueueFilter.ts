@@ -1,11 +1,17 @@
-import {openStatuses, type Day, type RequestKind, type Status} from '@covid-health/domain';
+import {
+  openStatuses,
+  dueDayFields,
+  type Day,
+  type RequestKind,
+  type Status,
+} from '@covid-health/domain';
 import {useMemo, useState} from 'react';
 
-import type {QueueFilter} from '../../utils/queueCountsApi';
-import type {Routes} from '../../utils/routes';
+import type {QueueFilter} from './queueCountsApi';
 import {useDebounced} from '../../utils/useDebounced';
+import type {Routes} from '../navigation/routes';
 
-export interface Choosing {
+export interface FilterValues {
   search: string;
   status: Status | 'allOpen';
   districtId: string;
@@ -14,20 +20,24 @@ export interface Choosing {
   overdue: boolean;
 }
 
-export interface QueueFiltering {
-  chosen: Choosing;
-  choose: (change: Partial<Choosing>) => void;
+export interface QueueFilterState {
+  values: FilterValues;
+  updateValues: (change: Partial<FilterValues>) => void;
   filter: QueueFilter;
   /** Those that the list holds. None while searching, which looks through every status. */
   statuses: readonly Status[];
 }
 
-function statusesOf(kind: RequestKind, status: Choosing['status']): readonly Status[] {
+function statusesOf(kind: RequestKind, status: FilterValues['status']): readonly Status[] {
   return status === 'allOpen' ? openStatuses[kind] : [status];
 }
 
-export function useQueueFilter({kind, facilityId = ''}: Routes['Queue']): QueueFiltering {
-  const [chosen, setChosen] = useState<Choosing>({
+export function dayFieldOf(status: FilterValues['status']): 'preferredDate' | 'slotDate' {
+  return (status !== 'allOpen' && dueDayFields[status]) || 'slotDate';
+}
+
+export function useQueueFilter({kind, facilityId = ''}: Routes['Queue']): QueueFilterState {
+  const [values, setValues] = useState<FilterValues>({
     search: '',
     status: kind === 'ticket' || facilityId ? 'allOpen' : 'submitted',
     districtId: '',
@@ -35,8 +45,8 @@ export function useQueueFilter({kind, facilityId = ''}: Routes['Queue']): QueueF
     day: null,
     overdue: false,
   });
-  const q = useDebounced(chosen.search.trim(), 250);
-  const {status, districtId, facilityId: centreId, day, overdue} = chosen;
+  const q = useDebounced(values.search.trim(), 250);
+  const {status, districtId, facilityId: centreId, day, overdue} = values;
   const settled = useMemo(() => {
     // Someone at the gate must be found whatever the filters were left at.
     if (q) return {filter: {kind, q}, statuses: []};
@@ -46,10 +56,10 @@ export function useQueueFilter({kind, facilityId = ''}: Routes['Queue']): QueueF
       status: statuses.join(),
       ...(districtId && {districtId}),
       ...(centreId && {facilityId: centreId}),
-      ...(day && {[status === 'submitted' ? 'preferredDate' : 'slotDate']: day}),
+      ...(day && {[dayFieldOf(status)]: day}),
       ...(overdue && {overdue}),
     };
     return {filter, statuses};
   }, [kind, q, status, districtId, centreId, day, overdue]);
-  return {...settled, chosen, choose: change => setChosen({...chosen, ...change})};
+  return {...settled, values, updateValues: change => setValues({...values, ...change})};
 }

@@ -14,7 +14,7 @@ export function isSelected({all, marked}: Selection, id: string): boolean {
   return all !== marked.has(id);
 }
 
-interface Selecting {
+interface SelectionState {
   selection: Selection;
   toggle: (row: QueueRow) => void;
   selectAll: () => void;
@@ -22,7 +22,7 @@ interface Selecting {
 }
 
 /** Empties when the filter changes, so that no row is acted on unseen. */
-export function useSelection(filterKey: string): Selecting {
+export function useSelection(filterKey: string): SelectionState {
   const [selection, setSelection] = useState(nothing);
   const [madeFor, setMadeFor] = useState(filterKey);
   if (madeFor !== filterKey) {

@@ -1,21 +1,28 @@
-import {addDays, allowanceOf, dailyLimit, dayAt, limitReached} from '@covid-health/domain';
+import {
+  addDays,
+  allowanceOf,
+  dailyLimit,
+  dayAt,
+  limitReached,
+  openLimit,
+} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {Notice} from '../../components/Notice';
+import {Notice} from '../../components/ui/Notice';
 import {formatDay} from '../../utils/dates';
-import {selectCursor, selectMyTests} from '../../utils/myRequestsSlice';
-import {selectUtcOffset} from '../../utils/settingsSlice';
-import {useToday} from '../../utils/useClock';
+import {useAppSelector} from '../../utils/redux';
+import {useToday} from '../clock/useClock';
+import {selectCursor, selectMyTests} from '../requests/myRequestsSlice';
+import {selectUtcOffset} from '../settings/settingsSlice';
 
 /** Worked out on the phone by the server's own rule, so it is right offline and past midnight. */
 export function AllowanceNotice(): ReactElement | null {
   const {t} = useTranslation();
   const today = useToday();
-  const offset = useSelector(selectUtcOffset);
-  const tests = useSelector(selectMyTests);
-  const known = useSelector(selectCursor) !== null;
+  const offset = useAppSelector(selectUtcOffset);
+  const tests = useAppSelector(selectMyTests);
+  const known = useAppSelector(selectCursor) !== null;
   if (!known) return null;
 
   const counted = tests.map(({status, createdAt}) => ({
@@ -26,7 +33,7 @@ export function AllowanceNotice(): ReactElement | null {
   const limit = limitReached(allowance);
   if (limit) {
     const day = formatDay(addDays(today, 1), t);
-    return <Notice tone="warning" text={t(`register.${limit}`, {day, dailyLimit})} />;
+    return <Notice tone="warning" text={t(`register.${limit}`, {day, dailyLimit, openLimit})} />;
   }
   const count = Math.min(allowance.leftToday, allowance.leftOpen);
   return <Notice tone="info" text={t('register.left', {count})} />;

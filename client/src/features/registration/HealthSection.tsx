@@ -3,29 +3,30 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import type {RegistrationValues} from './registrationValues';
-import {Action} from '../../components/Action';
-import {ContactLine} from '../../components/Calling';
-import {DayField, SomeOfField, YesNoField} from '../../components/ChoiceFields';
-import {Notice} from '../../components/Notice';
-import {selectContacts} from '../../utils/referenceSlice';
-import {useAppNavigation} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
-import {useToday} from '../../utils/useClock';
+import {CheckboxGroupField, YesNoField} from '../../components/form/ChoiceFields';
+import {Button} from '../../components/ui/Button';
+import {Notice} from '../../components/ui/Notice';
+import {useAppSelector} from '../../utils/redux';
+import {DayField} from '../clock/DayField';
+import {useToday} from '../clock/useClock';
+import {ContactLine} from '../contacts/ContactLine';
+import {useAppNavigation} from '../navigation/routes';
+import {selectContacts} from '../offlineLists/offlineListsSlice';
+import {selectUser} from '../session/sessionSlice';
 
 function EmergencyNumbers(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const home = useSelector(selectUser)?.homeDistrictId;
-  const contacts = useSelector(selectContacts).filter(({districtId}) => districtId === home);
+  const home = useAppSelector(selectUser)?.homeDistrictId;
+  const contacts = useAppSelector(selectContacts).filter(({districtId}) => districtId === home);
   return (
-    <Notice tone="bad" icon="ambulance" spoken text={t('register.breathless')}>
+    <Notice tone="error" icon="ambulance" live text={t('register.breathless')}>
       {contacts.map(contact => (
         <ContactLine key={contact.id} contact={contact} />
       ))}
-      <Action label={t('register.allContacts')} onPress={() => navigation.navigate('Contacts')} />
+      <Button label={t('register.allContacts')} onPress={() => navigation.navigate('Contacts')} />
     </Notice>
   );
 }
@@ -38,14 +39,14 @@ export function HealthSection(): ReactElement {
   });
   return (
     <>
-      <SomeOfField
+      <CheckboxGroupField
         name="symptoms"
         label={t('field.symptoms')}
         hint={t('register.symptomsHint')}
         options={symptoms.map(value => ({value, label: t(`symptom.${value}`)}))}
       />
       {chosen.includes('breathlessness') && <EmergencyNumbers />}
-      {/* Always mounted, since faults are visited in the order in which their fields mounted. */}
+      {/* Always mounted, since errors are visited in the order in which their fields mounted. */}
       <View style={chosen.length === 0 && !onsetDate && styles.hidden}>
         <DayField
           optional

@@ -1,13 +1,13 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import {fillIn} from './fillIn';
-import {blankRegistration, personOf, type RegistrationValues} from './registrationValues';
-import {Confirm} from '../../components/Sheet';
-import {selectMyTests} from '../../utils/myRequestsSlice';
-import {useAppNavigation, type Routes} from '../../utils/routes';
+import {emptyRegistration, personOf, type RegistrationValues} from './registrationValues';
+import {ConfirmDialog} from '../../components/ui/Sheet';
+import {useAppSelector} from '../../utils/redux';
+import {useAppNavigation, type Routes} from '../navigation/routes';
+import {selectMyTests} from '../requests/myRequestsSlice';
 
 type Props = NonNullable<Routes['Register']> & {hasDraft: boolean};
 
@@ -16,7 +16,7 @@ export function Prefill({facilityId, againId, hasDraft}: Props): ReactElement | 
   const {t} = useTranslation();
   const form = useFormContext<RegistrationValues>();
   const navigation = useAppNavigation();
-  const earlier = useSelector(selectMyTests).find(({id}) => id === againId);
+  const earlier = useAppSelector(selectMyTests).find(({id}) => id === againId);
   const [agreed, setAgreed] = useState(false);
   const mayReplace = agreed || !hasDraft;
 
@@ -24,14 +24,14 @@ export function Prefill({facilityId, againId, hasDraft}: Props): ReactElement | 
   useEffect(() => {
     if (facilityId) fillIn(form, {facilityId});
     else if (earlier && mayReplace)
-      fillIn(form, {...blankRegistration(null, [earlier]), ...personOf(earlier)});
+      fillIn(form, {...emptyRegistration(null, [earlier]), ...personOf(earlier)});
     else return;
     navigation.setParams({facilityId: undefined, againId: undefined});
   }, [form, navigation, facilityId, earlier, mayReplace]);
 
   if (!earlier || mayReplace) return null;
   return (
-    <Confirm
+    <ConfirmDialog
       title={t('register.replaceTitle')}
       text={t('register.replaceText', {name: earlier.personName})}
       keepLabel={t('register.keepDraft')}

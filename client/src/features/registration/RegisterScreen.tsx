@@ -1,33 +1,32 @@
 import {withCodeAt, registrationInputOn} from '@covid-health/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import {AllowanceNotice} from './AllowanceNotice';
 import {HealthSection} from './HealthSection';
 import {PersonSection} from './PersonSection';
 import {Prefill} from './Prefill';
 import {VisitSection} from './VisitSection';
-import {blankRegistration} from './registrationValues';
-import {FormSection} from '../../components/FormSection';
-import {RequestForm} from '../../components/RequestForm';
-import {useRequestForm} from '../../components/useRequestForm';
-import {selectTestCentres} from '../../utils/facilitiesSlice';
-import {selectMyTests} from '../../utils/myRequestsSlice';
-import {selectSyncedAt} from '../../utils/referenceSlice';
-import type {ScreenProps} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
-import type {SharedState} from '../../utils/thunks';
-import {useToday} from '../../utils/useClock';
-import {useSync} from '../../utils/useSync';
+import {emptyRegistration} from './registrationValues';
+import {FormSection} from '../../components/form/FormSection';
+import {useAppSelector} from '../../utils/redux';
+import {useToday} from '../clock/useClock';
+import {selectTestCentres} from '../facilities/facilitiesSlice';
+import type {ScreenProps} from '../navigation/routes';
+import {selectSyncedAt} from '../offlineLists/offlineListsSlice';
+import {useSync} from '../offlineLists/useSync';
+import {RequestForm} from '../requests/RequestForm';
+import {selectMyTests} from '../requests/myRequestsSlice';
+import {useRequestForm} from '../requests/useRequestForm';
+import {selectUser} from '../session/sessionSlice';
 
-const perishable = ['onsetDate', 'facilityId', 'preferredDate'] as const;
+const timeSensitiveFields = ['onsetDate', 'facilityId', 'preferredDate'] as const;
 
 export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
-  const centres = useSelector(selectTestCentres);
-  const centresKnown = useSelector((state: SharedState) => !!selectSyncedAt(state, 'facilities'));
+  const centres = useAppSelector(selectTestCentres);
+  const centresKnown = useAppSelector(state => !!selectSyncedAt(state, 'facilities'));
   const schema = useMemo(
     () =>
       registrationInputOn(today).refine(
@@ -36,8 +35,14 @@ export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
       ),
     [today, centres, centresKnown],
   );
-  const blank = blankRegistration(useSelector(selectUser), useSelector(selectMyTests));
-  const draft = useRequestForm({kind: 'test', name: 'test', schema, blank, perishable});
+  const emptyValues = emptyRegistration(useAppSelector(selectUser), useAppSelector(selectMyTests));
+  const draft = useRequestForm({
+    kind: 'test',
+    name: 'test',
+    schema,
+    emptyValues,
+    timeSensitiveFields,
+  });
   useSync('facilities');
   useSync('contacts');
   return (

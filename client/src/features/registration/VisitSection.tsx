@@ -1,22 +1,23 @@
 import {bookableDays} from '@covid-health/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {OneOfField, PickerField} from '../../components/ChoiceFields';
-import {Empty} from '../../components/States';
-import {OnceSynced} from '../../components/Synced';
-import {useDates} from '../../utils/dates';
-import {selectTestCentres} from '../../utils/facilitiesSlice';
-import {selectDistricts} from '../../utils/referenceSlice';
-import {selectUser} from '../../utils/sessionSlice';
+import {RadioGroupField} from '../../components/form/ChoiceFields';
+import {PickerField} from '../../components/form/PickerField';
+import {EmptyState} from '../../components/ui/States';
+import {useAppSelector} from '../../utils/redux';
+import {useDates} from '../clock/useDates';
+import {selectTestCentres} from '../facilities/facilitiesSlice';
+import {OnceSynced} from '../offlineLists/Synced';
+import {selectDistricts} from '../offlineLists/offlineListsSlice';
+import {selectUser} from '../session/sessionSlice';
 
 export function VisitSection(): ReactElement {
   const {t} = useTranslation();
   const dates = useDates();
-  const home = useSelector(selectUser)?.homeDistrictId;
-  const districts = useSelector(selectDistricts);
-  const centres = useSelector(selectTestCentres);
+  const home = useAppSelector(selectUser)?.homeDistrictId;
+  const districts = useAppSelector(selectDistricts);
+  const centres = useAppSelector(selectTestCentres);
   const options = useMemo(() => {
     const names = new Map(districts.map(({id, name}) => [id, name]));
     const atHome = centres.filter(({districtId}) => districtId === home);
@@ -39,11 +40,11 @@ export function VisitSection(): ReactElement {
         options={options}
         empty={
           <OnceSynced name="facilities">
-            <Empty icon="map-marker" title={t('finder.none')} hint={t('finder.noneHint')} />
+            <EmptyState icon="map-marker" title={t('finder.none')} hint={t('finder.noneHint')} />
           </OnceSynced>
         }
       />
-      <OneOfField
+      <RadioGroupField
         grid
         name="preferredDate"
         label={t('field.preferredDate')}

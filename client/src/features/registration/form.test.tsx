@@ -74,7 +74,7 @@ test('a citizen cancels a submitted registration, its event exists, and she regi
   });
 });
 
-test('Submit moves to the first fault, and Indian digits and age 0 are accepted', async () => {
+test('Submit moves to the first error, and Indian digits and age 0 are accepted', async () => {
   const {citizen, centre, mine} = await aTown();
   await openApp(citizen);
   await tap('Register for test', 'Family member');

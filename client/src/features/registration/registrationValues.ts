@@ -31,7 +31,7 @@ export function personOf({relation, personName, age, gender}: Registration): Per
 }
 
 /** `tests` are newest first. */
-export function blankRegistration(
+export function emptyRegistration(
   user: User | null,
   tests: readonly Registration[],
 ): RegistrationValues {

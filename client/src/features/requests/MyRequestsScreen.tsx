@@ -3,21 +3,21 @@ import {createMaterialTopTabNavigator} from '@react-navigation/material-top-tabs
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual} from 'react-redux';
 
 import {RequestList} from './RequestList';
-import {Frame} from '../../components/Screen';
-import {columnWidth, useTextWidth} from '../../components/layout';
+import {selectMyList, selectUnseenIds} from './myRequestsSlice';
+import {ScreenContainer} from '../../components/ui/Screen';
+import {columnWidth, useTextWidth} from '../../components/ui/layout';
 import {useAppTheme} from '../../utils/appTheme';
-import {selectMyList, selectUnseenIds} from '../../utils/myRequestsSlice';
-import type {ScreenProps} from '../../utils/routes';
-import type {SharedState} from '../../utils/thunks';
+import {useAppSelector, type RootState} from '../../utils/redux';
+import type {ScreenProps} from '../navigation/routes';
 
 const Tabs = createMaterialTopTabNavigator<Record<RequestKind, undefined>>();
 
 const threeTabsWidth = 340;
 
-function selectUnseenCounts(state: SharedState): number[] {
+function selectUnseenCounts(state: RootState): number[] {
   const unseen = selectUnseenIds(state);
   return requestKinds.map(
     kind => selectMyList(state, kind).filter(({id}) => unseen.includes(id)).length,
@@ -27,10 +27,10 @@ function selectUnseenCounts(state: SharedState): number[] {
 export function MyRequestsScreen({route}: ScreenProps<'MyRequests'>): ReactElement {
   const {t} = useTranslation();
   const {colors, fonts} = useAppTheme();
-  const unseenCounts = useSelector(selectUnseenCounts, shallowEqual);
+  const unseenCounts = useAppSelector(selectUnseenCounts, shallowEqual);
   const cramped = useTextWidth() < threeTabsWidth;
   return (
-    <Frame>
+    <ScreenContainer>
       <Tabs.Navigator
         initialRouteName={route.params?.kind}
         backBehavior="none"
@@ -57,7 +57,7 @@ export function MyRequestsScreen({route}: ScreenProps<'MyRequests'>): ReactEleme
           );
         })}
       </Tabs.Navigator>
-    </Frame>
+    </ScreenContainer>
   );
 }
 

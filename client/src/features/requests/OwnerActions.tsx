@@ -1,12 +1,18 @@
-import {isOpen, nextStatuses, type RequestKind, type RequestRecord} from '@covid-health/domain';
+import {
+  isOpen,
+  nextStatuses,
+  takesAdditions,
+  type RequestKind,
+  type RequestRecord,
+} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Action} from '../../components/Action';
-import {ReplyBox} from '../../components/ReplyBox';
-import {Confirm} from '../../components/Sheet';
-import {useMove} from '../../components/useMove';
-import {useAppNavigation} from '../../utils/routes';
+import {ReplyBox} from './ReplyBox';
+import {useRequestTransition} from './useRequestTransition';
+import {Button} from '../../components/ui/Button';
+import {ConfirmDialog} from '../../components/ui/Sheet';
+import {useAppNavigation} from '../navigation/routes';
 
 export function OwnerActions({
   kind,
@@ -17,43 +23,43 @@ export function OwnerActions({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {move, busy} = useMove(kind);
+  const {applyTransition, loading} = useRequestTransition(kind);
   const [asking, setAsking] = useState(false);
   const next = nextStatuses(kind, record.status, ['owner']);
   const cancel = (): Promise<void> => {
     setAsking(false);
-    return move(record, {status: 'cancelled'});
+    return applyTransition(record, {status: 'cancelled'});
   };
   return (
     <>
-      {kind === 'ticket' && record.status !== 'closed' && (
+      {kind === 'ticket' && takesAdditions(kind, record.status) && (
         <ReplyBox kind={kind} id={record.id} label={t('request.addMessage')} />
       )}
       {next.includes('open') && (
-        <Action
-          look="main"
+        <Button
+          variant="primary"
           label={t('request.reopen')}
-          busy={busy}
-          onPress={() => move(record, {status: 'open'})}
+          loading={loading}
+          onPress={() => applyTransition(record, {status: 'open'})}
         />
       )}
       {next.includes('cancelled') && (
-        <Action
-          look="danger"
+        <Button
+          variant="danger"
           label={t('request.cancel')}
-          busy={busy}
+          loading={loading}
           onPress={() => setAsking(true)}
         />
       )}
       {kind === 'test' && !isOpen(kind, record.status) && (
-        <Action
-          look="main"
+        <Button
+          variant="primary"
           label={t('request.again')}
           onPress={() => navigation.navigate('Register', {againId: record.id})}
         />
       )}
       {asking && (
-        <Confirm
+        <ConfirmDialog
           title={t('request.cancelTitle')}
           text={t('request.cancelText', {ref: record.ref})}
           keepLabel={t('request.keep')}

@@ -1,24 +1,23 @@
-import type {RequestKind} from '@covid-health/domain';
+import {tagRequest, type RequestKind} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
+import {RefNumber} from './RefNumber';
+import {RequestCard} from './RequestCard';
 import {UnsentPhoto} from './UnsentPhoto';
-import {Action} from '../../components/Action';
-import {List} from '../../components/List';
-import {Notice} from '../../components/Notice';
-import {NotifyOffer} from '../../components/NotifyOffer';
-import {RequestCard} from '../../components/RequestCard';
-import {Reference} from '../../components/RequestHeadline';
-import {Empty, Loading} from '../../components/States';
-import {selectCursor, selectMyList} from '../../utils/myRequestsSlice';
-import {useAppNavigation} from '../../utils/routes';
-import type {SharedState} from '../../utils/thunks';
+import {selectCursor, selectMyList} from './myRequestsSlice';
+import {Button} from '../../components/ui/Button';
+import {List} from '../../components/ui/List';
+import {Notice} from '../../components/ui/Notice';
+import {EmptyState, Loading} from '../../components/ui/States';
+import {useAppSelector} from '../../utils/redux';
+import {useAppNavigation} from '../navigation/routes';
+import {NotificationPrompt} from '../push/NotificationPrompt';
 
 function NoRequests({kind}: {kind: RequestKind}): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
-  const heard = useSelector(selectCursor) !== null;
+  const heard = useAppSelector(selectCursor) !== null;
   if (!heard) return <Loading label={t('myRequests.waiting')} />;
   const starts = {
     test: {label: t('tile.register.title'), onPress: () => navigate('Register')},
@@ -26,29 +25,29 @@ function NoRequests({kind}: {kind: RequestKind}): ReactElement {
     ticket: {label: t('tile.query.title'), onPress: () => navigate('Ticket', {kind: 'query'})},
   };
   return (
-    <Empty icon="clipboard-list" title={t(`myRequests.none.${kind}`)}>
-      <Action look="main" {...starts[kind]} />
-    </Empty>
+    <EmptyState icon="clipboard-list" title={t(`myRequests.none.${kind}`)}>
+      <Button variant="primary" {...starts[kind]} />
+    </EmptyState>
   );
 }
 
 export function RequestList({kind, sentId}: {kind: RequestKind; sentId?: string}): ReactElement {
   const {t} = useTranslation();
-  const records = useSelector((state: SharedState) => selectMyList(state, kind));
+  const records = useAppSelector(state => selectMyList(state, kind));
   const sent = records.find(({id}) => id === sentId);
   return (
     <List
       items={records}
-      renderItem={record => <RequestCard kind={kind} record={record} />}
+      renderItem={record => <RequestCard request={tagRequest(kind, record)} />}
       empty={<NoRequests kind={kind} />}
       header={
         sent && (
           <>
-            <Notice tone="good" spoken text={t(`myRequests.sent.${kind}`)}>
-              <Reference reference={sent.ref} />
+            <Notice tone="success" live text={t(`myRequests.sent.${kind}`)}>
+              <RefNumber value={sent.ref} />
             </Notice>
             <UnsentPhoto ticketId={sent.id} />
-            <NotifyOffer />
+            <NotificationPrompt />
           </>
         )
       }

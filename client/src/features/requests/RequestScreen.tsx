@@ -1,33 +1,37 @@
-import type {RequestKind, RequestRecord} from '@covid-health/domain';
+import {
+  tagRequest,
+  waitingStatuses,
+  reopenWindowMs,
+  dayMs,
+  type RequestKind,
+  type RequestRecord,
+} from '@covid-health/domain';
 import {useIsFocused} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import {OwnerActions} from './OwnerActions';
+import {RequestFacts} from './RequestFacts';
+import {RequestHeadline} from './RequestHeadline';
 import {TestPass} from './TestPass';
+import {Timeline} from './Timeline';
 import {UnsentPhoto} from './UnsentPhoto';
-import {Whereabouts} from '../../components/Calling';
-import {Card} from '../../components/Card';
-import {Notice} from '../../components/Notice';
-import {RequestFacts} from '../../components/RequestFacts';
-import {RequestHeadline} from '../../components/RequestHeadline';
-import {Screen} from '../../components/Screen';
-import {Pending} from '../../components/States';
-import {Timeline} from '../../components/Timeline';
-import {
-  requestSeen,
-  selectMyRequest,
-  selectTimeline,
-  selectUnseenIds,
-} from '../../utils/myRequestsSlice';
-import {useRequestQuery} from '../../utils/requestsApi';
-import type {ScreenProps} from '../../utils/routes';
-import {useAppDispatch, type SharedState} from '../../utils/thunks';
+import {requestSeen, selectMyRequest, selectTimeline, selectUnseenIds} from './myRequestsSlice';
+import {useGetRequestQuery} from './requestsApi';
+import {Card} from '../../components/ui/Card';
+import {Notice} from '../../components/ui/Notice';
+import {Screen} from '../../components/ui/Screen';
+import {QueryFallback} from '../../components/ui/States';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {PlaceDetails} from '../facilities/PlaceDetails';
+import type {ScreenProps} from '../navigation/routes';
 
 function nextStepOf(kind: RequestKind, {status}: RequestRecord, t: TFunction): string {
-  const steps: Partial<Record<typeof status, string>> = t(`next.${kind}`, {returnObjects: true});
+  const steps: Partial<Record<typeof status, string>> = t(`next.${kind}`, {
+    returnObjects: true,
+    days: reopenWindowMs / dayMs,
+  });
   return steps[status] ?? '';
 }
 
@@ -35,34 +39,35 @@ export function RequestScreen({route}: ScreenProps<'Request'>): ReactElement {
   const {kind, id} = route.params;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const stored = useSelector((state: SharedState) => selectMyRequest(state, kind, id));
-  const timeline = useSelector((state: SharedState) => selectTimeline(state, id));
+  const stored = useAppSelector(state => selectMyRequest(state, kind, id));
+  const timeline = useAppSelector(state => selectTimeline(state, id));
   const current = stored !== undefined && stored.version === timeline?.version;
-  const fetched = useRequestQuery({kind, id, version: stored?.version}, {skip: current});
+  const fetched = useGetRequestQuery({kind, id, version: stored?.version}, {skip: current});
 
   const inView = useIsFocused();
-  const unseen = useSelector(selectUnseenIds).includes(id);
+  const unseen = useAppSelector(selectUnseenIds).includes(id);
   useEffect(() => {
     if (inView && unseen) dispatch(requestSeen(id));
   }, [dispatch, id, inView, unseen]);
 
   const record = stored ?? fetched.currentData;
-  if (!record) return <Pending {...fetched} />;
+  if (!record) return <QueryFallback {...fetched} />;
   const entries = timeline?.entries ?? fetched.currentData?.timeline;
-  const test = 'facility' in record ? record : null;
-  const awaited = test?.status === 'submitted' || test?.status === 'scheduled';
+  const request = tagRequest(kind, record);
+  const test = request.kind === 'test' ? request.record : null;
+  const awaited = test && waitingStatuses.includes(test.status);
   return (
     <Screen>
       {test?.status === 'scheduled' && test.slotDate ? (
         <TestPass test={test} day={test.slotDate} />
       ) : (
-        <RequestHeadline record={record} />
+        <RequestHeadline request={request} />
       )}
       {awaited && (
         <Card>
-          <Whereabouts place={test.facility}>
+          <PlaceDetails place={test.facility}>
             {!test.facility.active && <Notice tone="warning" text={t('request.centreClosed')} />}
-          </Whereabouts>
+          </PlaceDetails>
         </Card>
       )}
       <UnsentPhoto ticketId={id} />
@@ -72,9 +77,9 @@ export function RequestScreen({route}: ScreenProps<'Request'>): ReactElement {
           next={{title: t('timeline.next'), text: nextStepOf(kind, record, t)}}
         />
       )}
-      {(!entries || (!current && fetched.isError)) && <Pending {...fetched} />}
+      {(!entries || (!current && fetched.isError)) && <QueryFallback {...fetched} />}
       <OwnerActions kind={kind} record={record} />
-      <RequestFacts record={record} />
+      <RequestFacts request={request} />
     </Screen>
   );
 }

@@ -2,24 +2,25 @@ import {ticketCategories, ticketInput} from '@covid-health/domain';
 import {useMemo, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {DistrictField, OneOfField, PickerField} from '../../components/ChoiceFields';
-import {PhotoField} from '../../components/PhotoField';
-import {RequestForm} from '../../components/RequestForm';
-import {TextField} from '../../components/TextField';
-import {useRequestForm} from '../../components/useRequestForm';
-import type {PickedPhoto} from '../../device/photoPicker';
-import {photoQueued} from '../../utils/draftsSlice';
-import {selectFacilities} from '../../utils/facilitiesSlice';
-import type {ScreenProps} from '../../utils/routes';
-import {selectUser} from '../../utils/sessionSlice';
-import {useAppDispatch} from '../../utils/thunks';
+import {RadioGroupField} from '../../components/form/ChoiceFields';
+import {PhotoField} from '../../components/form/PhotoField';
+import {PickerField} from '../../components/form/PickerField';
+import {TextField} from '../../components/form/TextField';
+import type {PickedPhoto} from '../../device/media/photoPicker';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {photoQueued} from '../drafts/draftsSlice';
+import {selectFacilities} from '../facilities/facilitiesSlice';
+import type {ScreenProps} from '../navigation/routes';
+import {DistrictField} from '../offlineLists/DistrictField';
+import {RequestForm} from '../requests/RequestForm';
+import {useRequestForm} from '../requests/useRequestForm';
+import {selectUser} from '../session/sessionSlice';
 
 function FacilityField(): ReactElement {
   const {t} = useTranslation();
   const districtId: string | null = useWatch({name: 'districtId'});
-  const facilities = useSelector(selectFacilities);
+  const facilities = useAppSelector(selectFacilities);
   const options = useMemo(
     () => facilities.filter(facility => facility.districtId === districtId),
     [facilities, districtId],
@@ -42,11 +43,11 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>): ReactElement {
     kind: 'ticket',
     name: kind,
     schema: ticketInput,
-    blank: {
+    emptyValues: {
       kind,
       category: null,
       text: '',
-      districtId: useSelector(selectUser)?.homeDistrictId ?? null,
+      districtId: useAppSelector(selectUser)?.homeDistrictId ?? null,
       facilityId: '',
       photo: null as PickedPhoto | null,
     },
@@ -56,7 +57,7 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>): ReactElement {
   });
   return (
     <RequestForm draft={draft}>
-      <OneOfField
+      <RadioGroupField
         name="category"
         label={t('field.ticketCategory')}
         options={ticketCategories.map(value => ({value, label: t(`category.${value}`)}))}
@@ -65,12 +66,12 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>): ReactElement {
         name="text"
         label={t(`ticket.text.${kind}`)}
         hint={t('ticket.textHint')}
-        typing="paragraph"
+        inputType="paragraph"
       />
       <DistrictField
         name="districtId"
         label={t('field.district')}
-        onChosen={() => draft.form.setValue('facilityId', '')}
+        onValueChange={() => draft.form.setValue('facilityId', '')}
       />
       <FacilityField />
       <PhotoField name="photo" label={t('field.photo')} />

@@ -1,0 +1,30 @@
+import {requestPaths, type RequestKind} from '@covid-health/domain';
+
+const request = (kind: RequestKind, id: string): string =>
+  `${requestPaths[kind]}/${encodeURIComponent(id)}`;
+
+/** Every path that the app calls, relative to the server's address. */
+export const urls = {
+  health: '/health',
+  sendCode: '/auth/code',
+  verifyCode: '/auth/verify',
+  signOut: '/auth/sign-out',
+  account: '/me',
+  dashboard: '/dashboard',
+
+  myRequests: '/requests/mine',
+  requests: (kind: RequestKind): string => requestPaths[kind],
+  queueCounts: (kind: RequestKind): string => `${requestPaths[kind]}/counts`,
+  request,
+  replies: (kind: RequestKind, id: string): string => `${request(kind, id)}/replies`,
+  ticketPhoto: (id: string): string => `${request('ticket', id)}/photo`,
+  dueTests: `${requestPaths.test}/due`,
+  dayList: `${requestPaths.test}/day-list.csv`,
+
+  resourceList: (resource: string): string => `/${resource}`,
+  resource: (resource: string, id: string): string => `/${resource}/${id}`,
+  articleImage: (id: string): string => `/articles/${id}/image`,
+  districtFacilities: (districtId: string): string => `/facilities?districtId=${districtId}`,
+  facilityRevisions: '/facilities/revisions',
+  beds: (facilityId: string): string => `/facilities/${facilityId}/beds`,
+};

@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../components/ui/Button';
+import {EmptyState} from '../components/ui/States';
+
+/** Fills the window when the app cannot show any screen. */
+export function ErrorScreen({
+  title,
+  onRetry,
+}: {
+  title: string;
+  onRetry: () => unknown;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.middle}>
+      <EmptyState icon="alert-circle" title={title}>
+        <Button variant="primary" label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {flex: 1, justifyContent: 'center'},
+});

@@ -1,0 +1,50 @@
+import {createListenerMiddleware} from '@reduxjs/toolkit';
+
+import {api} from '../api/api';
+import {networkChanged, selectOnline} from '../api/connectionSlice';
+import {refreshAccount} from '../features/account/accountApi';
+import {syncClock} from '../features/clock/syncClock';
+import {sync} from '../features/offlineLists/sync';
+import {requestsApi} from '../features/requests/requestsApi';
+import {selectUser} from '../features/session/sessionSlice';
+import type {AppDispatch, RootState} from '../utils/redux';
+
+/** What one part of the store sets off in another. */
+export const listeners = createListenerMiddleware<RootState, AppDispatch>();
+
+function accessOf(state: RootState): string {
+  const {id, role, officerDistrictId} = selectUser(state) ?? {};
+  return [id, role, officerDistrictId].join();
+}
+
+// Staff queues live only in the query cache, which must not outlast the right to see them.
+listeners.startListening({
+  predicate: (_action, state, before) => accessOf(state) !== accessOf(before),
+  effect: (_action, {dispatch}) => void dispatch(api.util.resetApiState()),
+});
+
+listeners.startListening({
+  actionCreator: networkChanged,
+  effect: ({payload: online}, {dispatch, getOriginalState}) => {
+    if (online && !selectOnline(getOriginalState())) dispatch(api.internalActions.onOnline());
+  },
+});
+
+// The form had passed the same checks, so its day or its list of centres is out of date.
+listeners.startListening({
+  matcher: requestsApi.endpoints.createRequest.matchRejected,
+  effect: async ({payload}, {dispatch}) => {
+    if (payload?.code !== 'invalid') return;
+    await Promise.all([
+      dispatch(syncClock()),
+      dispatch(sync('districts')),
+      dispatch(sync('facilities')),
+    ]);
+  },
+});
+
+// The administrator may have moved or removed this officer.
+listeners.startListening({
+  predicate: ({payload}) => (payload as {code?: string} | undefined)?.code === 'forbidden',
+  effect: (_action, {dispatch}) => dispatch(refreshAccount()).catch(() => undefined),
+});

@@ -1,0 +1,48 @@
+import {minuteMs} from '@covid-health/domain';
+import {useEffect} from 'react';
+
+import {networkChanged, selectOnline} from '../api/connectionSlice';
+import {urlOf} from '../api/fetchFromServer';
+import {urls} from '../api/urls';
+import {setCrashUser} from '../device/crashReports/crashReports';
+import {onForeground} from '../device/lifecycle/foreground';
+import {watchNetwork, configureNetworkProbe} from '../device/network/network';
+import {refreshAccount} from '../features/account/accountApi';
+import {syncClock} from '../features/clock/syncClock';
+import {sync} from '../features/offlineLists/sync';
+import {selectUser} from '../features/session/sessionSlice';
+import {useAppDispatch, useAppSelector} from '../utils/redux';
+
+configureNetworkProbe(urlOf(urls.health));
+
+const refreshEveryMs = 10 * minuteMs;
+
+const listsForAnyone = ['districts', 'contacts'] as const;
+const listsOnceSignedIn = [...listsForAnyone, 'facilities', 'faqs', 'articles'] as const;
+
+/** Keeps the clock, the account and the offline lists fresh, whichever screens are opened. */
+export function useAutoRefresh(): void {
+  const dispatch = useAppDispatch();
+  const online = useAppSelector(selectOnline);
+  const {id, role} = useAppSelector(selectUser) ?? {};
+
+  useEffect(() => watchNetwork(connected => dispatch(networkChanged(connected))), [dispatch]);
+  useEffect(() => setCrashUser(id && role ? {id, role} : null), [id, role]);
+
+  useEffect(() => {
+    if (!online) return;
+    const refresh = (): void => {
+      void dispatch(syncClock());
+      for (const name of id ? listsOnceSignedIn : listsForAnyone) void dispatch(sync(name));
+      // The stored account serves until the next try.
+      if (id) dispatch(refreshAccount()).catch(() => undefined);
+    };
+    refresh();
+    const timer = setInterval(refresh, refreshEveryMs);
+    const stopWatching = onForeground(refresh);
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }, [dispatch, online, id]);
+}

@@ -1,0 +1,108 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {Text, TouchableRipple} from 'react-native-paper';
+
+import {layout, radius, touchTarget, useTextWidth} from './layout';
+import {pressedBySpaceBar} from '../../device/accessibility/spaceBar';
+import {Icon} from '../../device/icons/Icon';
+import {useAppTheme} from '../../utils/appTheme';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+interface ChipProps extends Omit<Option<unknown>, 'value'> {
+  role: 'radio' | 'checkbox';
+  checked: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({role, label, detail, checked, onPress, style}: ChipProps): ReactElement {
+  const {colors} = useAppTheme();
+  const foreground = checked ? colors.onPrimary : colors.onSurface;
+  const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline';
+  return (
+    <TouchableRipple
+      role={role}
+      aria-label={[...label.split('\n'), detail].filter(Boolean).join(', ')}
+      aria-checked={checked}
+      borderless
+      onPress={onPress}
+      {...pressedBySpaceBar(onPress)}
+      style={[
+        styles.chip,
+        checked
+          ? {backgroundColor: colors.primary, borderColor: colors.primary}
+          : {backgroundColor: colors.surface, borderColor: colors.outline},
+        style,
+      ]}>
+      <View style={[styles.content, detail !== undefined && styles.twoLines]}>
+        {role === 'checkbox' && <Icon name={box} size={20} color={foreground} />}
+        <View style={layout.shrink}>
+          <Text
+            variant={detail === undefined ? 'labelLarge' : 'labelMedium'}
+            style={[{color: foreground}, role === 'radio' && layout.centred]}>
+            {label}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="bodySmall" style={[layout.centred, {color: foreground}]}>
+              {detail}
+            </Text>
+          )}
+        </View>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const fourColumnWidth = 360;
+
+interface RadioGroupProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Equal columns, for a run of days. */
+  grid?: boolean;
+}
+
+export function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
+  const {label, options, value, onChange, grid} = props;
+  const cell = useTextWidth() >= fourColumnWidth ? styles.quarter : styles.half;
+  return (
+    <View role="radiogroup" aria-label={label} style={[layout.wrap, styles.group]}>
+      {options.map(option => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          detail={option.detail}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={grid && cell}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {alignItems: 'stretch'},
+  chip: {borderRadius: radius, borderWidth: 1, maxWidth: '100%', justifyContent: 'center'},
+  quarter: {flexGrow: 1, flexBasis: '21%'},
+  half: {flexGrow: 1, flexBasis: '45%'},
+  content: {
+    minHeight: touchTarget - 2,
+    minWidth: touchTarget + 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  twoLines: {minWidth: 0, paddingHorizontal: 0},
+});

@@ -1,0 +1,19 @@
+/** In the keychain or keystore. A browser has neither, and keeps these in localStorage. */
+const secure = {
+  token: 'session-token',
+} as const;
+
+/** In AsyncStorage, unencrypted but for the phone's own disk encryption. */
+const notSecure = {
+  settings: 'settings',
+  session: 'session',
+  myRequests: 'my-requests',
+  drafts: 'drafts',
+  offlineLists: 'reference',
+  facilitiesPrefix: 'facilities:',
+  facilitiesMatched: 'facilities-matched',
+  notificationsAsked: 'notifications-asked',
+  notificationsShown: 'notifications-shown',
+} as const;
+
+export const storageKeys = {...secure, ...notSecure};

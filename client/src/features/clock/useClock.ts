@@ -1,0 +1,25 @@
+import {dayAt, type Day} from '@covid-health/domain';
+import {useSyncExternalStore} from 'react';
+
+import {useAppSelector} from '../../utils/redux';
+import {selectClockSkewMs, selectUtcOffset} from '../settings/settingsSlice';
+
+const tickMs = 10_000;
+
+function onTick(handler: () => void): () => void {
+  const timer = setInterval(handler, tickMs);
+  return () => clearInterval(timer);
+}
+
+/** The server's time, carried forward by the phone, to the last ten seconds. */
+export function useNow(): number {
+  const skewMs = useAppSelector(selectClockSkewMs);
+  return useSyncExternalStore(onTick, () => Math.floor((Date.now() + skewMs) / tickMs) * tickMs);
+}
+
+/** The state's day, whatever the phone's own clock and zone say. */
+export function useToday(): Day {
+  const skewMs = useAppSelector(selectClockSkewMs);
+  const offset = useAppSelector(selectUtcOffset);
+  return useSyncExternalStore(onTick, () => dayAt(Date.now() + skewMs, offset));
+}

@@ -1,0 +1,44 @@
+import type {FacilityType, RequestKind, TicketKind} from '@covid-health/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type {RequestKey} from '../requests/requestsApi';
+import type {Resource} from '../resources/resourcesApi';
+
+export type AdminResource = Exclude<Resource, 'facilities'>;
+
+/** Parameters show in the browser's address bar and history, so they hold nothing personal. */
+export type Routes = {
+  SignIn: undefined;
+  Profile: undefined;
+  Account: undefined;
+  Home: undefined;
+  Register: {facilityId?: string; againId?: string} | undefined;
+  Declare: undefined;
+  Ticket: {kind: TicketKind};
+  MyRequests: {kind?: RequestKind; sentId?: string} | undefined;
+  Request: RequestKey;
+  Finder: {type: FacilityType};
+  Facility: {id: string};
+  Contacts: undefined;
+  Faqs: undefined;
+  Articles: undefined;
+  Article: {id: string};
+  Dashboard: undefined;
+  Queue: {kind: RequestKind; facilityId?: string};
+  QueueItem: RequestKey;
+  Facilities: undefined;
+  FacilityForm: {id?: string} | undefined;
+  Beds: {id: string};
+  AdminList: {resource: AdminResource};
+  AdminForm: {resource: AdminResource; id?: string};
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation();
+}

@@ -1,0 +1,26 @@
+import type {Day, QueueCounts, RequestKind} from '@covid-health/domain';
+
+import {api} from '../../api/api';
+import {urls} from '../../api/urls';
+
+export interface QueueFilter {
+  kind: RequestKind;
+  status?: string;
+  districtId?: string;
+  facilityId?: string;
+  preferredDate?: Day;
+  slotDate?: Day;
+  overdue?: true;
+  q?: string;
+}
+
+export const countsRefreshMs = 10_000;
+
+export const {useQueueCountsQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    queueCounts: build.query<QueueCounts, QueueFilter>({
+      query: ({kind, ...query}) => ({path: urls.queueCounts(kind), query}),
+      providesTags: ['Queue'],
+    }),
+  }),
+});

@@ -1,0 +1,37 @@
+import type {TaggedRequest} from '@covid-health/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {StatusChip} from './StatusChip';
+import {selectUnseenIds} from './myRequestsSlice';
+import {subjectOf, titleOf, whenOf} from './requestLabels';
+import {Badge} from '../../components/ui/Badge';
+import {LinkCard} from '../../components/ui/LinkCard';
+import {Muted} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
+import {useAppSelector} from '../../utils/redux';
+import {useDates} from '../clock/useDates';
+import {useAppNavigation} from '../navigation/routes';
+
+/** One of the account's own requests, which opens its timeline. */
+export function RequestCard({request}: {request: TaggedRequest}): ReactElement {
+  const {kind, record} = request;
+  const {t} = useTranslation();
+  const dates = useDates();
+  const navigation = useAppNavigation();
+  const unseen = useAppSelector(selectUnseenIds).includes(record.id);
+  return (
+    <LinkCard
+      title={titleOf(request, t)}
+      detail={whenOf(request, t, dates)}
+      onPress={() => navigation.navigate('Request', {kind, id: record.id})}>
+      <Muted numberOfLines={2}>{subjectOf(request)}</Muted>
+      <View style={layout.wrap}>
+        <StatusChip status={record.status} />
+        {unseen && <Badge tone="success" icon="bell" label={t('myRequests.unseen')} />}
+        <Muted>{record.ref}</Muted>
+      </View>
+    </LinkCard>
+  );
+}

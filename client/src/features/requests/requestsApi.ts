@@ -1,0 +1,52 @@
+import type {Day, RequestDetail, RequestKind, RequestRecord, Status} from '@covid-health/domain';
+
+import {api} from '../../api/api';
+import {urls} from '../../api/urls';
+
+export interface RequestKey {
+  kind: RequestKind;
+  id: string;
+}
+
+export interface TransitionInput {
+  status?: Status;
+  slotDate?: Day;
+  note?: string | null;
+}
+
+export const requestsApi = api.injectEndpoints({
+  endpoints: build => ({
+    // Naming the version that is wanted makes each new one a fresh fetch.
+    getRequest: build.query<RequestDetail, RequestKey & {version?: number}>({
+      query: ({kind, id}) => ({path: urls.request(kind, id)}),
+      providesTags: ['Request'],
+    }),
+    createRequest: build.mutation<RequestRecord, {kind: RequestKind; key: string; body: object}>({
+      query: ({kind, key, body}) => ({
+        path: urls.requests(kind),
+        method: 'POST',
+        headers: {'Idempotency-Key': key},
+        body,
+      }),
+    }),
+    // A refused transition refetches too, so that a stale screen shows the colleague's transition.
+    transitionRequest: build.mutation<
+      RequestDetail,
+      RequestKey & TransitionInput & {ifVersion: number}
+    >({
+      query: ({kind, id, ...body}) => ({path: urls.request(kind, id), method: 'PATCH', body}),
+      invalidatesTags: ['Request', 'Queue'],
+    }),
+    replyToRequest: build.mutation<RequestDetail, RequestKey & {key: string; text: string}>({
+      query: ({kind, id, key, text}) => ({
+        path: urls.replies(kind, id),
+        method: 'POST',
+        headers: {'Idempotency-Key': key},
+        body: {text},
+      }),
+      invalidatesTags: ['Request', 'Queue'],
+    }),
+  }),
+});
+
+export const {useGetRequestQuery, useReplyToRequestMutation} = requestsApi;

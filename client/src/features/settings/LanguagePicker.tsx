@@ -1,0 +1,20 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {languageChosen} from './settingsSlice';
+import {RadioGroup} from '../../components/ui/Chip';
+import {languages} from '../../utils/i18n';
+import {useAppDispatch} from '../../utils/redux';
+
+export function LanguagePicker(): ReactElement {
+  const {t, i18n} = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <RadioGroup
+      label={t('language.label')}
+      options={languages.map(value => ({value, label: t('language.ownName', {lng: value})}))}
+      value={languages.find(language => language === i18n.language)}
+      onChange={language => dispatch(languageChosen(language))}
+    />
+  );
+}
