@@ -35,6 +35,32 @@ async function resumeNumbering(tx: Db): Promise<void> {
   }
 }
 
+/**
+ * Tables may refer to each other, or to themselves, so that no order of rows would load. As in
+ * pg_restore, the keys are added after the rows, which checks every one of them.
+ */
+async function withoutForeignKeys(tx: Db, work: () => Promise<void>): Promise<void> {
+  const keys = await rowsOf<{drop: string; add: string}>(
+    tx,
+    sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+        format('alter table %s add constraint %I %s', conrelid::regclass, conname,
+          pg_get_constraintdef(oid)) as add
+      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace order by oid`,
+  );
+  for (const {drop} of keys) await tx.execute(sql.raw(drop));
+  await work();
+  for (const {add} of keys) await tx.execute(sql.raw(add));
+}
+
+async function insertRows(tx: Db, batches: AsyncIterable<Batch>): Promise<void> {
+  for await (const {table: name, rowsJson} of batches) {
+    const table = sql.identifier(name);
+    await tx.execute(
+      sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${rowsJson}::text::json)`,
+    );
+  }
+}
+
 /** The rows go into tables as they were at the backup, and are then migrated like any others. */
 export async function load(
   tx: Db,
@@ -54,12 +80,7 @@ export async function load(
   await migrate(tx, migrations.slice(0, known + 1));
   const tables = columnList((await tablesOf(tx)).map(({name}) => name));
   await tx.execute(sql`truncate ${tables}`);
-  for await (const {table: name, rowsJson} of backup.batches) {
-    const table = sql.identifier(name);
-    await tx.execute(
-      sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${rowsJson}::text::json)`,
-    );
-  }
+  await withoutForeignKeys(tx, () => insertRows(tx, backup.batches));
   await resumeNumbering(tx);
   await tx.execute(sql`analyze ${tables}`);
   await migrate(tx, migrations);

@@ -4,6 +4,7 @@ import {readMigrationFiles, type MigrationMeta} from 'drizzle-orm/migrator';
 import type {Db} from './database';
 import {onlyRow, rowsOf} from './statements';
 import {migrationsFolder} from '../../folders';
+import {ConfigError} from '../configError';
 
 const migrationLock = 2019;
 const journalName = 'drizzle.__drizzle_migrations';
@@ -30,6 +31,11 @@ export async function lockSchema(tx: Db): Promise<void> {
 export async function migrate(tx: Db, migrations = readMigrations()): Promise<void> {
   await lockSchema(tx);
   const version = await schemaVersionOf(tx);
+  if (migrations.every(({folderMillis}) => folderMillis < version)) {
+    throw new ConfigError(
+      'The database is from a later version, so run that version, or restore a backup made by this one.',
+    );
+  }
   if (version === 0) {
     await tx.execute(sql`create schema if not exists drizzle`);
     await tx.execute(sql`create table if not exists ${journal}
