@@ -28,6 +28,13 @@ export function run(command, args, {cwd = root, env, shell} = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/** @param {string} packageName */
+export function scriptOf(packageName) {
+  const folder = join('node_modules', packageName);
+  const {bin} = readJson(join(folder, 'package.json'));
+  return join(root, folder, typeof bin === 'string' ? bin : Object.values(bin)[0]);
+}
+
 /**
  * Runs an installed package's command, whether or not npm has put it on the PATH.
  * @param {string} packageName
@@ -35,11 +42,10 @@ export function run(command, args, {cwd = root, env, shell} = {}) {
  * @param {Options} [options]
  */
 export function runTool(packageName, args, options) {
-  const folder = join('node_modules', packageName);
-  const {bin} = readJson(join(folder, 'package.json'));
-  const script = typeof bin === 'string' ? bin : Object.values(bin)[0];
-  run(process.execPath, [join(root, folder, script), ...args], options);
+  run(process.execPath, [scriptOf(packageName), ...args], options);
 }
+
+export const expoEnv = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'};
 
 /**
  * @param {string[]} args
@@ -48,6 +54,6 @@ export function runTool(packageName, args, options) {
 export function runExpo(args, {cwd = join(root, 'client'), env} = {}) {
   runTool('expo', args, {
     cwd,
-    env: {CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production', ...env},
+    env: {CI: '1', ...expoEnv, NODE_ENV: 'production', ...env},
   });
 }
