@@ -2,7 +2,7 @@ import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['spec/{requests,journeys}/*.spec.ts'],
+    include: ['spec/{requests,journeys,upgrade}/*.spec.ts'],
     globalSetup: 'spec/support/globalSetup.ts',
     // Files share their worker's modules, so that PostgreSQL's WebAssembly is compiled only once.
     isolate: false,
