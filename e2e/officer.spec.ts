@@ -83,7 +83,10 @@ test('signing out in one tab leaves nothing in another, or in storage', async ({
 
   await press(page, 'Account');
   await press(page, 'Sign out');
+  // The other tab may show the sign-in screen sooner, if its poll is refused first.
+  const reloaded = otherTab.waitForEvent('load');
   await press(page, 'Yes, sign out');
+  await reloaded;
 
   await expect(button(otherTab, 'Send code')).toBeVisible();
   expect(await otherTab.evaluate(() => JSON.stringify(localStorage))).not.toMatch(

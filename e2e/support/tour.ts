@@ -48,7 +48,7 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await open(t.tile.register.hint, 'register', t.register.before);
   await page.getByRole('checkbox', {name: t.symptom.breathlessness}).click();
   await pressLast(t.form.submit);
-  await see('register-faults', t.register.breathless);
+  await see('register-errors', t.register.breathless);
   await open(`${t.field.centre}:`, 'centre-picker', /Riverside/);
   await close();
   await back();
@@ -80,9 +80,9 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await open(
     new RegExp(t.queue.selectAll.replace('{{total}}', '\\d+')),
     'queue-selected',
-    t.step.cancelled,
+    t.transition.cancelled,
   );
-  await pressLast(t.step.scheduled);
+  await pressLast(t.transition.scheduled);
   await see('schedule', t.queue.eachPreferred);
   await close();
   await open(t.queue.dayList, 'day-list', t.queue.dayListHint);
