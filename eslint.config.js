@@ -21,7 +21,14 @@ function oneWay(base, layers) {
 }
 
 const importZones = [
-  ...oneWay('server/src', [['controllers', 'jobs'], ['models', 'gateways'], ['db']]),
+  ...oneWay('server/src', [
+    ['cli.ts', 'server.ts', 'app.ts'],
+    ['controllers', 'jobs', 'demo', 'backup'],
+    ['http'],
+    ['services'],
+    ['models', 'gateways'],
+    ['db'],
+  ]),
   ...oneWay('client/src', [
     ['app'],
     ['features'],
@@ -75,8 +82,9 @@ export default defineConfig(
       'no-console': 'error',
     },
   },
-  forbidImports('server/src/controllers/**', '^(drizzle-orm|pg)(/|$)', 'SQL belongs in a model.'),
-  forbidImports('server/src/models/**', '^@?fastify', 'HTTP belongs in a controller.'),
+  forbidImports('server/src/controllers/**', '^(drizzle-orm|pg)(/|$)|/(models|db)/', 'A controller calls a service.'),
+  forbidImports('server/src/services/**', '^(drizzle-orm|pg|@?fastify)(/|$)', 'SQL belongs in a model, and HTTP in a controller.'),
+  forbidImports('server/src/models/**', '^@?fastify|/httpError$', 'A model refuses nobody. A service does.'),
   forbidImports('domain/src/**', '^(?!\\.|zod$)', 'The domain imports nothing but zod.'),
   {
     files: ['domain/src/**'],

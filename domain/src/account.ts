@@ -51,3 +51,4 @@ export const officerInput = z.object({
   districtId: idField,
   name: blankable(personNameField),
 });
+export type OfficerInput = z.output<typeof officerInput>;

@@ -7,7 +7,9 @@ import {listOf, oneOf, wholeNumber} from './fields';
 export const bedTypes = ['general', 'oxygen', 'icu'] as const;
 export type BedType = (typeof bedTypes)[number];
 
-const bedNumber = wholeNumber(0, 5000, 'bed_range');
+export const maxBeds = 5000;
+
+const bedNumber = wholeNumber(0, maxBeds, 'bed_range');
 
 export const bedCountInput = z
   .object({bedType: oneOf(bedTypes), total: bedNumber, occupied: bedNumber})

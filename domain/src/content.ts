@@ -20,6 +20,7 @@ export const districtInput = z.object({
   active: yesNoField.optional(),
   isolationDays: wholeNumber(1, 60, 'isolation_days_range').optional(),
 });
+export type DistrictInput = z.output<typeof districtInput>;
 export const districtSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -35,6 +36,7 @@ export const contactInput = z.object({
   phone: phoneField,
   order: blankable(orderField),
 });
+export type ContactInput = z.output<typeof contactInput>;
 export const contactSchema = z.object({
   id: z.string(),
   districtId: z.string(),
@@ -51,6 +53,7 @@ export const faqInput = z.object({
   order: blankable(orderField),
   published: yesNoField,
 });
+export type FaqInput = z.output<typeof faqInput>;
 export const faqSchema = z.object({
   id: z.string(),
   category: z.string(),
@@ -66,6 +69,7 @@ export const articleInput = z.object({
   body: paragraph(20_000),
   published: yesNoField,
 });
+export type ArticleInput = z.output<typeof articleInput>;
 export const articleSchema = z.object({
   id: z.string(),
   title: z.string(),

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
 import {addDays, dayField, type Day} from './calendar';
-import {withCode, withCodeAt} from './fieldErrors';
+import {withCode} from './fieldErrors';
 import {addressField, ageField, idField, line, oneOf, someOf, yesNoField} from './fields';
+import {withDayRules, type DayRule} from './forms';
 import {personNameField} from './names';
 import {mobileField} from './phones';
 import {transitionFields, requestSchema} from './request';
@@ -41,11 +42,17 @@ export const declarationFields = z.object({
 });
 export type DeclarationInput = z.output<typeof declarationFields>;
 
+export const declarationDayRules: DayRule<'positiveDate'>[] = [
+  {field: 'positiveDate', code: 'day_future', allows: (day, today) => day <= today},
+  {
+    field: 'positiveDate',
+    code: 'positive_too_old',
+    allows: (day, today) => day >= earliestPositiveDate(today),
+  },
+];
+
 export function declarationInputOn(today: Day): typeof declarationFields {
-  const firstDay = earliestPositiveDate(today);
-  return declarationFields
-    .refine(form => form.positiveDate <= today, withCodeAt('positiveDate', 'day_future'))
-    .refine(form => form.positiveDate >= firstDay, withCodeAt('positiveDate', 'positive_too_old'));
+  return withDayRules(declarationFields, declarationDayRules, today);
 }
 
 export const declarationTransitionInput = transitionFields.extend({

@@ -25,6 +25,7 @@ export const facilityFields = z.object({
   active: yesNoField.optional(),
   beds: bedListField.nullish(),
 });
+export type FacilityInput = z.output<typeof facilityFields>;
 
 export const facilityInput = facilityFields.check(
   ...(['beds_needed', 'beds_unwanted'] as const).map(code =>

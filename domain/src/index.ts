@@ -13,6 +13,7 @@ export * from './distance';
 export * from './facility';
 export * from './fieldErrors';
 export * from './fields';
+export * from './forms';
 export * from './transitions';
 export * from './names';
 export * from './phones';

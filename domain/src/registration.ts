@@ -5,6 +5,7 @@ import {addDays, dayField, daysFrom, type Day} from './calendar';
 import {centreSchema} from './facility';
 import {withCodeAt} from './fieldErrors';
 import {ageField, blankable, idField, oneOf, someOf, yesNoField} from './fields';
+import {withDayRules, type DayRule} from './forms';
 import {personNameField} from './names';
 import {requestSchema} from './request';
 import {statuses} from './transitions';
@@ -31,6 +32,10 @@ export function bookableDays(today: Day): Day[] {
   return daysFrom(today, daysAhead + 1);
 }
 
+export function lastBookableDay(today: Day): Day {
+  return addDays(today, daysAhead);
+}
+
 export function earliestOnset(today: Day): Day {
   return addDays(today, -365);
 }
@@ -54,17 +59,19 @@ export const registrationFields = z
   );
 export type RegistrationInput = z.output<typeof registrationFields>;
 
+export const registrationDayRules: DayRule<'preferredDate' | 'onsetDate'>[] = [
+  {field: 'preferredDate', code: 'day_past', allows: (day, today) => day >= today},
+  {
+    field: 'preferredDate',
+    code: 'preferred_too_far',
+    allows: (day, today) => day <= lastBookableDay(today),
+  },
+  {field: 'onsetDate', code: 'day_future', allows: (day, today) => day <= today},
+  {field: 'onsetDate', code: 'onset_too_old', allows: (day, today) => day >= earliestOnset(today)},
+];
+
 export function registrationInputOn(today: Day): typeof registrationFields {
-  const lastDay = addDays(today, daysAhead);
-  const firstOnset = earliestOnset(today);
-  return registrationFields
-    .refine(form => form.preferredDate >= today, withCodeAt('preferredDate', 'day_past'))
-    .refine(form => form.preferredDate <= lastDay, withCodeAt('preferredDate', 'preferred_too_far'))
-    .refine(form => (form.onsetDate ?? today) <= today, withCodeAt('onsetDate', 'day_future'))
-    .refine(
-      form => (form.onsetDate ?? today) >= firstOnset,
-      withCodeAt('onsetDate', 'onset_too_old'),
-    );
+  return withDayRules(registrationFields, registrationDayRules, today);
 }
 
 export const registrationSchema = requestSchema.extend({

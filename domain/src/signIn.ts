@@ -29,7 +29,7 @@ export interface SignInError {
   waitMs?: number;
 }
 
-export interface SignInStep {
+export interface SignInResult {
   history: SignInHistory;
   error: SignInError | null;
 }
@@ -46,7 +46,7 @@ function lockOf({wrongAtMs}: SignInHistory, nowMs: number): SignInError | null {
   return waitMs > 0 ? {code: 'slow_down', waitMs} : null;
 }
 
-export function afterSending(history: SignInHistory, code: SentCode): SignInStep {
+export function afterSending(history: SignInHistory, code: SentCode): SignInResult {
   const recent = history.sent.filter(({atMs}) => code.atMs - atMs < sendWindowMs);
   const sentAtMs = recent.map(({atMs}) => atMs);
   const waitMs = waitForRoom(sentAtMs, sendsAllowed, sendWindowMs, code.atMs);
@@ -68,7 +68,7 @@ export function afterFailedSend(history: SignInHistory, code: SentCode): SignInH
 }
 
 /** Each code is good for its own five minutes, because texts arrive late and out of order. */
-export function afterTrying(history: SignInHistory, digest: string, nowMs: number): SignInStep {
+export function afterTrying(history: SignInHistory, digest: string, nowMs: number): SignInResult {
   const lock = lockOf(history, nowMs);
   if (lock) return {history, error: lock};
   if (history.sent.some(code => code.digest === digest && nowMs - code.atMs <= codeLifeMs)) {

@@ -42,7 +42,18 @@ export type QueueRow<Kind extends RequestKind = RequestKind> = RequestRecord<Kin
   mobile: string;
 };
 
-export const detailFields = {...queueRowFields, timeline: z.array(timelineEntrySchema)};
+export const recordSchemas = {
+  test: registrationSchema,
+  declaration: declarationSchema,
+  ticket: ticketSchema,
+};
+
+const detailFields = {...queueRowFields, timeline: z.array(timelineEntrySchema)};
+export const detailSchemas = {
+  test: registrationSchema.extend(detailFields),
+  declaration: declarationSchema.extend(detailFields),
+  ticket: ticketSchema.extend(detailFields),
+};
 export type RequestDetail<Kind extends RequestKind = RequestKind> = QueueRow<Kind> & {
   timeline: TimelineEntry[];
 };

@@ -2,8 +2,8 @@ import type {Logger} from 'pino';
 
 import type {SendText} from './gateways/sms';
 import type {Wakeups} from './gateways/wakeups';
-import type {Store} from './models/store';
 import type {Settings} from './settings';
+import type {Store} from './store';
 
 /** What controllers and jobs work with. */
 export interface Context {

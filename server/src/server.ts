@@ -1,13 +1,13 @@
 import type {Logger} from 'pino';
 
+import {buildApp} from './app';
 import type {Clock} from './clock';
 import {throwConfigError} from './configError';
 import type {Context} from './context';
 import type {Database} from './db/database';
 import {smsGateway} from './gateways/sms';
 import {startWakeups} from './gateways/wakeups';
-import {buildApp} from './http/app';
-import {appointAdministrator} from './models/users';
+import {appointAdministrator} from './services/appointAdministrator';
 import type {Settings} from './settings';
 
 export interface Parts {

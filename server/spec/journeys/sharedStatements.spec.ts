@@ -1,3 +1,4 @@
+import {parseForm, registrationFields} from '@covid-health/domain';
 import {sql} from 'drizzle-orm';
 import crypto from 'node:crypto';
 import {syncBuiltinESMExports} from 'node:module';
@@ -5,9 +6,10 @@ import {expect, onTestFinished, test, vi} from 'vitest';
 
 import {batched} from '../../src/db/batches';
 import {rowsOf} from '../../src/db/statements';
-import {readMyRequests} from '../../src/models/requests/mine';
-import {submitRequest} from '../../src/models/requests/submissions';
-import {readCaller} from '../../src/models/sessions';
+import {HttpError} from '../../src/httpError';
+import {readMyRequests} from '../../src/services/readMyRequests';
+import {registerTest} from '../../src/services/registerTest';
+import {findCaller} from '../../src/services/sessions';
 import {setUpDistrict} from '../factories/state';
 import {pluck, times, type Client} from '../support/client';
 import {postgresUrl} from '../support/databases';
@@ -16,10 +18,17 @@ import {setUpServer} from '../support/testServer';
 const server = setUpServer();
 const here = setUpDistrict(server);
 
-// Models are called directly, since only calls made in one turn are sure to share a statement.
-function register({token}: Client, overrides = {}) {
-  const form = here.formOf('test', overrides);
-  return submitRequest.test(server.context.store, {token: token ?? '', form});
+async function callerOf({token}: Client) {
+  const caller = await findCaller(server.context.store, token ?? '');
+  if (!caller) throw new HttpError('signed_out');
+  return caller;
+}
+
+// Services are called directly, since only calls made in one turn are sure to share a statement.
+async function register(person: Client, overrides = {}) {
+  const form = parseForm(registrationFields, here.formOf('test', overrides));
+  const actor = await callerOf(person);
+  return registerTest(server.context.store, {actor, owner: actor, form});
 }
 
 function citizens(count: number) {
@@ -35,11 +44,13 @@ test('each caller gets their own records, also beside a token that is refused', 
   const people = await citizens(4);
   const made = await Promise.all(people.map(person => register(person)));
   await people[1]?.post('/auth/sign-out');
-  const lists = people.map(({token}) =>
-    readMyRequests(server.context.store, token ?? '', null).then(
-      ({tests}) => pluck(tests, 'id'),
-      ({code}) => code,
-    ),
+  const lists = people.map(person =>
+    callerOf(person)
+      .then(caller => readMyRequests(server.context.store, caller, null))
+      .then(
+        ({tests}) => pluck(tests, 'id'),
+        ({code}) => code,
+      ),
   );
   expect(await Promise.all(lists)).toEqual(
     made.map(({id}, index) => (index === 1 ? 'signed_out' : [id])),
@@ -49,7 +60,7 @@ test('each caller gets their own records, also beside a token that is refused', 
 test('more callers than one statement takes are all answered', async () => {
   const people = await citizens(3);
   const callers = times(750, index => people[index % 3] as Client);
-  const answers = callers.map(({token}) => readCaller(server.context.store, token ?? ''));
+  const answers = callers.map(callerOf);
   expect(pluck(await Promise.all(answers), 'id')).toEqual(callers.map(({user}) => user.id));
 });
 
@@ -71,8 +82,8 @@ test('a reference that is drawn twice is drawn again, and counts once', async ()
   });
   const refs = pluck(await Promise.all(people.map(person => register(person))), 'ref');
   expect(refs.filter(ref => ref === 'T-000-000-007')).toHaveLength(1);
-  for (const {token} of people) {
-    const account = await readCaller(server.context.store, token ?? '');
+  for (const person of people) {
+    const account = await callerOf(person);
     expect(account).toMatchObject({version: 1, tally: {requests: 1}});
   }
 });

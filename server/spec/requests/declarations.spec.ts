@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 
-import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
+import {applyAllTimedTransitions} from '../../src/services/applyTimedTransitions';
 import {setUpDistrict} from '../factories/state';
 import {fieldErrorsIn, outcomeOf, pluck, times} from '../support/client';
 import {tomorrow, setUpServer} from '../support/testServer';
@@ -62,7 +62,7 @@ test('an accepted one completes at the midnight after its end date, once, with n
   const {cursor} = await here.citizen.read('/requests/mine');
 
   server.setTime('2021-05-26T09:00');
-  await Promise.all(times(3, () => makeAllClockMoves(server.context.store)));
+  await Promise.all(times(3, () => applyAllTimedTransitions(server.context.store)));
   const {declarations, pushes} = await here.citizen.read(`/requests/mine?since=${cursor}`);
   expect(pluck(declarations, 'status')).toEqual(['submitted', 'completed']);
   expect(pushes).toMatchObject([{entityType: 'declaration', to: 'completed'}]);

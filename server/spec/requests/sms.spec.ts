@@ -1,7 +1,7 @@
 import {hourMs, minuteMs} from '@covid-health/domain';
 import {describe, expect, test} from 'vitest';
 
-import {sendDueAlerts} from '../../src/jobs/smsAlerts';
+import {sendDueAlerts} from '../../src/services/sendDueAlerts';
 import {tests, setUpDistrict} from '../factories/state';
 import {outcomeOf, pluck, times} from '../support/client';
 import {failures, setUpSmsGateway} from '../support/smsStandIn';

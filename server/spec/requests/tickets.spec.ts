@@ -2,7 +2,7 @@ import {dayMs, hourMs, maxImageBytes} from '@covid-health/domain';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
 
-import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
+import {applyAllTimedTransitions} from '../../src/services/applyTimedTransitions';
 import {aPicture} from '../factories/pictures';
 import {aDistrict, setUpDistrict} from '../factories/state';
 import {fieldErrorsIn, outcomeOf, tallyOf, times} from '../support/client';
@@ -98,7 +98,7 @@ describe('the reopening window', () => {
     const {cursor} = await here.citizen.read('/requests/mine');
     const held = way === 'the job' ? await server.holdPoll(here.citizen) : null;
     await server.advance(1);
-    if (held) await makeAllClockMoves(server.context.store);
+    if (held) await applyAllTimedTransitions(server.context.store);
     const {body} = await (held?.answer ?? here.citizen.get(`/requests/mine?since=${cursor}`));
     expect(body.pushes).toMatchObject([{from: 'resolved', to: 'closed'}]);
   });

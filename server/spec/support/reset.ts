@@ -1,6 +1,6 @@
 import {tableNamesOf} from './contents';
 import type {Context} from '../../src/context';
-import {appointAdministrator} from '../../src/models/users';
+import {appointAdministrator} from '../../src/services/appointAdministrator';
 
 /** Takes the database back to a first start. One statement, so foreign keys need no order. */
 export async function resetDatabase({store, settings}: Context) {

@@ -6,8 +6,8 @@ import {clockIn} from '../../src/clock';
 import {openInMemory} from '../../src/db/embedded';
 import {startJobs} from '../../src/jobs/schedule';
 import {createLog} from '../../src/log';
-import {makeAllClockMoves} from '../../src/models/requests/clockMoves';
 import {createContext, listen} from '../../src/server';
+import {applyAllTimedTransitions} from '../../src/services/applyTimedTransitions';
 import {readDemoSettings} from '../../src/settings';
 
 let aheadMs = 0;
@@ -30,7 +30,7 @@ process.on('message', async (message: {advanceMs?: number; reset?: boolean}) => 
     await resetDatabase(context);
   }
   aheadMs += message.advanceMs ?? 0;
-  await makeAllClockMoves(context.store);
+  await applyAllTimedTransitions(context.store);
   process.send?.({...message, done: true});
 });
 process.stdout.write(`${JSON.stringify({url})}\n`);

@@ -11,7 +11,7 @@ import {pipeline} from 'node:stream/promises';
 import {dump} from './dump';
 import {ConfigError} from '../configError';
 import type {Context} from '../context';
-import {digestOf} from '../models/digest';
+import {digestOf} from '../digest';
 
 const host = '127.0.0.1';
 // Calls wait while a backup is read, so a reader that has stopped is dropped.

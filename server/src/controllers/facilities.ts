@@ -2,6 +2,7 @@ import {
   bedsInput,
   blankable,
   facilityFields,
+  facilityInput,
   facilityRevisionSchema,
   facilitySchema,
   facilityTypes,
@@ -9,16 +10,19 @@ import {
 } from '@covid-health/domain';
 
 import type {Context} from '../context';
-import {viewerOf} from '../http/access';
 import {idParams, itemsOf, type Api} from '../http/api';
-import {listQuery, sendListing, viewOf} from '../http/listings';
-import {leaveBodyToModel} from '../http/schemas';
-import {changeFacility, createFacility, readFacility, replaceBeds} from '../models/facilities';
-import {listFacilities, listFacilityRevisions} from '../models/facilityLists';
+import {viewerOf} from '../http/auth';
+import {formOf} from '../http/forms';
+import {listQuery, sendListing, shapeTagOf, viewOf} from '../http/listings';
+import {listingOf} from '../services/listings';
+import {listFacilities, listFacilityRevisions, readFacility} from '../services/readFacilities';
+import {addFacility, editFacility} from '../services/saveFacility';
+
+const shapeTag = shapeTagOf(facilitySchema);
 
 export function facilityRoutes(api: Api, {store}: Context): void {
   const config = {access: 'anyone'} as const;
-  const staffForm = {config: {access: 'staff'}, validatorCompiler: leaveBodyToModel} as const;
+  const staffForm = {config: {access: 'staff'}, attachValidation: true} as const;
   const oneFacility = {params: idParams, response: {200: facilitySchema}};
 
   api.get(
@@ -34,7 +38,7 @@ export function facilityRoutes(api: Api, {store}: Context): void {
     async (request, reply) => {
       const view = await viewOf(store, request, request.query);
       const listing = await listFacilities(store, {...view, type: request.query.type});
-      return sendListing(reply, listing, view.staff);
+      return sendListing(reply, listing, {staff: view.staff, shapeTag});
     },
   );
 
@@ -47,7 +51,13 @@ export function facilityRoutes(api: Api, {store}: Context): void {
         response: {200: itemsOf(facilityRevisionSchema)},
       },
     },
-    async (_request, reply) => sendListing(reply, await listFacilityRevisions(store), null),
+    async (_request, reply) => {
+      const revisions = (await listFacilityRevisions(store)).map(({districtId, revision}) => ({
+        districtId,
+        revision: `${revision}.${shapeTag}`,
+      }));
+      return sendListing(reply, listingOf(revisions), {staff: null, shapeTag});
+    },
   );
 
   api.get(
@@ -60,10 +70,10 @@ export function facilityRoutes(api: Api, {store}: Context): void {
     '/facilities',
     {
       ...staffForm,
-      schema: {summary: 'Add a facility', body: facilityFields, response: {201: facilitySchema}},
+      schema: {summary: 'Add a facility', body: facilityInput, response: {201: facilitySchema}},
     },
-    async ({caller, body}, reply) =>
-      reply.code(201).send(await createFacility(store, caller, body)),
+    async (request, reply) =>
+      reply.code(201).send(await addFacility(store, request.caller, formOf(request))),
   );
 
   api.patch(
@@ -76,7 +86,7 @@ export function facilityRoutes(api: Api, {store}: Context): void {
         ...oneFacility,
       },
     },
-    ({caller, params, body}) => changeFacility(store, caller, params.id, body),
+    request => editFacility(store, request.caller, request.params.id, formOf(request)),
   );
 
   api.put(
@@ -85,6 +95,6 @@ export function facilityRoutes(api: Api, {store}: Context): void {
       ...staffForm,
       schema: {summary: "Replace a facility's bed counts", body: bedsInput, ...oneFacility},
     },
-    ({caller, params, body}) => replaceBeds(store, caller, params.id, body),
+    request => editFacility(store, request.caller, request.params.id, formOf(request)),
   );
 }

@@ -9,9 +9,9 @@ import type {ServerResponse} from 'node:http';
 import * as z from 'zod';
 
 import type {Context} from '../context';
-import {tokenOf} from '../http/access';
 import {noContent, type Api} from '../http/api';
-import {checkForNews, readCursor, readMyRequests} from '../models/requests/mine';
+import {authenticate} from '../http/auth';
+import {hasNews, noteReceived, parseCursor, readMyRequests} from '../services/readMyRequests';
 
 const pollQuery = z.object({
   since: blankable(typedText()),
@@ -59,7 +59,7 @@ export function myRequestRoutes(api: Api, context: Context): void {
   api.get(
     '/requests/mine',
     {
-      config: {access: 'token'},
+      config: {access: 'signedIn'},
       schema: {
         summary: 'My requests, and the pushes since a cursor; 204 when nothing is new',
         querystring: pollQuery,
@@ -67,20 +67,20 @@ export function myRequestRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const token = tokenOf(request);
-      const since = readCursor(request.query.since);
-      if (since) {
-        const seconds = request.query.wait ?? 0;
-        const {userId, hasNews: hadNews} = await checkForNews(store, token, since);
-        const hasNews = async (): Promise<boolean> =>
-          (await checkForNews(store, token, since)).hasNews;
-        const isNew =
-          hadNews ||
-          (seconds > 0 &&
-            (await holdForNews(context, {userId, seconds, response: reply.raw, hasNews})));
-        if (!isNew) return reply.code(204).send();
-      }
-      return readMyRequests(store, token, since);
+      const since = parseCursor(request.query.since);
+      if (!since) return readMyRequests(store, request.caller, null);
+      await noteReceived(store, request.caller, since);
+
+      const seconds = request.query.wait ?? 0;
+      const lookAgain = async (): Promise<boolean> => {
+        request.caller = await authenticate(store, request, 'signedIn');
+        return hasNews(store, request.caller, since);
+      };
+      const hold = {userId: request.caller.id, seconds, response: reply.raw, hasNews: lookAgain};
+      const isNew =
+        (await hasNews(store, request.caller, since)) ||
+        (seconds > 0 && (await holdForNews(context, hold)));
+      return isNew ? readMyRequests(store, request.caller, since) : reply.code(204).send();
     },
   );
 }

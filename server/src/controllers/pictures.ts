@@ -1,13 +1,11 @@
-import {articleSchema, detailFields, ticketSchema} from '@covid-health/domain';
+import {articleSchema, detailSchemas} from '@covid-health/domain';
 
 import type {Context} from '../context';
-import {viewerOf} from '../http/access';
 import {fileOf, idParams, type Api} from '../http/api';
+import {viewerOf} from '../http/auth';
 import {acceptUploads, receivePicture} from '../http/uploads';
-import {HttpError} from '../httpError';
-import {readArticle, setArticleImage} from '../models/articles';
-import {readImage} from '../models/images';
-import {attachPhoto, readPhoto} from '../models/requests/photos';
+import {readArticleImage, setArticleImage} from '../services/articleImages';
+import {attachPhoto, readPhoto} from '../services/ticketPhotos';
 
 const jpeg = 'image/jpeg';
 
@@ -22,7 +20,7 @@ export async function pictureRoutes(api: Api, {store}: Context): Promise<void> {
       schema: {
         summary: 'Add the photo to my ticket',
         params: idParams,
-        response: {200: ticketSchema.extend(detailFields)},
+        response: {200: detailSchemas.ticket},
       },
     },
     request => attachPhoto(store, request.caller, request.params.id, () => receivePicture(request)),
@@ -48,13 +46,10 @@ export async function pictureRoutes(api: Api, {store}: Context): Promise<void> {
     '/articles/:id/image',
     {config: {access: 'anyone'}, schema: {summary: "A published article's image", ...onePicture}},
     async (request, reply) => {
-      const {published, imageKey} = await readArticle(store.db, request.params.id);
-      if (!published && (await viewerOf(store, request))?.role !== 'admin') {
-        throw new HttpError('not_found');
-      }
-      const image = await readImage(store.db, imageKey);
+      const viewer = await viewerOf(store, request);
+      const {article, jpeg: image} = await readArticleImage(store, viewer, request.params.id);
       // An address that names the image's key can never show another image.
-      if (published && request.url.endsWith(`?v=${imageKey}`)) {
+      if (article.published && request.url.endsWith(`?v=${article.imageKey}`)) {
         reply.header('cache-control', 'public, max-age=2592000, immutable');
       }
       return reply.type(jpeg).send(image);

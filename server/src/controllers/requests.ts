@@ -1,180 +1,67 @@
 import {
-  dashboardSchema,
-  declarationTransitionInput,
-  declarationFields,
-  declarationSchema,
-  detailFields,
-  districtFilter,
-  queueCountsSchema,
-  queueFilters,
-  queueQueryOf,
-  queueRowFields,
-  registrationFields,
-  registrationSchema,
+  detailSchemas,
   replyInput,
   requestKinds,
   requestPaths,
-  testTransitionInput,
-  ticketTransitionInput,
-  ticketInput,
-  ticketSchema,
-  type QueueFilters,
   type RequestKind,
 } from '@covid-health/domain';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import type {Context} from '../context';
-import {tokenOf} from '../http/access';
-import {idParams, retryHeaders, type Api} from '../http/api';
-import {leaveBodyToModel} from '../http/schemas';
-import {readRequest} from '../models/requests/details';
-import {moveRequest, type AskedMove} from '../models/requests/moves';
-import {countOpen, readDashboard, readQueue} from '../models/requests/queues';
-import {replyToRequest} from '../models/requests/replies';
-import {submitRequest} from '../models/requests/submissions';
+import {idParams, type Api} from '../http/api';
+import {sendHeaders, sendOf} from '../http/sends';
+import {readRequest} from '../services/readRequest';
+import {replyToRequest} from '../services/replyToRequest';
+import {writeOnce} from '../services/sends';
 
-interface KindSchemas {
-  noun: string;
-  input: z.ZodType;
-  move: z.ZodType<AskedMove>;
-  record: z.ZodObject;
-}
-
-const schemas: Record<RequestKind, KindSchemas> = {
-  test: {
-    noun: 'test registration',
-    input: registrationFields,
-    move: testTransitionInput,
-    record: registrationSchema,
-  },
-  declaration: {
-    noun: 'declaration',
-    input: declarationFields,
-    move: declarationTransitionInput,
-    record: declarationSchema,
-  },
-  ticket: {noun: 'ticket', input: ticketInput, move: ticketTransitionInput, record: ticketSchema},
+export const requestNouns: Record<RequestKind, string> = {
+  test: 'test registration',
+  declaration: 'declaration',
+  ticket: 'ticket',
 };
 
-function recordRoutes(api: Api, {store}: Context, kind: RequestKind): void {
-  const {noun, input, move, record} = schemas[kind];
-  const path = requestPaths[kind];
-  const detail: z.ZodType = record.extend(detailFields);
-  const config = {access: 'signedIn'} as const;
-
-  api.post(
-    path,
-    {
-      config: {access: 'token'},
-      validatorCompiler: leaveBodyToModel,
-      schema: {
-        summary: `Submit a ${noun}`,
-        headers: retryHeaders,
-        body: input,
-        response: {201: record},
-      },
-    },
-    (request, reply) => {
-      const {body: form, headers} = request;
-      const submission = {
-        token: tokenOf(request),
-        form,
-        idempotencyKey: headers['idempotency-key'],
-      };
-      reply.code(201);
-      return submitRequest[kind](store, submission);
-    },
-  );
-
-  api.get(
-    `${path}/:id`,
-    {
-      config,
-      schema: {summary: `A ${noun} with its timeline`, params: idParams, response: {200: detail}},
-    },
-    ({caller, params}) => readRequest(store, caller, kind, params.id),
-  );
-
-  api.patch(
-    `${path}/:id`,
-    {
-      config,
-      schema: {summary: `Move a ${noun} on`, params: idParams, body: move, response: {200: detail}},
-    },
-    ({caller, params, body}) => moveRequest(store, caller, kind, params.id, body),
-  );
-
-  api.post(
-    `${path}/:id/replies`,
-    {
-      config,
-      schema: {
-        summary: `Reply to a ${noun}`,
-        params: idParams,
-        headers: retryHeaders,
-        body: replyInput,
-        response: {201: detail},
-      },
-    },
-    ({caller, params, headers, body: {text}}, reply) => {
-      const idempotencyKey = headers['idempotency-key'];
-      reply.code(201);
-      return replyToRequest(store, caller, kind, params.id, {text, idempotencyKey});
-    },
-  );
-}
-
-function queueRoutes(api: Api, {store}: Context, kind: RequestKind): void {
-  const {noun, record} = schemas[kind];
-  const filters: z.ZodType<QueueFilters> = queueFilters[kind];
-  const page = z.object({
-    items: z.array(record.extend(queueRowFields)),
-    next: z.string().nullable(),
-  });
-
-  api.get(
-    requestPaths[kind],
-    {
-      config: {access: 'staff'},
-      schema: {
-        summary: `The queue of ${noun}s, oldest first`,
-        querystring: queueQueryOf(kind),
-        response: {200: page as z.ZodType},
-      },
-    },
-    ({caller, query}) => readQueue(store, caller, kind, query),
-  );
-
-  api.get(
-    `${requestPaths[kind]}/counts`,
-    {
-      config: {access: 'staff'},
-      schema: {
-        summary: `How many ${noun}s are in each open status`,
-        querystring: filters,
-        response: {200: queueCountsSchema},
-      },
-    },
-    ({caller, query}) => countOpen(store, caller, kind, query),
-  );
-}
-
-export function requestRoutes(api: Api, context: Context): void {
+/** What tests, declarations and tickets all have: a timeline and replies. */
+export function requestRoutes(api: Api, {store}: Context): void {
   for (const kind of requestKinds) {
-    recordRoutes(api, context, kind);
-    queueRoutes(api, context, kind);
-  }
+    const path = requestPaths[kind];
+    const detail: z.ZodType = detailSchemas[kind];
 
-  api.get(
-    '/dashboard',
-    {
-      config: {access: 'staff'},
-      schema: {
-        summary: 'How many requests are open',
-        querystring: districtFilter,
-        response: {200: dashboardSchema},
+    api.get(
+      `${path}/:id`,
+      {
+        config: {access: 'signedIn'},
+        schema: {
+          summary: `A ${requestNouns[kind]} with its timeline`,
+          params: idParams,
+          response: {200: detail},
+        },
       },
-    },
-    ({caller, query}) => readDashboard(context.store, caller, query),
-  );
+      ({caller, params}) => readRequest(store, caller, kind, params.id),
+    );
+
+    api.post(
+      `${path}/:id/replies`,
+      {
+        config: {access: 'signedIn'},
+        schema: {
+          summary: `Reply to a ${requestNouns[kind]}`,
+          params: idParams,
+          headers: sendHeaders,
+          body: replyInput,
+          response: {201: detail},
+        },
+      },
+      (request, reply) => {
+        const {caller: actor, params, body} = request;
+        const send = sendOf(request, params.id, body.text);
+        reply.code(201);
+        return writeOnce(
+          store,
+          {actor, send},
+          () => replyToRequest(store, actor, {kind, id: params.id}, {text: body.text, send}),
+          id => readRequest(store, actor, kind, id),
+        );
+      },
+    );
+  }
 }

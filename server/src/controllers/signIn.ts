@@ -1,13 +1,13 @@
 import {codeRequestInput, codeSentSchema, signedInSchema, signInInput} from '@covid-health/domain';
 
 import type {Context} from '../context';
-import {signInText} from '../gateways/texts';
 import type {Api} from '../http/api';
 import {cameFromAfar} from '../http/proxies';
 import {HttpError} from '../httpError';
-import {countSignInCall, issueCode, signIn} from '../models/signIn';
+import {countSignInCall, sendCode, signIn} from '../services/signIn';
 
-export function signInRoutes(api: Api, {store, settings, sendText}: Context): void {
+export function signInRoutes(api: Api, context: Context): void {
+  const {store, settings} = context;
   // The stand-in code would let anyone who can reach a proxy in as the administrator.
   const isLocalOnly = store.acceptsStandInCode && !settings.demo;
   api.addHook('onRequest', async request => {
@@ -29,16 +29,7 @@ export function signInRoutes(api: Api, {store, settings, sendText}: Context): vo
         response: {200: codeSentSchema},
       },
     },
-    async ({body: {mobile}}) => {
-      const {code, withdraw, ...sent} = await issueCode(store, mobile);
-      if (sendText && !(await sendText(mobile, signInText(code)))) {
-        await withdraw();
-        throw new HttpError('unavailable', {
-          detail: 'The code could not be sent. Try again shortly.',
-        });
-      }
-      return sent;
-    },
+    ({body}) => sendCode(context, body.mobile),
   );
 
   api.post(

@@ -1,67 +1,47 @@
+import DataLoader from 'dataloader';
+
 import type {Db} from './database';
-import {isOutage} from './failures';
+import {isOutage} from './errors';
+import {perDatabase} from './statements';
 
 /** Gives one result for each call, in their order. It must do all of its work or none. */
-type RunTogether<Call, Result> = (db: Db, calls: Call[]) => Promise<Result[]>;
-
-interface Waiting<Call, Result> {
-  call: Call;
-  resolve: (result: Result) => void;
-  reject: (error: unknown) => void;
-}
-
-const maxBatchSize = 100;
-const batchesAtOnce = 2;
-
-function queueOn<Call, Result>(
-  db: Db,
-  run: RunTogether<Call, Result>,
-): (call: Call) => Promise<Result> {
-  let waiting: Waiting<Call, Result>[] = [];
-  let running = 0;
-
-  const settle = async (batch: Waiting<Call, Result>[]): Promise<void> => {
-    try {
-      const calls = batch.map(({call}) => call);
-      const results = await run(db, calls);
-      batch.forEach(({resolve}, index) => resolve(results[index] as Result));
-    } catch (error) {
-      if (batch.length === 1 || isOutage(error)) batch.forEach(({reject}) => reject(error));
-      // The fault may be one call's, and must not fail the others.
-      else await Promise.all(batch.map(one => settle([one])));
-    }
-  };
-  const send = async (): Promise<void> => {
-    const batch = waiting;
-    waiting = [];
-    running++;
-    await settle(batch);
-    running--;
-    setImmediate(sendIfRoom);
-  };
-  const sendIfRoom = (): void => {
-    if (waiting.length > 0 && running < batchesAtOnce) void send();
-  };
-
-  return call =>
-    new Promise((resolve, reject) => {
-      const count = waiting.push({call, resolve, reject});
-      if (count === 1) setImmediate(sendIfRoom);
-      if (count === maxBatchSize) void send();
-    });
-}
+type RunBatch<Connection, Call, Result> = (db: Connection, calls: Call[]) => Promise<Result[]>;
 
 /**
  * Lets calls that arrive together share one statement, which costs far less than one each. No call
  * joins a statement that has already been sent, so each sees all that was committed before it came.
  */
-export function batched<Call, Result>(
-  run: RunTogether<Call, Result>,
-): (db: Db, call: Call) => Promise<Result> {
-  const queues = new WeakMap<Db, (call: Call) => Promise<Result>>();
-  return (db, call) => {
-    const queue = queues.get(db) ?? queueOn(db, run);
-    queues.set(db, queue);
-    return queue(call);
+export function batched<Call, Result, Connection extends object = Db>(
+  run: RunBatch<Connection, Call, Result>,
+): (db: Connection, call: Call) => Promise<Result> {
+  const runIsolated = async (db: Connection, calls: Call[]): Promise<(Result | Error)[]> => {
+    try {
+      return await run(db, calls);
+    } catch (error) {
+      if (calls.length === 1 || isOutage(error)) return calls.map(() => error as Error);
+      // The error may be one call's, and must not fail the others.
+      return (await Promise.all(calls.map(call => runIsolated(db, [call])))).flat();
+    }
   };
+  const loaderOf = perDatabase(
+    (db: Connection) =>
+      new DataLoader<Call, Result>(calls => runIsolated(db, [...calls]), {
+        cache: false,
+        maxBatchSize: 100,
+        batchScheduleFn: dispatch => setImmediate(dispatch),
+      }),
+  );
+  return (db, call) => loaderOf(db).load(call);
+}
+
+/** A batched look-up: `read` finds the rows of many keys, and each caller gets those of its own. */
+export function batchedLookup<Row>(
+  read: (db: Db, values: {keys: string[]}) => Promise<Row[]>,
+  keyOf: (row: Row) => string | null,
+): (db: Db, key: string) => Promise<Row[]> {
+  return batched(async (db, keys: string[]) => {
+    const byKey = new Map<string | null, Row[]>(keys.map(key => [key, []]));
+    for (const row of await read(db, {keys})) byKey.get(keyOf(row))?.push(row);
+    return keys.map(key => byKey.get(key) ?? []);
+  });
 }

@@ -1,3 +1,4 @@
+import {sql, type SQL} from 'drizzle-orm';
 import {customType} from 'drizzle-orm/pg-core';
 
 /** PostgreSQL writes instants in its session's zone; replies hold them in UTC. */
@@ -17,3 +18,8 @@ export const bytes = customType<{data: Buffer; driverData: Uint8Array}>({
 
 /** Compared byte by byte, which is quick and lets an index find a prefix in any locale. */
 export const keyText = customType<{data: string}>({dataType: () => 'text COLLATE "C"'});
+
+/** For a check constraint, which cannot take parameters. */
+export function isOneOf(column: {name: string}, values: readonly string[]): SQL {
+  return sql.raw(`"${column.name}" in (${values.map(value => `'${value}'`).join(', ')})`);
+}

@@ -3,8 +3,9 @@ import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 import type {Connection, Database, Db, Listener} from './database';
-import {isOutage} from './failures';
+import {isOutage} from './errors';
 import {migrate} from './migrations';
+import {perDatabase} from './statements';
 import {throwConfigError} from '../configError';
 
 const reconnectMs = 500;
@@ -34,6 +35,8 @@ async function migrateAlone(connectionString: string): Promise<void> {
     .finally(close);
 }
 
+const dbOn = perDatabase((client: pg.PoolClient): Db => drizzle(client));
+
 /**
  * Drizzle's own pooled transaction never returns a connection whose BEGIN failed, and waits a
  * second time, to roll back, on a database that has stopped answering.
@@ -45,7 +48,7 @@ async function inTransaction<Result>(
   const client = await pool.connect().catch((cause: Error) => {
     throw new DrizzleQueryError('connect', [], cause);
   });
-  const tx = drizzle(client);
+  const tx = dbOn(client);
   try {
     await tx.execute(sql`begin`);
     const result = await work(tx);

@@ -1,47 +1,48 @@
-import {sql, type SQL} from 'drizzle-orm';
-import {PgDialect, type PgTable} from 'drizzle-orm/pg-core';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 
 import type {Db} from './database';
 
 export type Values = Record<string, unknown>;
-export type Statement<Row> = (db: Db, values?: Values) => Promise<Row[]>;
 
-const dialect = new PgDialect();
+export const {placeholder} = sql;
 
-export const placeholder = sql.placeholder;
-
-/** Built once, and planned once per connection. Its values are named by `given`. */
-export function prepared<Row>(name: string | undefined, query: SQL): Statement<Row> {
-  const built = dialect.sqlToQuery(query);
-  return async (db, values) => {
-    const result = await db._.session.prepareQuery(built, undefined, name, false).execute(values);
-    return (result as {rows: Row[]}).rows;
+export function perDatabase<Connection extends object, Value>(
+  make: (db: Connection) => Value,
+): (db: Connection) => Value {
+  const made = new WeakMap<Connection, Value>();
+  return db => {
+    const value = made.get(db) ?? make(db);
+    made.set(db, value);
+    return value;
   };
 }
 
-/** For a query whose shape, or best plan, depends on its values. */
-export function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
-  return prepared<Row>(undefined, query)(db);
+interface Preparable<Result> {
+  prepare: (name: string) => {execute: (values?: Values) => Promise<Result>};
 }
 
-/** A subquery's row as one value, so that several reads share a round trip and a snapshot. */
-export function jsonRow(query: SQL): SQL {
-  return sql`(select to_json(found) from (${query}) found)`;
+/** For a busy query: it is built and planned once per connection, and run with its placeholders. */
+export function prepared<Result>(
+  name: string,
+  build: (db: Db) => Preparable<Result>,
+): (db: Db, values?: Values) => Promise<Result> {
+  const queryOn = perDatabase((db: Db) => build(db).prepare(name));
+  return (db, values) => queryOn(db).execute(values);
 }
 
-export function jsonRows(query: SQL): SQL {
-  return sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
+/** Unlike `inArray`, it sends the list as one value, so any number of items is one statement. */
+export function anyOf(column: SQLWrapper, list: readonly string[] | SQLWrapper): SQL {
+  return sql`${column} = any(${Array.isArray(list) ? sql.param(list) : list})`;
 }
 
-/** The rows in a JSON list, typed as a table's, so that any number are written in one statement. */
-export function givenRows(table: PgTable, name: string): SQL {
-  return sql`json_populate_recordset(null::${table}, ${placeholder(name)}::json)`;
+/** For what is not in our schema, such as PostgreSQL's catalogues. */
+export async function rowsOf<Row>(db: Db, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as {rows: Row[]}).rows;
 }
 
-export function columnList(names: readonly string[], source?: string): SQL {
-  const prefix = source ? sql`${sql.identifier(source)}.` : sql``;
+export function columnList(names: readonly string[]): SQL {
   return sql.join(
-    names.map(name => sql`${prefix}${sql.identifier(name)}`),
+    names.map(name => sql.identifier(name)),
     sql`, `,
   );
 }

@@ -1,9 +1,10 @@
+import pLimit from 'p-limit';
 import sharp, {type Metadata} from 'sharp';
 
 import {HttpError, tryAgainIn} from '../httpError';
 
 const maxSide = 65_535;
-const longestLine = 40;
+const maxWaiting = 40;
 const longestSide = 1600;
 
 // Only what cameras and screenshots make is read. SVG above all is a program, not a picture.
@@ -13,17 +14,8 @@ sharp.unblock({
 });
 sharp.cache(false);
 
-let lastInLine: Promise<unknown> = Promise.resolve();
-let inLine = 0;
-
-/** A small file can take hundreds of megabytes to decode, so they take turns. */
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (inLine === longestLine) throw tryAgainIn('slow_down', 10_000);
-  inLine++;
-  const result = lastInLine.then(work, work).finally(() => inLine--);
-  lastInLine = result;
-  return result;
-}
+// A small file can take hundreds of megabytes to decode, so they take turns.
+const decodeQueue = pLimit(1);
 
 /** What cameras make is decoded a strip at a time. The other kinds are held whole in memory. */
 function refuseIfTooBig({width, height, format, isProgressive}: Metadata): void {
@@ -43,7 +35,9 @@ export async function reducedPicture(upload: Buffer): Promise<Buffer> {
   try {
     const picture = sharp(upload, {limitInputPixels: false, failOn: 'error'});
     refuseIfTooBig(await picture.metadata());
-    return await inTurn(() =>
+    const waiting = decodeQueue.activeCount + decodeQueue.pendingCount;
+    if (waiting >= maxWaiting) throw tryAgainIn('slow_down', 10_000);
+    return await decodeQueue(() =>
       picture
         .autoOrient()
         .resize(longestSide, longestSide, {fit: 'inside', withoutEnlargement: true})

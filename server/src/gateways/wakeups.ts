@@ -1,8 +1,7 @@
 import {sql} from 'drizzle-orm';
 import type {Logger} from 'pino';
 
-import type {Database} from '../db/database';
-import {placeholder, prepared} from '../db/statements';
+import type {Database, Db} from '../db/database';
 
 /** Tells held polls, on every server, that an account has something new. */
 export interface Wakeups {
@@ -21,10 +20,11 @@ const retryMs = 500;
 // A payload holds 8,000 bytes.
 const idsPerPayload = 200;
 
-const notify = prepared(
-  'notify',
-  sql`select pg_notify(${channel}, payload) from unnest(${placeholder('payloads')}::text[]) payload`,
-);
+function notify(db: Db, payloads: string[]): Promise<unknown> {
+  return db.execute(
+    sql`select pg_notify(${channel}, payload) from unnest(${sql.param(payloads)}::text[]) payload`,
+  );
+}
 
 function payloadsOf(userIds: string[]): string[] {
   return Array.from({length: Math.ceil(userIds.length / idsPerPayload)}, (_, index) =>
@@ -52,7 +52,7 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
     const userIds = [...unsent];
     unsent.clear();
     if (userIds.length === 0) return;
-    await notify(database.db, {payloads: payloadsOf(userIds)}).catch((error: unknown) => {
+    await notify(database.db, payloadsOf(userIds)).catch((error: unknown) => {
       log.warn({error}, 'Held polls could not be woken');
       sendLater(userIds, retryMs);
     });

@@ -1,4 +1,4 @@
-import {blankable, idField, line} from '@covid-health/domain';
+import {idField} from '@covid-health/domain';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -19,7 +19,6 @@ export type Api = FastifyInstance<
 
 export const idParams = z.object({id: idField});
 export const noContent = z.undefined().describe('No content');
-export const retryHeaders = z.object({'idempotency-key': blankable(line(255))});
 
 export function itemsOf<Item extends z.ZodType>(
   item: Item,

@@ -1,6 +1,6 @@
 import {stringify} from 'csv-stringify/sync';
 
-import type {DueTest} from '../models/requests/dueTests';
+import type {DueTest} from '../services/readDueTests';
 
 const columns: Record<string, (test: DueTest) => string | number | null> = {
   Reference: test => test.ref,

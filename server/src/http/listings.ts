@@ -1,10 +1,11 @@
 import {districtFilter, flagField} from '@covid-health/domain';
 import type {FastifyReply, FastifyRequest} from 'fastify';
+import * as z from 'zod';
 
-import {admit} from './access';
-import {digestOf} from '../models/digest';
-import type {Listing, ListView} from '../models/lists';
-import type {Store} from '../models/store';
+import {authenticate} from './auth';
+import {digestOf} from '../digest';
+import type {Listing, ListView} from '../services/listings';
+import type {Store} from '../store';
 
 export const listQuery = districtFilter.extend({all: flagField});
 
@@ -13,17 +14,23 @@ export async function viewOf(
   request: FastifyRequest,
   {all, districtId}: {all?: boolean | null; districtId?: string | null},
 ): Promise<ListView> {
-  return {districtId, staff: all ? await admit(store, request, 'staff') : null};
+  return {districtId, staff: all ? await authenticate(store, request, 'staff') : null};
+}
+
+/** Changes when an upgrade changes a record's fields, so that phones fetch what they hold again. */
+export function shapeTagOf(record: z.ZodType): string {
+  return digestOf(JSON.stringify(z.toJSONSchema(record))).slice(0, 8);
 }
 
 /** Answers 304, without loading the list, to a caller who already has this revision of it. */
 export async function sendListing(
   reply: FastifyReply,
   {revision, load}: Listing<unknown>,
-  staff: ListView['staff'],
+  {staff, shapeTag}: {staff: ListView['staff']; shapeTag: string},
 ): Promise<FastifyReply> {
   const {url, headers} = reply.request;
-  const tag = `"${digestOf([revision, url, staff?.role, staff?.officerDistrictId].join())}"`;
+  const view = [url, staff?.role, staff?.officerDistrictId];
+  const tag = `"${digestOf([revision, shapeTag, ...view].join())}"`;
   reply.header('etag', `W/${tag}`);
   if (!staff) reply.header('cache-control', 'no-cache');
   if (headers['if-none-match']?.includes(tag)) return reply.code(304).send();

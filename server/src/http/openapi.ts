@@ -4,11 +4,10 @@ import type {FastifyInstance, FastifySchema, RouteOptions} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
-import type {Access} from './access';
+import type {Access} from './auth';
 
 const whoMayCall: Record<Access, string> = {
   anyone: 'Needs no token.',
-  token: 'For anyone who is signed in.',
   signedIn: 'For anyone who is signed in. A request is open only to its owner and its staff.',
   staff: "For the district's officers and the administrator.",
   admin: 'For the administrator.',

@@ -3,7 +3,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 import {STATUS_CODES} from 'node:http';
 import type {Logger} from 'pino';
 
-import {isMissingReference, isOutage} from '../db/failures';
+import {isMissingReference, isOutage} from '../db/errors';
 import {HttpError, invalidAt} from '../httpError';
 
 function toHttpError(error: unknown): HttpError {

@@ -18,10 +18,6 @@ const checkPart: FastifySchemaCompiler<unknown> =
     return {value: httpPart === 'headers' ? Object.assign(sent as object, data) : data};
   };
 
-/** For a route whose model takes a `Form`. Its body's schema then serves only the reference. */
-export const leaveBodyToModel: FastifySchemaCompiler<unknown> = part =>
-  part.httpPart === 'body' ? (sent: unknown) => ({value: sent ?? {}}) : checkPart(part);
-
 /** A reply holds its schema's fields and no others, without the cost of parsing it. */
 function writerFor(schema: z.ZodType): (reply: unknown) => string {
   // This dialect marks a value nullable; the others offer a choice, which is slow to write.

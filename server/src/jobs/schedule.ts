@@ -1,10 +1,10 @@
 import {minuteMs} from '@covid-health/domain';
 import {setTimeout as sleep} from 'node:timers/promises';
 
-import {sendDueAlerts} from './smsAlerts';
 import type {Context} from '../context';
-import {makeAllClockMoves} from '../models/requests/clockMoves';
-import {forgetExpiredSignIns} from '../models/signIn';
+import {applyAllTimedTransitions} from '../services/applyTimedTransitions';
+import {sendDueAlerts} from '../services/sendDueAlerts';
+import {forgetExpiredSignIns} from '../services/signIn';
 
 interface Job {
   name: string;
@@ -15,7 +15,7 @@ interface Job {
 /** Every server runs them all. The database's locks see that each thing is done once. */
 const jobs: Job[] = [
   {name: 'SMS alerts', everyMs: 1000, run: sendDueAlerts},
-  {name: 'clock moves', everyMs: 5000, run: ({store}) => makeAllClockMoves(store)},
+  {name: 'timed transitions', everyMs: 5000, run: ({store}) => applyAllTimedTransitions(store)},
   {name: 'expired sign-ins', everyMs: 10 * minuteMs, run: ({store}) => forgetExpiredSignIns(store)},
   {name: 'database upkeep', everyMs: 10 * minuteMs, run: ({store}) => store.maintain?.()},
 ];

@@ -1,56 +1,34 @@
-import {contactInput, type Contact} from '@covid-health/domain';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, type SQL} from 'drizzle-orm';
 
-import {districtFaults, inActiveDistrict} from './districts';
-import {accept} from './forms';
-import {
-  deleteRow,
-  lastPlace,
-  listingOf,
-  reviseList,
-  unlessAdministrator,
-  updateRow,
-  type KeptList,
-} from './lists';
-import {contacts} from '../db/schema/reference';
-import {onlyRow} from '../db/statements';
+import {inActiveDistrict} from './districts';
+import type {Db} from '../db/database';
+import {lastPlace, recordQueries} from '../db/records';
+import {contacts} from '../db/schema/content';
 
-const contactChange = contactInput.partial();
+export type ContactRow = typeof contacts.$inferSelect;
 
-export const contactList: KeptList<Contact> = {
-  list: ({db}, view) => {
-    const isShown = and(
-      unlessAdministrator(view, inActiveDistrict(contacts.districtId)),
-      view.districtId ? eq(contacts.districtId, view.districtId) : undefined,
-    );
-    return listingOf(db, ['contacts', 'districts'], () =>
-      db
-        .select()
-        .from(contacts)
-        .where(isShown)
-        .orderBy(contacts.order, contacts.label, contacts.id),
-    );
-  },
+export const {
+  find: findContact,
+  insert: insertContact,
+  update: updateContact,
+  remove: deleteContact,
+} = recordQueries(contacts);
 
-  create: (store, form) =>
-    reviseList(store, 'contacts', async tx => {
-      const input = accept(contactInput, form, await districtFaults(tx, form));
-      const order = input.order ?? lastPlace(contacts, eq(contacts.districtId, input.districtId));
-      return onlyRow(
-        await tx
-          .insert(contacts)
-          .values({...input, order})
-          .returning(),
-      );
-    }),
+export function afterLastContactOf(districtId: string): SQL {
+  return lastPlace(contacts, eq(contacts.districtId, districtId));
+}
 
-  change: (store, id, form) =>
-    reviseList(store, 'contacts', async tx => {
-      const change = accept(contactChange, form, await districtFaults(tx, form));
-      return updateRow(tx, contacts, id, {...change, order: change.order ?? undefined});
-    }),
-
-  remove: async (store, id) => {
-    await reviseList(store, 'contacts', tx => deleteRow(tx, contacts, id));
-  },
-};
+export function listContacts(
+  db: Db,
+  {withHidden, districtId}: {withHidden: boolean; districtId?: string | null},
+): Promise<ContactRow[]> {
+  const isShown = and(
+    withHidden ? undefined : inActiveDistrict(contacts.districtId),
+    districtId ? eq(contacts.districtId, districtId) : undefined,
+  );
+  return db
+    .select()
+    .from(contacts)
+    .where(isShown)
+    .orderBy(contacts.order, contacts.label, contacts.id);
+}

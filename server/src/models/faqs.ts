@@ -1,43 +1,26 @@
-import {faqInput, type Faq} from '@covid-health/domain';
-import {eq} from 'drizzle-orm';
+import {eq, type SQL} from 'drizzle-orm';
 
-import {accept} from './forms';
-import {
-  deleteRow,
-  lastPlace,
-  listingOf,
-  reviseList,
-  unlessAdministrator,
-  updateRow,
-  type KeptList,
-} from './lists';
-import {faqs} from '../db/schema/reference';
-import {onlyRow} from '../db/statements';
+import type {Db} from '../db/database';
+import {lastPlace, recordQueries} from '../db/records';
+import {faqs} from '../db/schema/content';
 
-const faqChange = faqInput.partial();
+export type FaqRow = typeof faqs.$inferSelect;
 
-export const faqList: KeptList<Faq> = {
-  list: ({db}, view) => {
-    const isShown = unlessAdministrator(view, eq(faqs.published, true));
-    return listingOf(db, ['faqs'], () =>
-      db.select().from(faqs).where(isShown).orderBy(faqs.order, faqs.question, faqs.id),
-    );
-  },
+export const {
+  find: findFaq,
+  insert: insertFaq,
+  update: updateFaq,
+  remove: deleteFaq,
+} = recordQueries(faqs);
 
-  create: (store, form) =>
-    reviseList(store, 'faqs', async tx => {
-      const input = accept(faqInput, form);
-      const faq = {...input, order: input.order ?? lastPlace(faqs)};
-      return onlyRow(await tx.insert(faqs).values(faq).returning());
-    }),
+export function afterLastFaq(): SQL {
+  return lastPlace(faqs);
+}
 
-  change: (store, id, form) =>
-    reviseList(store, 'faqs', tx => {
-      const change = accept(faqChange, form);
-      return updateRow(tx, faqs, id, {...change, order: change.order ?? undefined});
-    }),
-
-  remove: async (store, id) => {
-    await reviseList(store, 'faqs', tx => deleteRow(tx, faqs, id));
-  },
-};
+export function listFaqs(db: Db, {withHidden}: {withHidden: boolean}): Promise<FaqRow[]> {
+  return db
+    .select()
+    .from(faqs)
+    .where(withHidden ? undefined : eq(faqs.published, true))
+    .orderBy(faqs.order, faqs.question, faqs.id);
+}

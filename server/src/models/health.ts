@@ -1,7 +1,7 @@
 import {sql} from 'drizzle-orm';
 
-import type {Store} from './store';
+import type {Db} from '../db/database';
 
-export async function checkDatabase({db}: Store): Promise<void> {
+export async function pingDatabase(db: Db): Promise<void> {
   await db.execute(sql`select 1`);
 }

@@ -1,43 +1,67 @@
-import {accountChangeInput, type Actor, type User} from '@covid-health/domain';
-import {and, eq, ne} from 'drizzle-orm';
+import {and, eq, ne, sql} from 'drizzle-orm';
 
-import {findDistrict} from './districts';
-import {accept, faultIf, soundId, type Form} from './forms';
-import {reviseList, updateRow} from './lists';
-import type {Store} from './store';
+import type {Db} from '../db/database';
+import {recordQueries} from '../db/records';
+import {updateRows} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {onlyRow} from '../db/statements';
 
+export type UserRow = typeof users.$inferSelect;
+
+/** What the rules on requests need of their owner. */
+export const accountColumns = {
+  id: users.id,
+  role: users.role,
+  name: users.name,
+  version: users.version,
+  tally: users.tally,
+};
+export type Account = Pick<UserRow, keyof typeof accountColumns>;
+
 export const asCitizen = {role: 'citizen', officerDistrictId: null} as const;
 
-export async function readUser({db}: Store, {id}: Actor): Promise<User> {
-  return onlyRow(await db.select().from(users).where(eq(users.id, id)));
+export const {find: findUser, update: updateUser} = recordQueries(users);
+
+export async function findUserByMobile(db: Db, mobile: string): Promise<UserRow | undefined> {
+  return (await db.select().from(users).where(eq(users.mobile, mobile)))[0];
 }
 
-export async function changeAccount(store: Store, caller: Actor, form: Form): Promise<User> {
-  const user = await readUser(store, caller);
-  const homeId = soundId(form, 'homeDistrictId');
-  const isMoving = homeId && homeId !== user.homeDistrictId;
-  const isUnavailable = isMoving && !(await findDistrict(store.db, homeId))?.active;
-  const change = accept(
-    accountChangeInput,
-    form,
-    faultIf(isUnavailable, 'homeDistrictId', 'district_unavailable'),
-  );
-  return updateRow(store.db, users, user.id, change);
-}
-
-/** An earlier administrator becomes a citizen, which is also the way back in after a lost phone. */
-export async function appointAdministrator(store: Store, mobile: string): Promise<void> {
-  const asAdministrator = {role: 'admin', officerDistrictId: null} as const;
-  await reviseList(store, 'staff', async tx => {
-    await tx
-      .update(users)
-      .set(asCitizen)
-      .where(and(eq(users.role, 'admin'), ne(users.mobile, mobile)));
+/** Makes the mobile's account if it has none. */
+export async function upsertUser(
+  tx: Db,
+  {mobile, createdAt}: Pick<UserRow, 'mobile' | 'createdAt'>,
+  change: Partial<UserRow> = {},
+): Promise<UserRow> {
+  return onlyRow(
     await tx
       .insert(users)
-      .values({mobile, createdAt: store.clock.now().iso, ...asAdministrator})
-      .onConflictDoUpdate({target: users.mobile, set: asAdministrator});
-  });
+      .values({mobile, createdAt, ...change})
+      // Setting a column to itself has the row returned when nothing else is changed.
+      .onConflictDoUpdate({target: users.mobile, set: {role: sql`${users.role}`, ...change}})
+      .returning(),
+  );
+}
+
+export function listOfficers(db: Db, districtId?: string | null): Promise<UserRow[]> {
+  const inDistrict = districtId ? eq(users.officerDistrictId, districtId) : undefined;
+  return db
+    .select()
+    .from(users)
+    .where(and(eq(users.role, 'officer'), inDistrict))
+    .orderBy(users.mobile);
+}
+
+export async function demoteOtherAdministrators(tx: Db, mobile: string): Promise<void> {
+  await tx
+    .update(users)
+    .set(asCitizen)
+    .where(and(eq(users.role, 'admin'), ne(users.mobile, mobile)));
+}
+
+export function saveAccounts(tx: Db, accounts: Omit<Account, 'role' | 'name'>[]): Promise<void> {
+  return updateRows(
+    tx,
+    users,
+    accounts.map(({id, version, tally}) => ({id, version, tally})),
+  );
 }

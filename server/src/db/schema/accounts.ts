@@ -1,9 +1,15 @@
-import type {DailyTally, Gender, Role, SignInHistory} from '@covid-health/domain';
+import {
+  roles,
+  type DailyTally,
+  type Gender,
+  type Role,
+  type SignInHistory,
+} from '@covid-health/domain';
 import {sql} from 'drizzle-orm';
-import {boolean, index, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {boolean, check, index, integer, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {districts} from './districts';
-import {instant, keyText} from '../columns';
+import {instant, isOneOf, keyText} from '../columns';
 
 export const users = pgTable(
   'users',
@@ -28,6 +34,8 @@ export const users = pgTable(
     index()
       .on(table.role)
       .where(sql`role <> 'citizen'`),
+    check('users_role', isOneOf(table.role, roles)),
+    check('users_version', sql`version >= 0`),
   ],
 );
 

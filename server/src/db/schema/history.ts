@@ -1,6 +1,7 @@
 import type {Push, RequestKind, Role, Status, TimelineEntry} from '@covid-health/domain';
-import {isNotNull} from 'drizzle-orm';
+import {isNotNull, sql} from 'drizzle-orm';
 import {
+  check,
   date,
   index,
   integer,
@@ -11,6 +12,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import {users} from './accounts';
+import {registrations} from './requests';
 import {instant, keyText} from '../columns';
 
 const happening = {
@@ -22,7 +25,7 @@ const happening = {
   at: instant().notNull(),
 };
 
-/** Every request's timeline: its submission, its moves and its replies. */
+/** Every request's timeline: its submission, its transitions and its replies. */
 export const statusEvents = pgTable(
   'status_events',
   {
@@ -31,7 +34,7 @@ export const statusEvents = pgTable(
     version: integer().notNull(),
     kind: text().$type<TimelineEntry['kind']>().notNull(),
     note: text(),
-    byUserId: uuid(),
+    byUserId: uuid().references(() => users.id),
     byRole: text().$type<Role>(),
     idempotencyKey: keyText(),
     bodyDigest: text(),
@@ -47,7 +50,9 @@ export const pushes = pgTable(
   {
     ...happening,
     id: uuid().notNull(),
-    userId: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     accountVersion: integer().notNull(),
     kind: text().$type<Push['kind']>().notNull(),
     ref: text().notNull(),
@@ -59,11 +64,19 @@ export const pushes = pgTable(
 export const smsAlerts = pgTable(
   'sms_alerts',
   {
-    registrationId: uuid().primaryKey(),
-    userId: uuid().notNull(),
+    registrationId: uuid()
+      .primaryKey()
+      .references(() => registrations.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
     accountVersion: integer().notNull(),
     dueAt: instant().notNull(),
     tries: integer().notNull(),
   },
-  table => [index().on(table.dueAt), index().on(table.userId)],
+  table => [
+    index().on(table.dueAt),
+    index().on(table.userId),
+    check('sms_alerts_tries', sql`tries >= 0`),
+  ],
 );

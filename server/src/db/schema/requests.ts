@@ -1,8 +1,16 @@
-import type {Status} from '@covid-health/domain';
-import {isNotNull} from 'drizzle-orm';
+import {
+  statuses,
+  type Declaration,
+  type Registration,
+  type RequestKind,
+  type Status,
+  type Ticket,
+} from '@covid-health/domain';
+import {isNotNull, sql} from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  check,
   date,
   index,
   integer,
@@ -10,14 +18,16 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type CheckBuilder,
   type ExtraConfigColumn,
   type IndexBuilder,
 } from 'drizzle-orm/pg-core';
 
 import {users} from './accounts';
+import {images} from './content';
 import {districts} from './districts';
-import {facilities} from './reference';
-import {instant, keyText} from '../columns';
+import {facilities} from './facilities';
+import {instant, isOneOf, keyText} from '../columns';
 
 const requestColumns = {
   id: uuid().primaryKey(),
@@ -27,15 +37,19 @@ const requestColumns = {
   userId: uuid()
     .notNull()
     .references(() => users.id),
-  status: keyText().$type<Status>().notNull(),
+  /** For a test, its centre's, which never changes. */
+  districtId: uuid()
+    .notNull()
+    .references(() => districts.id),
   version: integer().notNull(),
   nameKey: keyText().notNull(),
   createdAt: instant().notNull(),
   createdOn: date().notNull(),
+  /** When the clock will give the request its next status. */
   clockMoveAt: instant(),
 };
 
-type Indexed = Record<keyof typeof requestColumns | 'districtId', ExtraConfigColumn>;
+type Indexed = Record<keyof typeof requestColumns | 'status', ExtraConfigColumn>;
 
 /**
  * A queue page reads each status in order of arrival from one of these and stops at its limit, and
@@ -64,20 +78,26 @@ function clockIndexes(name: string, {userId, clockMoveAt}: Indexed): IndexBuilde
   ];
 }
 
+function requestChecks(kind: RequestKind, {status}: Indexed): CheckBuilder[] {
+  return [
+    check(`${kind}s_status`, isOneOf(status, statuses[kind])),
+    check(`${kind}s_version`, sql`version > 0`),
+  ];
+}
+
 export const registrations = pgTable(
   'test_registrations',
   {
     ...requestColumns,
-    /** The centre's, which never changes. */
-    districtId: uuid().notNull(),
+    status: keyText().$type<Status<'test'>>().notNull(),
     facilityId: uuid()
       .notNull()
       .references(() => facilities.id),
     personName: text().notNull(),
     age: integer().notNull(),
-    gender: text().notNull(),
-    relation: text().notNull(),
-    symptoms: text().array().notNull(),
+    gender: text().$type<Registration['gender']>().notNull(),
+    relation: text().$type<Registration['relation']>().notNull(),
+    symptoms: text().array().$type<Registration['symptoms']>().notNull(),
     onsetDate: date(),
     contactWithPositive: boolean().notNull(),
     preferredDate: date().notNull(),
@@ -86,6 +106,7 @@ export const registrations = pgTable(
   table => {
     const {facilityId, districtId, status, arrival, nameKey, preferredDate, slotDate} = table;
     return [
+      ...requestChecks('test', table),
       ...queueIndexes('tests', table, preferredDate, slotDate),
       index('tests_by_centre').on(facilityId, status, arrival, nameKey, preferredDate, slotDate),
       index('tests_by_preferred_date').on(status, preferredDate, arrival, districtId),
@@ -94,15 +115,11 @@ export const registrations = pgTable(
   },
 );
 
-const chosenDistrict = uuid()
-  .notNull()
-  .references(() => districts.id);
-
 export const declarations = pgTable(
   'declarations',
   {
     ...requestColumns,
-    districtId: chosenDistrict,
+    status: keyText().$type<Status<'declaration'>>().notNull(),
     patientName: text().notNull(),
     age: integer().notNull(),
     labRef: text().notNull(),
@@ -111,28 +128,41 @@ export const declarations = pgTable(
     caregiverName: text().notNull(),
     caregiverMobile: text().notNull(),
     separateRoom: boolean().notNull(),
-    comorbidities: text().array().notNull(),
+    comorbidities: text().array().$type<Declaration['comorbidities']>().notNull(),
     consent: boolean().notNull(),
     endDate: date().notNull(),
     needsReview: boolean().notNull(),
   },
-  table => [...queueIndexes('declarations', table), ...clockIndexes('declarations', table)],
+  table => [
+    ...requestChecks('declaration', table),
+    ...queueIndexes('declarations', table),
+    ...clockIndexes('declarations', table),
+  ],
 );
 
 export const tickets = pgTable(
   'tickets',
   {
     ...requestColumns,
-    districtId: chosenDistrict,
+    status: keyText().$type<Status<'ticket'>>().notNull(),
     facilityId: uuid().references(() => facilities.id),
-    kind: text().notNull(),
-    category: text().notNull(),
+    kind: text().$type<Ticket['kind']>().notNull(),
+    category: text().$type<Ticket['category']>().notNull(),
     text: text().notNull(),
-    photoKey: uuid(),
+    photoKey: uuid().references(() => images.key),
   },
   table => [
+    ...requestChecks('ticket', table),
+    index('tickets_by_photo').on(table.photoKey).where(isNotNull(table.photoKey)),
     ...queueIndexes('tickets', table),
     ...clockIndexes('tickets', table),
     index('tickets_by_facility').on(table.facilityId, table.status, table.arrival),
   ],
 );
+
+export const requestTables = {test: registrations, declaration: declarations, ticket: tickets};
+
+type RequestTable<Kind extends RequestKind> = (typeof requestTables)[Kind];
+export type RequestRow<Kind extends RequestKind = RequestKind> = RequestTable<Kind>['$inferSelect'];
+export type NewRequestRow<Kind extends RequestKind = RequestKind> =
+  RequestTable<Kind>['$inferInsert'];

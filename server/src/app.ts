@@ -1,0 +1,49 @@
+import compress from '@fastify/compress';
+import Fastify, {type FastifyInstance} from 'fastify';
+
+import type {Context} from './context';
+import {controllers} from './controllers';
+import type {Api} from './http/api';
+import {guardRoutes} from './http/auth';
+import {setHeaders} from './http/headers';
+import {documentRoutes} from './http/openapi';
+import {problemSender} from './http/problems';
+import {applySchemas} from './http/schemas';
+import {webApp} from './http/webApp';
+import {HttpError} from './httpError';
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const sendProblem = problemSender(context.log);
+  // Fastify's own log stays off: its lines hold addresses, and so searches.
+  const app = Fastify({
+    bodyLimit: 256 * 1024,
+    requestTimeout: 120_000,
+    trustProxy: context.settings.trustedProxies ?? false,
+    return503OnClosing: false,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  app.setNotFoundHandler(() => {
+    throw new HttpError('not_found');
+  });
+  applySchemas(app);
+  setHeaders(app, context);
+  await documentRoutes(app);
+
+  await app.register(async (api: Api) => {
+    guardRoutes(api, context.store);
+    await api.register(compress, {
+      globalDecompression: false,
+      encodings: ['br', 'gzip'],
+      // Up to this size, setting up a stream costs more than compressing does.
+      syncThreshold: 32 * 1024,
+    });
+    for (const addRoutes of controllers) {
+      await api.register(async (scope: Api) => addRoutes(scope, context));
+    }
+  });
+  await app.register(webApp, {prefix: '/app', folder: context.settings.webFolder});
+  app.get('/', (_request, reply) => reply.redirect('/app/'));
+  await app.ready();
+  return app;
+}

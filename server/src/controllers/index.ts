@@ -1,0 +1,29 @@
+import {accountRoutes} from './account';
+import {declarationRoutes} from './declarations';
+import {facilityRoutes} from './facilities';
+import {myRequestRoutes} from './myRequests';
+import {pictureRoutes} from './pictures';
+import {queueRoutes} from './queues';
+import {registrationRoutes} from './registrations';
+import {requestRoutes} from './requests';
+import {resourceRoutes} from './resources';
+import {serviceRoutes} from './service';
+import {signInRoutes} from './signIn';
+import {ticketRoutes} from './tickets';
+import type {Context} from '../context';
+import type {Api} from '../http/api';
+
+export const controllers: ((api: Api, context: Context) => void | Promise<void>)[] = [
+  serviceRoutes,
+  signInRoutes,
+  accountRoutes,
+  registrationRoutes,
+  declarationRoutes,
+  ticketRoutes,
+  requestRoutes,
+  queueRoutes,
+  myRequestRoutes,
+  facilityRoutes,
+  resourceRoutes,
+  pictureRoutes,
+];

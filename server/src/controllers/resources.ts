@@ -1,0 +1,111 @@
+import {
+  articleInput,
+  articleSchema,
+  contactInput,
+  contactSchema,
+  districtInput,
+  districtSchema,
+  faqInput,
+  faqSchema,
+  officerInput,
+  userSchema,
+  type Form,
+} from '@covid-health/domain';
+import type * as z from 'zod';
+
+import type {Context} from '../context';
+import {idParams, itemsOf, noContent, type Api} from '../http/api';
+import {formOf} from '../http/forms';
+import {listQuery, sendListing, shapeTagOf, viewOf} from '../http/listings';
+import {articleResource} from '../services/resources/articles';
+import {contactResource} from '../services/resources/contacts';
+import {districtResource} from '../services/resources/districts';
+import {faqResource} from '../services/resources/faqs';
+import {officerResource} from '../services/resources/officers';
+import type {Resource} from '../services/resources/resource';
+import type {Store} from '../store';
+
+interface Routes<Input> {
+  input: z.ZodObject & z.ZodType<Input>;
+  record: z.ZodType;
+  readers?: 'admin';
+}
+
+function addRoutes<Input>(
+  api: Api,
+  store: Store,
+  [name, resource]: [string, Resource<unknown, Input>],
+  {input, record, readers}: Routes<Input>,
+): void {
+  const adminForm = {config: {access: 'admin'}, attachValidation: true} as const;
+  const shapeTag = shapeTagOf(record);
+  const body: z.ZodObject = input;
+
+  api.get(
+    `/${name}`,
+    {
+      config: {access: readers ?? 'anyone'},
+      schema: {summary: `The ${name}`, querystring: listQuery, response: {200: itemsOf(record)}},
+    },
+    async (request, reply) => {
+      const view = await viewOf(store, request, request.query);
+      const staff = readers ? request.caller : view.staff;
+      return sendListing(reply, await resource.list(store, view), {staff, shapeTag});
+    },
+  );
+
+  api.post(
+    `/${name}`,
+    {...adminForm, schema: {summary: `Add to the ${name}`, body, response: {201: record}}},
+    async (request, reply) =>
+      reply.code(201).send(await resource.create(store, formOf(request) as Form<Input>)),
+  );
+
+  api.patch(
+    `/${name}/:id`,
+    {
+      ...adminForm,
+      schema: {
+        summary: `Change one of the ${name}`,
+        params: idParams,
+        body: body.partial(),
+        response: {200: record},
+      },
+    },
+    request => resource.update(store, request.params.id, formOf(request) as Form<Input>),
+  );
+
+  api.delete(
+    `/${name}/:id`,
+    {
+      config: {access: 'admin'},
+      schema: {summary: `Remove one of the ${name}`, params: idParams, response: {204: noContent}},
+    },
+    async ({params}, reply) => {
+      await resource.remove(store, params.id);
+      return reply.code(204).send();
+    },
+  );
+}
+
+/** The lists that the administrator keeps, which all work alike. */
+export function resourceRoutes(api: Api, {store}: Context): void {
+  addRoutes(api, store, ['districts', districtResource], {
+    input: districtInput,
+    record: districtSchema,
+  });
+  addRoutes(api, store, ['contacts', contactResource], {
+    input: contactInput,
+    record: contactSchema,
+  });
+  addRoutes(api, store, ['faqs', faqResource], {input: faqInput, record: faqSchema});
+  addRoutes(api, store, ['articles', articleResource], {
+    input: articleInput,
+    record: articleSchema,
+  });
+  addRoutes(api, store, ['officers', officerResource], {
+    input: officerInput,
+    record: userSchema,
+    readers: 'admin',
+  });
+}

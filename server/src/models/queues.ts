@@ -1,0 +1,84 @@
+import {
+  dueDayFields,
+  type Day,
+  type QueueFilters,
+  type RequestKind,
+  type Search,
+  type Status,
+} from '@covid-health/domain';
+import {and, count, eq, gt, like, lt, sql, type SQL} from 'drizzle-orm';
+
+import {ofKind, type RequestWithMobile} from './requests';
+import type {Db} from '../db/database';
+import {users} from '../db/schema/accounts';
+import {registrations, requestTables} from '../db/schema/requests';
+import {onlyRow} from '../db/statements';
+
+export interface QueueMatch extends Omit<QueueFilters, 'q'> {
+  kind: RequestKind;
+  today: Day;
+  /** Null for a search that nothing can match. */
+  search?: Search | null;
+}
+
+function matchesSearch(kind: RequestKind, search: Search | null): SQL {
+  const table = requestTables[kind];
+  if (!search) return sql`false`;
+  if (search.by === 'ref') return eq(table.ref, search.value);
+  if (search.by === 'mobile') {
+    return sql`${table.userId} = (select id from ${users} where mobile = ${search.value})`;
+  }
+  // A reading key has only letters, marks and digits, so it holds no wildcard.
+  return like(table.nameKey, `${search.value}%`);
+}
+
+function isOverdue(status: Status, today: Day): SQL {
+  const dueDay = dueDayFields[status];
+  return dueDay ? lt(registrations[dueDay], today) : sql`false`;
+}
+
+function matches(match: QueueMatch, status: Status): SQL | undefined {
+  const {kind, today, search, overdue, districtId, facilityId, preferredDate, slotDate} = match;
+  const equalities = Object.entries({status, districtId, facilityId, preferredDate, slotDate}).map(
+    ([column, value]) => (value ? sql`${sql.identifier(column)} = ${value}` : undefined),
+  );
+  return and(
+    ...equalities,
+    overdue ? isOverdue(status, today) : undefined,
+    search === undefined ? undefined : matchesSearch(kind, search),
+  );
+}
+
+/**
+ * Oldest first. Each status is searched apart, in an index's own order and without visiting the
+ * table. Only the rows that make the page are then read.
+ */
+export async function listQueue<Kind extends RequestKind>(
+  db: Db,
+  match: QueueMatch & {kind: Kind},
+  page: {statuses: readonly Status[]; afterArrival: number; limit: number},
+): Promise<RequestWithMobile<Kind>[]> {
+  const table = requestTables[match.kind as RequestKind];
+  const perStatus = page.statuses.map(status =>
+    db
+      .select({status: table.status, arrival: table.arrival})
+      .from(table)
+      .where(and(matches(match, status), gt(table.arrival, page.afterArrival)))
+      .orderBy(table.arrival)
+      .limit(page.limit),
+  );
+  const chosen = sql`select * from (${sql.join(perStatus, sql` union all `)}) merged
+    order by arrival limit ${page.limit}`;
+  const rows = await db
+    .select({request: table, mobile: users.mobile})
+    .from(table)
+    .innerJoin(users, eq(users.id, table.userId))
+    .where(sql`(${table.status}, ${table.arrival}) in (${chosen})`)
+    .orderBy(table.arrival);
+  return rows.map(({request, mobile}) => Object.assign(ofKind<Kind>(request), {mobile}));
+}
+
+export async function countQueue(db: Db, match: QueueMatch, status: Status): Promise<number> {
+  const table = requestTables[match.kind];
+  return onlyRow(await db.select({count: count()}).from(table).where(matches(match, status))).count;
+}

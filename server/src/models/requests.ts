@@ -1,0 +1,144 @@
+// Tests, declarations and tickets have a table each, with the same columns for what they share.
+import {requestKinds, type RequestKind} from '@covid-health/domain';
+import {and, desc, eq, inArray, lte, sql} from 'drizzle-orm';
+
+import {accountColumns, type Account} from './users';
+import {batchedLookup} from '../db/batches';
+import type {Db} from '../db/database';
+import {updateRows, type TableWithId} from '../db/rows';
+import {users} from '../db/schema/accounts';
+import {requestTables, type RequestRow} from '../db/schema/requests';
+import {anyOf, placeholder, prepared} from '../db/statements';
+
+export type {RequestRow};
+export type RequestUpdate<Kind extends RequestKind> = Partial<RequestRow<Kind>> & {id: string};
+export type RequestWithMobile<Kind extends RequestKind> = RequestRow<Kind> & {mobile: string};
+
+export function forEachKind<Value>(make: (kind: RequestKind) => Value): Record<RequestKind, Value> {
+  const entries = requestKinds.map(kind => [kind, make(kind)]);
+  return Object.fromEntries(entries) as Record<RequestKind, Value>;
+}
+
+/** Drizzle cannot tell from a kind that is a type parameter which table it read. */
+export function ofKind<Kind extends RequestKind>(row: object): RequestRow<Kind> {
+  return row as RequestRow<Kind>;
+}
+
+const queries = forEachKind(kind => {
+  const table = requestTables[kind];
+  const isChosen = anyOf(table.id, placeholder('ids'));
+  return {
+    withMobiles: prepared(`read_${kind}s_with_mobiles`, db =>
+      db
+        .select({request: table, mobile: users.mobile})
+        .from(table)
+        .innerJoin(users, eq(users.id, table.userId))
+        .where(isChosen)
+        .orderBy(table.arrival),
+    ),
+    byId: prepared(`read_${kind}s`, db =>
+      db.select().from(table).where(isChosen).orderBy(table.arrival),
+    ),
+    // One fixed order, so that two bulk changes never deadlock.
+    lockOwners: prepared(`lock_${kind}_owners`, db =>
+      db
+        .select(accountColumns)
+        .from(users)
+        .where(inArray(users.id, db.select({id: table.userId}).from(table).where(isChosen)))
+        .orderBy(users.id)
+        .for('no key update'),
+    ),
+    byOwner: batchedLookup(
+      prepared(`read_${kind}s_of_owners`, db =>
+        db
+          .select()
+          .from(table)
+          .where(anyOf(table.userId, placeholder('keys')))
+          .orderBy(desc(table.arrival)),
+      ),
+      ({userId}) => userId,
+    ),
+  };
+});
+
+/** Oldest first. */
+export async function findRequests<Kind extends RequestKind>(
+  db: Db,
+  kind: Kind,
+  ids: string[],
+): Promise<RequestWithMobile<Kind>[]> {
+  const rows = await queries[kind].withMobiles(db, {ids});
+  return rows.map(({request, mobile}) => Object.assign(ofKind<Kind>(request), {mobile}));
+}
+
+/** Newest first. */
+export async function listRequestsOf<Kind extends RequestKind>(
+  db: Db,
+  kind: Kind,
+  ownerId: string,
+): Promise<RequestRow<Kind>[]> {
+  return (await queries[kind].byOwner(db, ownerId)).map(ofKind<Kind>);
+}
+
+/** A request changes only under its owner's lock, so these stay as read until `tx` ends. */
+export async function lockRequests<Kind extends RequestKind>(
+  tx: Db,
+  kind: Kind,
+  ids: string[],
+): Promise<{requests: RequestRow<Kind>[]; owners: Account[]}> {
+  const owners = await queries[kind].lockOwners(tx, {ids});
+  return {owners, requests: (await queries[kind].byId(tx, {ids})).map(ofKind<Kind>)};
+}
+
+export function updateRequests<Kind extends RequestKind>(
+  tx: Db,
+  kind: Kind,
+  updates: RequestUpdate<Kind>[],
+): Promise<void> {
+  return updateRows<TableWithId>(tx, requestTables[kind], updates);
+}
+
+export interface RequestScope {
+  id?: string;
+  userId?: string;
+  districtId?: string | null;
+}
+
+/** The longest overdue first. */
+export async function findTimedOutIds(
+  db: Db,
+  kind: RequestKind,
+  {id, userId, districtId}: RequestScope,
+  {now, limit}: {now: string; limit: number},
+): Promise<string[]> {
+  const table = requestTables[kind];
+  const rows = await db
+    .select({id: table.id})
+    .from(table)
+    .where(
+      and(
+        lte(table.clockMoveAt, now),
+        id ? eq(table.id, id) : undefined,
+        userId ? eq(table.userId, userId) : undefined,
+        districtId ? eq(table.districtId, districtId) : undefined,
+      ),
+    )
+    .orderBy(table.clockMoveAt)
+    .limit(limit);
+  return rows.map(row => row.id);
+}
+
+/** When the clock is due to change each of an account's declarations and tickets. */
+export const listTimersOf = batchedLookup(
+  prepared('read_timers', db => {
+    const timersIn = (kind: RequestKind) => {
+      const {userId, clockMoveAt} = requestTables[kind];
+      return db
+        .select({userId, dueAt: clockMoveAt})
+        .from(requestTables[kind])
+        .where(and(anyOf(userId, placeholder('keys')), sql`${clockMoveAt} is not null`));
+    };
+    return timersIn('declaration').unionAll(timersIn('ticket'));
+  }),
+  ({userId}) => userId,
+);

@@ -1,0 +1,51 @@
+import {nextStatuses, type RequestKind} from '@covid-health/domain';
+
+import {withLockedRequests, type RequestChange} from './changeRequests';
+import {
+  findTimedOutIds,
+  listTimersOf,
+  type RequestRow,
+  type RequestScope,
+} from '../models/requests';
+import type {Store} from '../store';
+
+const timedKinds: readonly RequestKind[] = ['declaration', 'ticket'];
+const batchSize = 500;
+
+function dueTransition(
+  kind: RequestKind,
+  request: RequestRow,
+  now: string,
+): RequestChange<RequestKind>[] {
+  const {status: from, clockMoveAt: at} = request;
+  const [to] = nextStatuses(kind, from, ['clock']);
+  // Another server may have applied it since it was found.
+  if (!to || !at || at > now) return [];
+  const set = {status: to, clockMoveAt: null} as Partial<RequestRow>;
+  return [{request, at, set, event: {kind: 'status', from, to}, push: 'status'}];
+}
+
+/** Reads and writes call this first for what they touch, so none depends on a job being on time. */
+export async function applyTimedTransitions(
+  store: Store,
+  kind: RequestKind,
+  scope: RequestScope = {},
+): Promise<void> {
+  if (!timedKinds.includes(kind)) return;
+  const now = store.clock.now().iso;
+  const ids = await findTimedOutIds(store.db, kind, scope, {now, limit: batchSize});
+  if (ids.length === 0) return;
+  await withLockedRequests(store, kind, ids, ({requests, save}) =>
+    save(requests.flatMap(request => dueTransition(kind, request, now))),
+  );
+  if (ids.length === batchSize) await applyTimedTransitions(store, kind, scope);
+}
+
+export async function applyAllTimedTransitions(store: Store, scope?: RequestScope): Promise<void> {
+  for (const kind of timedKinds) await applyTimedTransitions(store, kind, scope);
+}
+
+export async function hasTimedTransitionDue({db, clock}: Store, userId: string): Promise<boolean> {
+  const now = clock.now().iso;
+  return (await listTimersOf(db, userId)).some(({dueAt}) => dueAt !== null && dueAt <= now);
+}

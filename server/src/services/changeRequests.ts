@@ -1,0 +1,88 @@
+import type {DailyTally, Push, RequestKind} from '@covid-health/domain';
+import {randomUUID} from 'node:crypto';
+
+import type {Db} from '../db/database';
+import {found} from '../httpError';
+import {insertEvents, type NewEvent} from '../models/events';
+import {insertPushes, type NewPush} from '../models/pushes';
+import {
+  lockRequests,
+  updateRequests,
+  type RequestRow,
+  type RequestUpdate,
+} from '../models/requests';
+import {saveAccounts, type Account} from '../models/users';
+import type {Store} from '../store';
+
+/** One thing that happens to a request. It raises the request's version and its owner's. */
+export interface RequestChange<Kind extends RequestKind> {
+  request: RequestRow<Kind>;
+  at: string;
+  set?: Partial<RequestRow<Kind>>;
+  event?: Omit<NewEvent, 'entityType' | 'entityId' | 'version' | 'at'>;
+  push?: Push['kind'];
+  ownerTally?: DailyTally;
+}
+
+export interface LockedRequests<Kind extends RequestKind> {
+  tx: Db;
+  /** Oldest first. */
+  requests: RequestRow<Kind>[];
+  ownerOf: (request: RequestRow<Kind>) => Account;
+  /** Writes the changes with their events and pushes, and resolves to the pushes. */
+  save: (changes: RequestChange<Kind>[]) => Promise<NewPush[]>;
+}
+
+async function saveChanges<Kind extends RequestKind>(
+  tx: Db,
+  entityType: Kind,
+  changes: RequestChange<Kind>[],
+  ownerOf: LockedRequests<Kind>['ownerOf'],
+): Promise<NewPush[]> {
+  const events: NewEvent[] = [];
+  const pushes: NewPush[] = [];
+  const updates = changes.map(({request, at, set, event, push, ownerTally}) => {
+    const {id: entityId, userId, ref} = request;
+    const version = request.version + 1;
+    const owner = ownerOf(request);
+    const accountVersion = ++owner.version;
+    owner.tally = ownerTally ?? owner.tally;
+    if (event) events.push({entityType, entityId, version, at, ...event});
+    if (push) {
+      const {from, to, slotDate} = event ?? {};
+      const news = {entityType, entityId, at, kind: push, ref, from, to, slotDate};
+      pushes.push({id: randomUUID(), userId, accountVersion, ...news});
+    }
+    return {id: entityId, version, ...set} as RequestUpdate<Kind>;
+  });
+  await updateRequests(tx, entityType, updates);
+  await saveAccounts(tx, [...new Set(changes.map(({request}) => ownerOf(request)))]);
+  await insertEvents(tx, events);
+  await insertPushes(tx, pushes);
+  return pushes;
+}
+
+/**
+ * The one way that a request changes: `work` sees the requests as they stand under their owners'
+ * locks, and saves in the same transaction. The owners' polls are woken after the commit.
+ */
+export async function withLockedRequests<Kind extends RequestKind, Result>(
+  store: Store,
+  kind: Kind,
+  ids: string[],
+  work: (locked: LockedRequests<Kind>) => Promise<Result>,
+): Promise<Result> {
+  const changedOwnerIds = new Set<string>();
+  const result = await store.transaction(async tx => {
+    const {requests, owners} = await lockRequests(tx, kind, ids);
+    const ownersById = new Map(owners.map(owner => [owner.id, owner]));
+    const ownerOf = ({userId}: RequestRow<Kind>): Account => found(ownersById.get(userId));
+    const save = (changes: RequestChange<Kind>[]): Promise<NewPush[]> => {
+      for (const {request} of changes) changedOwnerIds.add(request.userId);
+      return saveChanges(tx, kind, changes, ownerOf);
+    };
+    return work({tx, requests, ownerOf, save});
+  });
+  store.afterChange([...changedOwnerIds]);
+  return result;
+}

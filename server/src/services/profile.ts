@@ -1,0 +1,27 @@
+import type {AccountChange, Actor, Form, User} from '@covid-health/domain';
+
+import {errorIf, requireValid} from './forms';
+import {found} from '../httpError';
+import {findDistrict} from '../models/districts';
+import {findUser, updateUser} from '../models/users';
+import type {Store} from '../store';
+
+export async function readProfile({db}: Store, actor: Actor): Promise<User> {
+  return found(await findUser(db, actor.id));
+}
+
+export async function editProfile(
+  store: Store,
+  actor: Actor,
+  form: Form<AccountChange>,
+): Promise<User> {
+  const user = await readProfile(store, actor);
+  const {homeDistrictId} = form.values;
+  const isMoving = homeDistrictId && homeDistrictId !== user.homeDistrictId;
+  const isUnavailable = isMoving && !(await findDistrict(store.db, homeDistrictId))?.active;
+  const change = requireValid(
+    form,
+    errorIf(isUnavailable, 'homeDistrictId', 'district_unavailable'),
+  );
+  return updateUser(store.db, user.id, change);
+}

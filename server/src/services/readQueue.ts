@@ -1,0 +1,79 @@
+import {
+  defaultPageSize,
+  openStatuses,
+  readSearch,
+  statuses,
+  type Actor,
+  type Dashboard,
+  type QueueCounts,
+  type QueueFilters,
+  type QueuePage,
+  type QueueQuery,
+  type RequestKind,
+} from '@covid-health/domain';
+
+import {applyTimedTransitions} from './applyTimedTransitions';
+import {districtInScope, type Place} from './permissions';
+import {toRecords} from './readRequest';
+import {countQueue, listQueue, type QueueMatch} from '../models/queues';
+import type {Store} from '../store';
+
+/** What the filters match, held to the actor's district. */
+async function matchFor<Kind extends RequestKind>(
+  {db, clock}: Store,
+  actor: Actor,
+  kind: Kind,
+  {q, ...filters}: QueueFilters,
+): Promise<QueueMatch & {kind: Kind}> {
+  return {
+    ...filters,
+    kind,
+    today: clock.now().today,
+    districtId: await districtInScope(db, actor, filters),
+    search: q ? readSearch(kind, q) : undefined,
+  };
+}
+
+export async function readQueue<Kind extends RequestKind>(
+  store: Store,
+  actor: Actor,
+  kind: Kind,
+  query: QueueQuery,
+): Promise<QueuePage<Kind>> {
+  const match = await matchFor(store, actor, kind, query);
+  await applyTimedTransitions(store, kind, {districtId: match.districtId});
+  const limit = query.limit ?? defaultPageSize;
+  const rows = await listQueue(store.db, match, {
+    statuses: query.status ?? statuses[kind],
+    afterArrival: Number(query.cursor ?? 0),
+    limit: limit + 1,
+  });
+  const items = await toRecords(store.db, kind, rows.slice(0, limit));
+  return {items, next: rows.length > limit ? String(items.at(-1)?.arrival) : null};
+}
+
+export async function countOpenRequests(
+  store: Store,
+  actor: Actor,
+  kind: RequestKind,
+  filters: QueueFilters,
+): Promise<QueueCounts> {
+  const match = await matchFor(store, actor, kind, filters);
+  const counts = openStatuses[kind].map(
+    async status => [status, await countQueue(store.db, match, status)] as const,
+  );
+  return Object.fromEntries(await Promise.all(counts));
+}
+
+export async function readDashboard(store: Store, actor: Actor, place: Place): Promise<Dashboard> {
+  const totalOf = async (kind: RequestKind): Promise<number> => {
+    const counts = Object.values(await countOpenRequests(store, actor, kind, place));
+    return counts.reduce((sum, count) => sum + count, 0);
+  };
+  const [tests, declarations, tickets] = await Promise.all([
+    totalOf('test'),
+    totalOf('declaration'),
+    totalOf('ticket'),
+  ]);
+  return {tests, declarations, tickets};
+}

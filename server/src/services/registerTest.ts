@@ -1,0 +1,46 @@
+import {
+  checkRegistration,
+  dayErrors,
+  registrationDayRules,
+  type Registration,
+  type RegistrationInput,
+} from '@covid-health/domain';
+
+import {errorIf, requireValid} from './forms';
+import {newRequest, saveRequest, withFreshOwner, type Submission} from './submitRequest';
+import {HttpError, found} from '../httpError';
+import {findFacility} from '../models/facilities';
+import {listCurrentTests} from '../models/registrations';
+import type {Store} from '../store';
+
+export async function registerTest(
+  store: Store,
+  submission: Submission<RegistrationInput>,
+): Promise<Registration> {
+  const {owner, form} = submission;
+  const {today} = store.clock.now();
+  const [centre, earlier] = await Promise.all([
+    findFacility(store.db, form.values.facilityId),
+    listCurrentTests(store.db, {ownerId: owner.id, today}),
+  ]);
+
+  const input = requireValid(form, [
+    ...dayErrors(registrationDayRules, form.values, today),
+    ...errorIf(!centre?.isListed || centre.type !== 'test', 'facilityId', 'centre_unavailable'),
+  ]);
+  const error = checkRegistration(input, earlier, today);
+  if (error?.code === 'duplicate') {
+    throw new HttpError('duplicate', {ref: error.earlier.ref, id: error.earlier.id});
+  }
+  if (error) throw new HttpError(error.code);
+
+  const facility = found(centre);
+  const test = Object.assign(newRequest(store, 'test', {owner, name: input.personName}), input, {
+    districtId: facility.districtId,
+    onsetDate: input.onsetDate ?? null,
+    slotDate: null,
+  });
+  return (await saveRequest(store, 'test', test, submission))
+    ? Object.assign(test, {facility})
+    : registerTest(store, await withFreshOwner(store, submission));
+}

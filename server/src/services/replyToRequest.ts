@@ -1,0 +1,43 @@
+import {
+  mayReply,
+  takesAdditions,
+  type Actor,
+  type RequestDetail,
+  type RequestKind,
+} from '@covid-health/domain';
+
+import {applyTimedTransitions} from './applyTimedTransitions';
+import {withLockedRequests} from './changeRequests';
+import {countAction} from './dailyCaps';
+import {authorOf, requireActorRoles} from './permissions';
+import {readRequest} from './readRequest';
+import type {Send} from './sends';
+import {HttpError, found} from '../httpError';
+import type {Store} from '../store';
+
+export async function replyToRequest(
+  store: Store,
+  actor: Actor,
+  {kind, id}: {kind: RequestKind; id: string},
+  {text, send}: {text: string; send?: Send},
+): Promise<RequestDetail> {
+  await applyTimedTransitions(store, kind, {id});
+  await withLockedRequests(store, kind, [id], async ({requests, ownerOf, save}) => {
+    const request = found(requests[0]);
+    const actorRoles = requireActorRoles(actor, request);
+    if (!mayReply(kind, actorRoles)) throw new HttpError('forbidden');
+    if (!takesAdditions(kind, request.status)) throw new HttpError('wrong_state');
+
+    const isStaff = actorRoles.includes('staff');
+    await save([
+      {
+        request,
+        at: store.clock.now().iso,
+        event: {kind: 'reply', note: text, ...send, ...authorOf(actor, actorRoles)},
+        push: isStaff ? 'reply' : undefined,
+        ownerTally: isStaff ? undefined : countAction(store, ownerOf(request), 'replies'),
+      },
+    ]);
+  });
+  return readRequest(store, actor, kind, id);
+}

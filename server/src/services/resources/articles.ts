@@ -1,0 +1,42 @@
+import type {Article, ArticleInput} from '@covid-health/domain';
+
+import {revisedListing, reviseList, showsHidden, type Resource} from './resource';
+import {found} from '../../httpError';
+import {
+  deleteArticle,
+  findArticle,
+  insertArticle,
+  listArticles,
+  updateArticle,
+} from '../../models/articles';
+import {deleteImage} from '../../models/images';
+import {requireValid} from '../forms';
+
+export const articleResource: Resource<Article, ArticleInput> = {
+  list: ({db}, view) =>
+    revisedListing(db, ['articles'], () => listArticles(db, {withHidden: showsHidden(view)})),
+
+  create: (store, form) =>
+    reviseList(store, 'articles', tx => {
+      const input = requireValid(form);
+      const createdAt = store.clock.now().iso;
+      const publishedAt = input.published ? createdAt : null;
+      return insertArticle(tx, {...input, createdAt, publishedAt});
+    }),
+
+  update: (store, id, form) =>
+    reviseList(store, 'articles', async tx => {
+      const change = requireValid(form);
+      const article = found(await findArticle(tx, id));
+      // Mending a typo does not make an article the latest again.
+      const isPublishing = change.published && !article.published;
+      const publishedAt = isPublishing ? store.clock.now().iso : undefined;
+      return updateArticle(tx, id, {...change, publishedAt});
+    }),
+
+  remove: (store, id) =>
+    reviseList(store, 'articles', async tx => {
+      const {imageKey} = found(await deleteArticle(tx, id));
+      await deleteImage(tx, imageKey);
+    }),
+};

@@ -1,0 +1,29 @@
+import type {Faq, FaqInput} from '@covid-health/domain';
+
+import {revisedListing, reviseList, showsHidden, type Resource} from './resource';
+import {found} from '../../httpError';
+import {afterLastFaq, deleteFaq, findFaq, insertFaq, listFaqs, updateFaq} from '../../models/faqs';
+import {requireValid} from '../forms';
+
+export const faqResource: Resource<Faq, FaqInput> = {
+  list: ({db}, view) =>
+    revisedListing(db, ['faqs'], () => listFaqs(db, {withHidden: showsHidden(view)})),
+
+  create: (store, form) =>
+    reviseList(store, 'faqs', tx => {
+      const input = requireValid(form);
+      return insertFaq(tx, {...input, order: input.order ?? afterLastFaq()});
+    }),
+
+  update: (store, id, form) =>
+    reviseList(store, 'faqs', async tx => {
+      const change = requireValid(form);
+      found(await findFaq(tx, id));
+      return updateFaq(tx, id, {...change, order: change.order ?? undefined});
+    }),
+
+  remove: (store, id) =>
+    reviseList(store, 'faqs', async tx => {
+      found(await deleteFaq(tx, id));
+    }),
+};

@@ -1,0 +1,38 @@
+import type {Form} from '@covid-health/domain';
+
+import type {Db} from '../../db/database';
+import {readListRevision, renewListRevision, type ListName} from '../../models/listRevisions';
+import type {Store} from '../../store';
+import type {Listing, ListView} from '../listings';
+
+/** A list that the administrator keeps. */
+export interface Resource<Item, Input> {
+  list: (store: Store, view: ListView) => Promise<Listing<Item>>;
+  create: (store: Store, form: Form<Input>) => Promise<Item>;
+  update: (store: Store, id: string, form: Form<Partial<Input>>) => Promise<Item>;
+  remove: (store: Store, id: string) => Promise<void>;
+}
+
+/** Writes to one list happen one at a time, and each gives it a new revision. */
+export function reviseList<Result>(
+  store: Store,
+  list: ListName,
+  write: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  return store.transaction(async tx => {
+    await renewListRevision(tx, list);
+    return write(tx);
+  });
+}
+
+export async function revisedListing<Item>(
+  db: Db,
+  lists: ListName[],
+  load: () => Promise<Item[]>,
+): Promise<Listing<Item>> {
+  return {revision: await readListRevision(db, lists), load};
+}
+
+export function showsHidden({staff}: ListView): boolean {
+  return staff?.role === 'admin';
+}

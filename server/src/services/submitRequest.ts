@@ -1,0 +1,90 @@
+import {
+  formatRef,
+  readingKey,
+  refCount,
+  statuses,
+  type Actor,
+  type Form,
+  type RequestKind,
+} from '@covid-health/domain';
+import {randomInt} from 'node:crypto';
+import {v7 as timeOrderedId} from 'uuid';
+
+import {countAction} from './dailyCaps';
+import type {Send} from './sends';
+import type {NewRequestRow} from '../db/schema/requests';
+import {found} from '../httpError';
+import {insertRequest} from '../models/newRequests';
+import {findUser, type Account} from '../models/users';
+import type {Store} from '../store';
+
+export interface Submission<Input> {
+  actor: Actor;
+  /** The account that the request will belong to, read before anything that its rules read. */
+  owner: Account;
+  form: Form<Input>;
+  send?: Send;
+}
+
+type Assigned<Kind extends RequestKind> = Pick<
+  NewRequestRow<Kind>,
+  'id' | 'ref' | 'userId' | 'status' | 'version' | 'nameKey' | 'createdAt' | 'createdOn'
+>;
+
+/** The columns that every new request starts with. `name` is what a search finds it by. */
+export function newRequest<Kind extends RequestKind>(
+  {clock}: Store,
+  kind: Kind,
+  {owner, name}: {owner: Account; name: string},
+): Assigned<Kind> {
+  const now = clock.now();
+  return {
+    // Ids that follow the clock fill their indexes at one end.
+    id: timeOrderedId({msecs: now.ms}),
+    ref: formatRef(kind, randomInt(refCount)),
+    userId: owner.id,
+    status: statuses[kind][0],
+    version: 1,
+    nameKey: readingKey(name),
+    createdAt: now.iso,
+    createdOn: now.today,
+  } as Assigned<Kind>;
+}
+
+/**
+ * Saves the request with its first event, unless the owner's requests have changed since they were
+ * read. That keeps the limits right across parallel calls and servers, with no lock held meanwhile.
+ */
+export async function saveRequest<Kind extends RequestKind>(
+  store: Store,
+  kind: Kind,
+  row: NewRequestRow<Kind>,
+  {actor, owner, send}: Submission<unknown>,
+): Promise<boolean> {
+  const isSaved = await insertRequest(store, {
+    kind,
+    row,
+    owner: {id: owner.id, version: owner.version, tally: countAction(store, owner, 'requests')},
+    event: {
+      entityType: kind,
+      entityId: row.id,
+      version: row.version,
+      kind: 'status',
+      to: row.status,
+      at: row.createdAt,
+      byUserId: actor.id,
+      byRole: actor.id === owner.id ? 'citizen' : actor.role,
+      ...send,
+    },
+  });
+  if (isSaved) store.afterChange([owner.id]);
+  return isSaved;
+}
+
+/** For starting again after `saveRequest` has said no. */
+export async function withFreshOwner<Input>(
+  {db}: Store,
+  submission: Submission<Input>,
+): Promise<Submission<Input>> {
+  return {...submission, owner: found(await findUser(db, submission.owner.id))};
+}
