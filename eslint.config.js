@@ -82,9 +82,21 @@ export default defineConfig(
       'no-console': 'error',
     },
   },
-  forbidImports('server/src/controllers/**', '^(drizzle-orm|pg)(/|$)|/(models|db)/', 'A controller calls a service.'),
-  forbidImports('server/src/services/**', '^(drizzle-orm|pg|@?fastify)(/|$)', 'SQL belongs in a model, and HTTP in a controller.'),
-  forbidImports('server/src/models/**', '^@?fastify|/httpError$', 'A model refuses nobody. A service does.'),
+  forbidImports(
+    'server/src/controllers/**',
+    '^(drizzle-orm|pg)(/|$)|/(models|db)/',
+    'A controller calls a service.',
+  ),
+  forbidImports(
+    'server/src/services/**',
+    '^(drizzle-orm|pg|@?fastify)(/|$)',
+    'SQL belongs in a model, and HTTP in a controller.',
+  ),
+  forbidImports(
+    'server/src/models/**',
+    '^@?fastify|/httpError$',
+    'A model refuses nobody. A service does.',
+  ),
   forbidImports('domain/src/**', '^(?!\\.|zod$)', 'The domain imports nothing but zod.'),
   {
     files: ['domain/src/**'],
