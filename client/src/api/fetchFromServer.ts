@@ -11,6 +11,8 @@ export interface RequestOptions {
   query?: Record<string, string | number | boolean | null | undefined>;
   body?: object;
   headers?: Record<string, string>;
+  /** The `Idempotency-Key`, under which the server does a write only once. */
+  key?: string;
   /** Time allowed beyond the usual, for a held poll or an upload. */
   extraMs?: number;
   read?: (response: Response) => Promise<unknown>;
@@ -28,7 +30,7 @@ function readJson(response: Response): Promise<unknown> {
 }
 
 export async function fetchFromServer(
-  {path, method, query, body, headers, extraMs = 0, read = readJson}: RequestOptions,
+  {path, method, query, body, headers, key, extraMs = 0, read = readJson}: RequestOptions,
   token: string | null,
   signal?: AbortSignal,
 ): Promise<{data: unknown} | {error: ApiError}> {
@@ -44,6 +46,7 @@ export async function fetchFromServer(
       headers: {
         ...(token && {Authorization: `Bearer ${token}`}),
         ...(isJson && {'Content-Type': 'application/json'}),
+        ...(key && {'Idempotency-Key': key}),
         ...headers,
       },
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
