@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {dayMs, minuteMs} from './calendar';
 import {withCode, withCodeAt} from './fieldErrors';
-import {listOf, oneOf, wholeNumber} from './fields';
+import {ifVersionField, listOf, oneOf, wholeNumber} from './fields';
 
 export const bedTypes = ['general', 'oxygen', 'icu'] as const;
 export type BedType = (typeof bedTypes)[number];
@@ -23,7 +23,7 @@ export const bedListField = listOf(bedCountInput, bedTypes.length, 'bed_type_twi
   withCode('bed_type_twice'),
 );
 
-export const bedsInput = z.object({beds: bedListField});
+export const bedsInput = z.object({beds: bedListField, ...ifVersionField});
 
 export const bedCountSchema = z.object({
   bedType: z.enum(bedTypes),

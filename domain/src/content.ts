@@ -23,6 +23,7 @@ export const districtInput = z.object({
 export type DistrictInput = z.output<typeof districtInput>;
 export const districtSchema = z.object({
   id: z.string(),
+  version: z.number(),
   name: z.string(),
   code: z.string(),
   active: z.boolean(),
@@ -39,6 +40,7 @@ export const contactInput = z.object({
 export type ContactInput = z.output<typeof contactInput>;
 export const contactSchema = z.object({
   id: z.string(),
+  version: z.number(),
   districtId: z.string(),
   label: z.string(),
   phone: z.string(),
@@ -56,6 +58,7 @@ export const faqInput = z.object({
 export type FaqInput = z.output<typeof faqInput>;
 export const faqSchema = z.object({
   id: z.string(),
+  version: z.number(),
   category: z.string(),
   question: z.string(),
   answer: z.string(),
@@ -72,6 +75,7 @@ export const articleInput = z.object({
 export type ArticleInput = z.output<typeof articleInput>;
 export const articleSchema = z.object({
   id: z.string(),
+  version: z.number(),
   title: z.string(),
   body: z.string(),
   imageKey: z.string().nullable(),

@@ -50,6 +50,7 @@ export const centreSchema = z.object({
 export type Centre = z.infer<typeof centreSchema>;
 
 export const facilitySchema = centreSchema.extend({
+  version: z.number(),
   districtId: z.string(),
   type: z.enum(facilityTypes),
   createdBy: z.string(),

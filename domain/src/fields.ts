@@ -74,6 +74,9 @@ export function decimalNumber(min: number, max: number, code: FieldErrorCode): T
 export const ageField = wholeNumber(0, 120, 'age_range');
 export const orderField = wholeNumber(0, 9999, 'order_range');
 export const idField = z.guid(withCodeUnlessEmpty('invalid', 'choose')).toLowerCase();
+export const versionField = z.int32(withCode('invalid')).min(0, withCode('invalid'));
+/** The version that a change's author saw. If the record has another, the change is refused. */
+export const ifVersionField = {ifVersion: versionField.nullish()};
 export const yesNoField = z.boolean(withCodeUnlessEmpty('invalid', 'choose'));
 
 export function oneOf<const Value extends string>(

@@ -38,7 +38,7 @@ export const problemSchema = z.object({
   detail: z.string(),
   code: z.string(),
   errors: z.array(z.object({field: z.string(), code: z.string(), message: z.string()})).optional(),
-  /** With `duplicate`: the earlier registration. */
+  /** With `duplicate` and `key_reused`: the earlier record. */
   ref: z.string().optional(),
   id: z.string().optional(),
   /** The `Retry-After` header's seconds. */

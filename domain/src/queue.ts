@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import {dayField} from './calendar';
 import {withCode} from './fieldErrors';
-import {blankable, idField, oneOf, someOf, typedText, wholeNumber} from './fields';
+import {blankable, idField, listOf, oneOf, someOf, typedText, wholeNumber} from './fields';
 import {readingKey} from './names';
 import {readMobile} from './phones';
 import {parseRef} from './refs';
@@ -17,6 +17,11 @@ export const flagField = blankable(oneOf(['true', 'false']).transform(flag => fl
 export const districtFilter = z.object({districtId: blankable(idField)});
 export const placeFilters = districtFilter.extend({facilityId: blankable(idField)});
 
+const commaList = typedText().transform(list => list.split(',').map(item => item.trim()));
+
+/** As many as fit in an address. */
+export const maxIdsPerQuery = 100;
+
 const searchFilter = {q: blankable(typedText().max(200, withCode('too_long')))};
 
 export const queueFilters = {
@@ -25,6 +30,7 @@ export const queueFilters = {
     preferredDate: blankable(dayField),
     slotDate: blankable(dayField),
     overdue: flagField,
+    ids: blankable(commaList.pipe(listOf(idField, maxIdsPerQuery))),
   }),
   declaration: districtFilter.extend(searchFilter),
   ticket: placeFilters.extend(searchFilter),
@@ -37,17 +43,24 @@ export interface QueueQuery extends QueueFilters {
   limit?: number | null;
 }
 
+export const pageCursorField = typedText().regex(/^\d{1,15}$/, withCode('invalid'));
+
+function statusFilterOf(kind: RequestKind): z.ZodOptional<z.ZodType<Status[] | null>> {
+  return blankable(
+    commaList.transform(list => list as Status[]).pipe(someOf<Status>(statuses[kind])),
+  );
+}
+
 export function queueQueryOf(kind: RequestKind): z.ZodType<QueueQuery> {
-  const statusList = typedText()
-    .transform(list => list.split(',').map(status => status.trim() as Status))
-    .pipe(someOf<Status>(statuses[kind]));
   return z.object({
     ...queueFilters[kind].shape,
-    status: blankable(statusList),
-    cursor: blankable(typedText().regex(/^\d{1,15}$/, withCode('invalid'))),
+    status: statusFilterOf(kind),
+    cursor: blankable(pageCursorField),
     limit: blankable(wholeNumber(1, maxPageSize, 'limit_range')),
   });
 }
+
+export const selectionQuery = queueFilters.test.extend({status: statusFilterOf('test')});
 
 export const dayListQuery = z.object({facilityId: idField, slotDate: dayField});
 

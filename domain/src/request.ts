@@ -1,8 +1,7 @@
 import * as z from 'zod';
 
 import {roles} from './account';
-import {withCode} from './fieldErrors';
-import {blankable, noteField} from './fields';
+import {blankable, line, noteField, ifVersionField} from './fields';
 import {requestKinds} from './transitions';
 
 /** What tests, declarations and tickets have in common. */
@@ -15,11 +14,9 @@ export const requestSchema = z.object({
   createdAt: z.string(),
 });
 
-export const versionField = z.int32(withCode('invalid')).min(0, withCode('invalid'));
-
 export const transitionFields = z.object({
   note: blankable(noteField),
-  ifVersion: versionField.nullish(),
+  ...ifVersionField,
 });
 
 export const replyInput = z.object({text: noteField});
@@ -47,6 +44,14 @@ export const pushSchema = z.object({
   from: z.string().nullable(),
   to: z.string().nullable(),
   slotDate: z.string().nullable(),
+  /** The account's holder did this, and needs no announcement of it. */
+  byOwner: z.boolean(),
   at: z.string(),
 });
 export type Push = z.infer<typeof pushSchema>;
+
+export const sendKeyField = line(255);
+
+/** What a write with an `Idempotency-Key` made or changed. A bulk change has neither. */
+export const arrivedSendSchema = z.object({id: z.string().nullable(), ref: z.string().nullable()});
+export type ArrivedSend = z.infer<typeof arrivedSendSchema>;

@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import {dayField, type Day} from './calendar';
 import {fieldError, withCode, withCodeAt, type FieldError} from './fieldErrors';
-import {blankable, idField, listOf, oneOf} from './fields';
-import {transitionFields, versionField} from './request';
+import {blankable, idField, listOf, oneOf, versionField} from './fields';
+import {transitionFields} from './request';
 import {
   checkTransition,
   statuses,
@@ -12,7 +12,7 @@ import {
   type Status,
 } from './transitions';
 
-export const bulkLimit = 500;
+export const bulkLimit = 10_000;
 
 export const testTransitionInput = transitionFields
   .extend({status: oneOf(statuses.test).nullish(), slotDate: blankable(dayField)})
@@ -23,10 +23,20 @@ export const testTransitionInput = transitionFields
   );
 export type TestTransition = z.output<typeof testTransitionInput>;
 
-export const bulkTransitionInput = testTransitionInput.safeExtend({
-  ids: listOf(idField, bulkLimit).refine(ids => ids.length > 0, withCode('required')),
-  ifVersions: z.record(z.string(), versionField, withCode('invalid')).nullish(),
-});
+export function bulkIdsOf(bulk: {ids?: string[] | null; ifVersions?: object | null}): string[] {
+  return [...new Set(bulk.ids ?? Object.keys(bulk.ifVersions ?? {}))];
+}
+
+/** The tests are those in `ids`, or without it the keys of `ifVersions`. */
+export const bulkTransitionInput = testTransitionInput
+  .safeExtend({
+    ids: listOf(idField, bulkLimit).nullish(),
+    ifVersions: z
+      .record(idField, versionField, withCode('invalid'))
+      .refine(versions => Object.keys(versions).length <= bulkLimit, withCode('too_many'))
+      .nullish(),
+  })
+  .refine(bulk => bulkIdsOf(bulk).length > 0, withCodeAt('ids', 'required', ['ifVersions']));
 export type BulkTransition = z.output<typeof bulkTransitionInput>;
 
 export const bulkResultSchema = z.object({
@@ -34,6 +44,13 @@ export const bulkResultSchema = z.object({
   refused: z.array(z.object({id: z.string(), code: z.string()})),
 });
 export type BulkResult = z.infer<typeof bulkResultSchema>;
+
+/** The oldest tests that match a queue's filters, each at its version. */
+export const selectionSchema = z.object({
+  versions: z.record(z.string(), z.number()),
+  more: z.boolean(),
+});
+export type Selection = z.infer<typeof selectionSchema>;
 
 interface Scheduled {
   status: Status<'test'>;

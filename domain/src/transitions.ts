@@ -1,6 +1,10 @@
 export const requestKinds = ['test', 'declaration', 'ticket'] as const;
 export type RequestKind = (typeof requestKinds)[number];
 
+export function forEachKind<Value>(make: (kind: RequestKind) => Value): Record<RequestKind, Value> {
+  return {test: make('test'), declaration: make('declaration'), ticket: make('ticket')};
+}
+
 export const statuses = {
   test: ['submitted', 'scheduled', 'sampled', 'closed', 'cancelled'],
   declaration: ['submitted', 'accepted', 'referred', 'completed'],

@@ -66,10 +66,21 @@ export interface QueuePage<Kind extends RequestKind = RequestKind> {
 export const maxPageSize = 200;
 export const maxWaitSeconds = 25;
 
+/** `GET /requests/mine` gives this many of each kind, and every open test. */
+export const myRequestsPageSize = 100;
+
+const olderCursor = z.string().nullable();
+
+export interface OlderRequests<Kind extends RequestKind = RequestKind> {
+  items: RequestRecord<Kind>[];
+  next: string | null;
+}
+
 export const myRequestsSchema = z.object({
   tests: z.array(registrationSchema),
   declarations: z.array(declarationSchema),
   tickets: z.array(ticketSchema),
+  older: z.object({test: olderCursor, declaration: olderCursor, ticket: olderCursor}),
   allowance: allowanceSchema,
   pushes: z.array(pushSchema),
   cursor: z.string(),

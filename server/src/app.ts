@@ -9,6 +9,7 @@ import {setHeaders} from './http/headers';
 import {documentRoutes} from './http/openapi';
 import {problemSender} from './http/problems';
 import {applySchemas} from './http/schemas';
+import {acceptKeys} from './http/sends';
 import {webApp} from './http/webApp';
 import {HttpError} from './httpError';
 
@@ -19,6 +20,8 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     bodyLimit: 256 * 1024,
     requestTimeout: 120_000,
     trustProxy: context.settings.trustedProxies ?? false,
+    // An Idempotency-Key, percent-encoded.
+    routerOptions: {maxParamLength: 800},
     return503OnClosing: false,
     frameworkErrors: sendProblem,
   });
@@ -32,6 +35,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
 
   await app.register(async (api: Api) => {
     guardRoutes(api, context.store);
+    acceptKeys(api);
     await api.register(compress, {
       globalDecompression: false,
       encodings: ['br', 'gzip'],

@@ -9,3 +9,21 @@ export interface Store extends Database {
   /** Called after a commit, with the accounts whose phones should look again. */
   afterChange: (userIds: string[]) => void;
 }
+
+/** Gives `work` a store on which everything, its own transactions too, commits together. */
+export async function inOneTransaction<Result>(
+  store: Store,
+  work: (store: Store) => Promise<Result>,
+): Promise<Result> {
+  const changedIds: string[][] = [];
+  const result = await store.transaction(tx =>
+    work({
+      ...store,
+      db: tx,
+      transaction: inner => inner(tx),
+      afterChange: ids => changedIds.push(ids),
+    }),
+  );
+  store.afterChange(changedIds.flat());
+  return result;
+}

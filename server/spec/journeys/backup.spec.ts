@@ -33,6 +33,14 @@ function fileHolding(content: Buffer | string) {
 const edited = (edit: (text: string) => string) =>
   fileHolding(gzipSync(edit(gunzipSync(fs.readFileSync(backup)).toString())));
 
+async function aRestoredServer(settings: object) {
+  const place = await aPlace();
+  await restore(place, backup);
+  const server = await new TestServer().start(await openDatabase(place), settings);
+  onTestFinished(() => server.stop().then(server.context.store.close));
+  return server;
+}
+
 // The pilot stays up while it is backed up.
 beforeAll(async () => {
   const pilot = new TestServer();
@@ -141,3 +149,31 @@ test('a backup that fails leaves the last good one, and the server working', asy
   ]);
   expect(await outcomeOf(here.citizen.get('/me'))).toBe(200);
 });
+
+test(
+  'a phone that synced after the backup is told of what happens after the restore',
+  slow,
+  async () => {
+    const settings = {smsAlerts: true};
+    const lost = await aRestoredServer(settings);
+    const [test] = await here.officer.on(lost.url).items(tests);
+    const moveTo = (url: string, slotDate: string) =>
+      here.officer.on(url).change(`${tests}/${test.id}`, {slotDate});
+    await moveTo(lost.url, '2021-05-12');
+    const {cursor} = await here.citizen.on(lost.url).read('/requests/mine');
+
+    const server = await aRestoredServer(settings);
+    await moveTo(server.url, '2021-05-14');
+    const poll = (since: string) =>
+      here.citizen.on(server.url).get(`/requests/mine?since=${since}`);
+    const untold = () => rowsOf(server.context.store.db, sql`select from sms_alerts`);
+    const {body} = await poll(cursor);
+    expect(body).toMatchObject({
+      tests: [{slotDate: '2021-05-14'}],
+      pushes: [{slotDate: '2021-05-14'}],
+    });
+    expect(await untold()).toHaveLength(1);
+    expect((await poll(body.cursor)).status).toBe(204);
+    expect(await untold()).toEqual([]);
+  },
+);

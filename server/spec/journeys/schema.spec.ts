@@ -19,7 +19,7 @@ function run(statement: string) {
 test('a new column with a default breaks no write', async () => {
   for (const table of ['test_registrations', 'status_events', 'pushes', 'users']) {
     await run(`alter table ${table} add column added int not null default 7`);
-    onTestFinished(() => run(`alter table ${table} drop column added`).then(() => {}));
+    onTestFinished(async () => void (await run(`alter table ${table} drop column added`)));
   }
   const {path} = await here.move(await here.submit('test'), 'scheduled');
   expect((await here.citizen.read(path)).status).toBe('scheduled');
@@ -29,7 +29,7 @@ test('a row that leaves a column out gets its default', async () => {
   const {db} = server.context.store;
   const table = pgTable('scratch', {id: uuid(), count: integer().notNull().default(7)});
   await run('create table scratch (id uuid, count int not null default 7)');
-  onTestFinished(() => run('drop table scratch').then(() => {}));
+  onTestFinished(async () => void (await run('drop table scratch')));
   await insertRows(db, table, [{id: randomUUID()}, {id: randomUUID(), count: 0}]);
   expect(await db.select().from(table).orderBy(table.count)).toMatchObject([
     {count: 0},

@@ -41,6 +41,7 @@ test('the table has every route', async () => {
 });
 
 test.for(routeTable)('%s is for %j', async ([route, allowed, make, othersGet]) => {
+  const needsToken = !othersGet || allowed.includes('owner');
   const refused = everyone.filter(who => !allowed.includes(who));
   const outsiders = await Promise.all(refused.map(who => callers[who]()));
   const call = (await make?.(here)) ?? {};
@@ -48,7 +49,10 @@ test.for(routeTable)('%s is for %j', async ([route, allowed, make, othersGet]) =
   const before = await contents();
   const answers = await Promise.all(outsiders.map(caller => send(caller, route, call)));
   expect(answers.map((answer, index) => [refused[index], verdictOf(answer)])).toEqual(
-    refused.map(who => [who, othersGet ?? (who === 'nobody' ? 'signed_out' : 'forbidden')]),
+    refused.map(who => [
+      who,
+      who === 'nobody' && needsToken ? 'signed_out' : (othersGet ?? 'forbidden'),
+    ]),
   );
   for (const {status, body} of answers.filter(({status}) => status >= 400)) {
     expect(Object.keys(body), String(status)).toEqual(['status', 'title', 'code', 'detail']);

@@ -57,8 +57,8 @@ describe('many at once', () => {
     ).toEqual(ids.sort());
   });
 
-  test('more than 500, or a day that has passed, is refused whole', async () => {
-    const ids = times(501, () => randomUUID());
+  test('more than 10,000, or a day that has passed, is refused whole', async () => {
+    const ids = times(10_001, () => randomUUID());
     expect(await fieldErrorsIn(here.officer.patch(tests, {ids, ...schedule}))).toEqual({
       ids: 'too_many',
     });

@@ -57,6 +57,7 @@ describe('a held poll', () => {
         id: expect.any(String),
         kind: 'status',
         entityType: 'test',
+        byOwner: false,
         entityId: id,
         ref,
         from: 'submitted',

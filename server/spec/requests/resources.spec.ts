@@ -47,7 +47,7 @@ describe.each([
     const path = `${list}/${made.id}`;
     await expectListed(made.id, made);
     await here.admin.change(path, {[field]: 'Changed'});
-    await expectListed(made.id, {...made, [field]: 'Changed'});
+    await expectListed(made.id, {...made, [field]: 'Changed', version: 2});
 
     const byOfficer = [
       here.officer.post(list, form()),

@@ -43,7 +43,8 @@ export class Client {
   get = (path: string, headers?: HeaderList) => this.call('GET', path, undefined, headers);
   post = (path: string, body?: unknown, headers?: HeaderList) =>
     this.call('POST', path, body, headers);
-  patch = (path: string, body: unknown) => this.call('PATCH', path, body);
+  patch = (path: string, body: unknown, headers?: HeaderList) =>
+    this.call('PATCH', path, body, headers);
   put = (path: string, body: unknown) => this.call('PUT', path, body);
   delete = (path: string) => this.call('DELETE', path);
 

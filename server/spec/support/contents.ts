@@ -11,11 +11,15 @@ export async function tableNamesOf(db: Db) {
   return tables.map(({name}) => name);
 }
 
-/** Every row of every table, alike on both databases, and read without the backup's code. */
+/**
+ * Every row of every table, alike on both databases, and read without the backup's code. The polls'
+ * epoch is left out, since a restore renews it.
+ */
 export async function contentsOf(tx: Db) {
   await tx.execute(`set local timezone = 'UTC'`);
   const columns = (await tableNamesOf(tx)).map(
-    name => `array(select stored::text collate "C" from ${name} stored order by 1) as ${name}`,
+    name =>
+      `array(select (to_jsonb(stored) - '{epoch,epochVersion}'::text[])::text collate "C" from ${name} stored order by 1) as ${name}`,
   );
   return onlyRow(await rowsOf<Record<string, string[]>>(tx, sql.raw(`select ${columns.join()}`)));
 }

@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import type {MigrationMeta} from 'drizzle-orm/migrator';
+import {randomInt} from 'node:crypto';
 
 import type {Batch} from './file';
 import {tablesOf} from './tables';
@@ -7,6 +8,7 @@ import {ConfigError} from '../configError';
 import type {Db} from '../db/database';
 import {lockSchema, migrate, schemaVersionOf} from '../db/migrations';
 import {columnList, rowsOf} from '../db/statements';
+import {startEpoch} from '../models/users';
 
 /** What a first start, and the administrator's signing in, leave behind. */
 const bookkeeping = ['list_revisions', 'sessions', 'sign_in_histories', 'sign_in_rates'];
@@ -84,4 +86,6 @@ export async function load(
   await resumeNumbering(tx);
   await tx.execute(sql`analyze ${tables}`);
   await migrate(tx, migrations);
+  // Phones may hold cursors from after the backup, whose versions will now be used again.
+  await startEpoch(tx, randomInt(1, 1e9));
 }

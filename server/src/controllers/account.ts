@@ -4,7 +4,9 @@ import type {Context} from '../context';
 import {noContent, type Api} from '../http/api';
 import {tokenOf} from '../http/auth';
 import {formOf} from '../http/forms';
+import {sendOf} from '../http/sends';
 import {editProfile, readProfile} from '../services/profile';
+import {writeOnce} from '../services/sends';
 import {signOut} from '../services/sessions';
 
 export function accountRoutes(api: Api, {store}: Context): void {
@@ -21,7 +23,13 @@ export function accountRoutes(api: Api, {store}: Context): void {
       attachValidation: true,
       schema: {summary: 'Change my profile', body: accountChangeInput, response: {200: userSchema}},
     },
-    request => editProfile(store, request.caller, formOf(request)),
+    request =>
+      writeOnce(
+        store,
+        sendOf(request),
+        within => editProfile(within, request.caller, formOf(request)),
+        () => readProfile(store, request.caller),
+      ),
   );
 
   api.post(

@@ -8,8 +8,8 @@ import {
 
 import type {Context} from '../context';
 import {idParams, type Api} from '../http/api';
-import {formOf} from '../http/forms';
-import {sendHeaders, sendOf} from '../http/sends';
+import {sendOf} from '../http/sends';
+import {submissionHandler} from '../http/submissions';
 import {declareIsolation} from '../services/declareIsolation';
 import {readRequest} from '../services/readRequest';
 import {writeOnce} from '../services/sends';
@@ -25,22 +25,12 @@ export function declarationRoutes(api: Api, {store}: Context): void {
       attachValidation: true,
       schema: {
         summary: 'Submit a declaration',
-        headers: sendHeaders,
+
         body: declarationFields,
         response: {201: declarationSchema},
       },
     },
-    (request, reply) => {
-      const [actor, form] = [request.caller, formOf(request)];
-      const submission = {actor, owner: actor, form, send: sendOf(request, kind, form.values)};
-      reply.code(201);
-      return writeOnce(
-        store,
-        submission,
-        () => declareIsolation(store, submission),
-        id => readRequest(store, actor, kind, id),
-      );
-    },
+    submissionHandler(store, kind, declareIsolation),
   );
 
   api.patch(
@@ -54,6 +44,14 @@ export function declarationRoutes(api: Api, {store}: Context): void {
         response: {200: detailSchemas[kind]},
       },
     },
-    ({caller, params, body}) => transitionRequest(store, caller, {kind, id: params.id}, body),
+    request => {
+      const {caller, params, body} = request;
+      return writeOnce(
+        store,
+        sendOf(request),
+        within => transitionRequest(within, caller, {kind, id: params.id}, body),
+        id => readRequest(store, caller, kind, id),
+      );
+    },
   );
 }

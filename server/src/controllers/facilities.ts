@@ -6,7 +6,9 @@ import {
   facilityRevisionSchema,
   facilitySchema,
   facilityTypes,
+  ifVersionField,
   oneOf,
+  type Facility,
 } from '@covid-health/domain';
 
 import type {Context} from '../context';
@@ -14,9 +16,17 @@ import {idParams, itemsOf, type Api} from '../http/api';
 import {viewerOf} from '../http/auth';
 import {formOf} from '../http/forms';
 import {listQuery, sendListing, shapeTagOf, viewOf} from '../http/listings';
+import {sendOf, type KeyedRequest} from '../http/sends';
 import {listingOf} from '../services/listings';
-import {listFacilities, listFacilityRevisions, readFacility} from '../services/readFacilities';
+import {
+  listFacilities,
+  listFacilityRevisions,
+  readFacility,
+  readManagedFacility,
+} from '../services/readFacilities';
 import {addFacility, editFacility} from '../services/saveFacility';
+import {writeOnce} from '../services/sends';
+import type {Store} from '../store';
 
 const shapeTag = shapeTagOf(facilitySchema);
 
@@ -24,6 +34,11 @@ export function facilityRoutes(api: Api, {store}: Context): void {
   const config = {access: 'anyone'} as const;
   const staffForm = {config: {access: 'staff'}, attachValidation: true} as const;
   const oneFacility = {params: idParams, response: {200: facilitySchema}};
+  const saveOnce = (
+    request: KeyedRequest,
+    save: (within: Store) => Promise<Facility>,
+  ): Promise<Facility> =>
+    writeOnce(store, sendOf(request), save, id => readManagedFacility(store, request.caller, id));
 
   api.get(
     '/facilities',
@@ -73,7 +88,11 @@ export function facilityRoutes(api: Api, {store}: Context): void {
       schema: {summary: 'Add a facility', body: facilityInput, response: {201: facilitySchema}},
     },
     async (request, reply) =>
-      reply.code(201).send(await addFacility(store, request.caller, formOf(request))),
+      reply
+        .code(201)
+        .send(
+          await saveOnce(request, within => addFacility(within, request.caller, formOf(request))),
+        ),
   );
 
   api.patch(
@@ -82,11 +101,14 @@ export function facilityRoutes(api: Api, {store}: Context): void {
       ...staffForm,
       schema: {
         summary: 'Change or deactivate a facility',
-        body: facilityFields.partial(),
+        body: facilityFields.partial().extend(ifVersionField),
         ...oneFacility,
       },
     },
-    request => editFacility(store, request.caller, request.params.id, formOf(request)),
+    request =>
+      saveOnce(request, within =>
+        editFacility(within, request.caller, request.params.id, formOf(request)),
+      ),
   );
 
   api.put(
@@ -95,6 +117,9 @@ export function facilityRoutes(api: Api, {store}: Context): void {
       ...staffForm,
       schema: {summary: "Replace a facility's bed counts", body: bedsInput, ...oneFacility},
     },
-    request => editFacility(store, request.caller, request.params.id, formOf(request)),
+    request =>
+      saveOnce(request, within =>
+        editFacility(within, request.caller, request.params.id, formOf(request)),
+      ),
   );
 }

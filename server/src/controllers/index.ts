@@ -7,6 +7,7 @@ import {queueRoutes} from './queues';
 import {registrationRoutes} from './registrations';
 import {requestRoutes} from './requests';
 import {resourceRoutes} from './resources';
+import {sendRoutes} from './sends';
 import {serviceRoutes} from './service';
 import {signInRoutes} from './signIn';
 import {ticketRoutes} from './tickets';
@@ -23,6 +24,7 @@ export const controllers: ((api: Api, context: Context) => void | Promise<void>)
   requestRoutes,
   queueRoutes,
   myRequestRoutes,
+  sendRoutes,
   facilityRoutes,
   resourceRoutes,
   pictureRoutes,

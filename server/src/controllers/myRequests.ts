@@ -1,7 +1,12 @@
 import {
   blankable,
+  forEachKind,
   maxWaitSeconds,
   myRequestsSchema,
+  oneOf,
+  pageCursorField,
+  recordSchemas,
+  requestKinds,
   typedText,
   wholeNumber,
 } from '@covid-health/domain';
@@ -9,14 +14,23 @@ import type {ServerResponse} from 'node:http';
 import * as z from 'zod';
 
 import type {Context} from '../context';
-import {noContent, type Api} from '../http/api';
+import {noContent, pageOf, type Api} from '../http/api';
 import {authenticate} from '../http/auth';
-import {hasNews, noteReceived, parseCursor, readMyRequests} from '../services/readMyRequests';
+import {writerFor} from '../http/schemas';
+import {
+  hasNews,
+  noteReceived,
+  parseCursor,
+  readMyRequests,
+  readOlderRequests,
+} from '../services/readMyRequests';
 
 const pollQuery = z.object({
   since: blankable(typedText()),
   wait: blankable(wholeNumber(0, maxWaitSeconds, 'wait_range')),
 });
+
+const olderWriters = forEachKind(kind => writerFor(pageOf(recordSchemas[kind])));
 
 interface Hold {
   userId: string;
@@ -81,6 +95,22 @@ export function myRequestRoutes(api: Api, context: Context): void {
         (await hasNews(store, request.caller, since)) ||
         (seconds > 0 && (await holdForNews(context, hold)));
       return isNew ? readMyRequests(store, request.caller, since) : reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/requests/mine/older',
+    {
+      config: {access: 'signedIn'},
+      schema: {
+        summary: 'The next page of my requests of one kind, from a cursor in `older` or `next`',
+        querystring: z.object({kind: oneOf(requestKinds), cursor: pageCursorField}),
+        response: {200: pageOf(z.union(Object.values(recordSchemas)))},
+      },
+    },
+    async ({caller, query}, reply) => {
+      const page = await readOlderRequests(store, caller, query);
+      return reply.type('application/json').serializer(olderWriters[query.kind]).send(page);
     },
   );
 }

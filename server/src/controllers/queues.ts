@@ -10,11 +10,11 @@ import {
   requestPaths,
   type QueueFilters,
 } from '@covid-health/domain';
-import * as z from 'zod';
+import type * as z from 'zod';
 
 import {requestNouns} from './requests';
 import type {Context} from '../context';
-import type {Api} from '../http/api';
+import {pageOf, type Api} from '../http/api';
 import {countOpenRequests, readDashboard, readQueue} from '../services/readQueue';
 
 export function queueRoutes(api: Api, {store}: Context): void {
@@ -23,10 +23,7 @@ export function queueRoutes(api: Api, {store}: Context): void {
   for (const kind of requestKinds) {
     const filters: z.ZodType<QueueFilters> = queueFilters[kind];
     const record: z.ZodObject = recordSchemas[kind];
-    const page: z.ZodType = z.object({
-      items: z.array(record.extend(queueRowFields)),
-      next: z.string().nullable(),
-    });
+    const page = pageOf(record.extend(queueRowFields));
 
     api.get(
       requestPaths[kind],

@@ -8,19 +8,22 @@ import {
   registrationFields,
   registrationSchema,
   requestPaths,
+  selectionQuery,
+  selectionSchema,
   testTransitionInput,
 } from '@covid-health/domain';
 
 import type {Context} from '../context';
 import {fileOf, idParams, itemsOf, type Api} from '../http/api';
 import {dayListCsv} from '../http/dayListCsv';
-import {formOf} from '../http/forms';
-import {sendHeaders, sendOf} from '../http/sends';
+import {sendOf} from '../http/sends';
+import {submissionHandler} from '../http/submissions';
 import {countDueTests, listDueTests} from '../services/readDueTests';
+import {selectTests} from '../services/readQueue';
 import {readRequest} from '../services/readRequest';
 import {registerTest} from '../services/registerTest';
 import {writeOnce} from '../services/sends';
-import {transitionTest, transitionTests} from '../services/transitionTests';
+import {transitionTest, transitionTestsOnce} from '../services/transitionTests';
 
 const path = requestPaths.test;
 
@@ -32,22 +35,12 @@ export function registrationRoutes(api: Api, {store}: Context): void {
       attachValidation: true,
       schema: {
         summary: 'Submit a test registration',
-        headers: sendHeaders,
+
         body: registrationFields,
         response: {201: registrationSchema},
       },
     },
-    (request, reply) => {
-      const [actor, form] = [request.caller, formOf(request)];
-      const submission = {actor, owner: actor, form, send: sendOf(request, 'test', form.values)};
-      reply.code(201);
-      return writeOnce(
-        store,
-        submission,
-        () => registerTest(store, submission),
-        id => readRequest(store, actor, 'test', id),
-      );
-    },
+    submissionHandler(store, 'test', registerTest),
   );
 
   api.patch(
@@ -61,20 +54,42 @@ export function registrationRoutes(api: Api, {store}: Context): void {
         response: {200: detailSchemas.test},
       },
     },
-    ({caller, params, body}) => transitionTest(store, caller, params.id, body),
+    request => {
+      const {caller, params, body} = request;
+      return writeOnce(
+        store,
+        sendOf(request),
+        within => transitionTest(within, caller, params.id, body),
+        id => readRequest(store, caller, 'test', id),
+      );
+    },
   );
 
   api.patch(
     path,
     {
       config: {access: 'staff'},
+      bodyLimit: 1024 * 1024,
       schema: {
         summary: 'Change many test registrations at once',
         body: bulkTransitionInput,
         response: {200: bulkResultSchema},
       },
     },
-    ({caller, body}) => transitionTests(store, caller, body),
+    request => transitionTestsOnce(store, request.caller, request.body, sendOf(request)),
+  );
+
+  api.get(
+    `${path}/selection`,
+    {
+      config: {access: 'staff'},
+      schema: {
+        summary: "The versions of the oldest 10,000 tests that match the queue's filters",
+        querystring: selectionQuery,
+        response: {200: selectionSchema},
+      },
+    },
+    ({caller, query}) => selectTests(store, caller, query),
   );
 
   api.get(

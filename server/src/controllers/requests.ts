@@ -9,7 +9,7 @@ import type * as z from 'zod';
 
 import type {Context} from '../context';
 import {idParams, type Api} from '../http/api';
-import {sendHeaders, sendOf} from '../http/sends';
+import {sendOf} from '../http/sends';
 import {readRequest} from '../services/readRequest';
 import {replyToRequest} from '../services/replyToRequest';
 import {writeOnce} from '../services/sends';
@@ -46,19 +46,19 @@ export function requestRoutes(api: Api, {store}: Context): void {
         schema: {
           summary: `Reply to a ${requestNouns[kind]}`,
           params: idParams,
-          headers: sendHeaders,
+
           body: replyInput,
           response: {201: detail},
         },
       },
       (request, reply) => {
         const {caller: actor, params, body} = request;
-        const send = sendOf(request, params.id, body.text);
+        const send = sendOf(request, [params.id, body.text]);
         reply.code(201);
         return writeOnce(
           store,
-          {actor, send},
-          () => replyToRequest(store, actor, {kind, id: params.id}, {text: body.text, send}),
+          send,
+          within => replyToRequest(within, actor, {kind, id: params.id}, body.text),
           id => readRequest(store, actor, kind, id),
         );
       },

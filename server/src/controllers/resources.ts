@@ -7,6 +7,7 @@ import {
   districtSchema,
   faqInput,
   faqSchema,
+  ifVersionField,
   officerInput,
   userSchema,
   type Form,
@@ -17,29 +18,37 @@ import type {Context} from '../context';
 import {idParams, itemsOf, noContent, type Api} from '../http/api';
 import {formOf} from '../http/forms';
 import {listQuery, sendListing, shapeTagOf, viewOf} from '../http/listings';
+import {sendOf, type KeyedRequest} from '../http/sends';
 import {articleResource} from '../services/resources/articles';
 import {contactResource} from '../services/resources/contacts';
 import {districtResource} from '../services/resources/districts';
 import {faqResource} from '../services/resources/faqs';
 import {officerResource} from '../services/resources/officers';
 import type {Resource} from '../services/resources/resource';
+import {writeOnce} from '../services/sends';
+import type {Change} from '../services/versions';
 import type {Store} from '../store';
 
 interface Routes<Input> {
   input: z.ZodObject & z.ZodType<Input>;
-  record: z.ZodType;
+  record: z.ZodObject;
   readers?: 'admin';
 }
 
 function addRoutes<Input>(
   api: Api,
   store: Store,
-  [name, resource]: [string, Resource<unknown, Input>],
+  [name, resource]: [string, Resource<{id: string}, Input>],
   {input, record, readers}: Routes<Input>,
 ): void {
   const adminForm = {config: {access: 'admin'}, attachValidation: true} as const;
   const shapeTag = shapeTagOf(record);
   const body: z.ZodObject = input;
+  const saveOnce = (
+    request: KeyedRequest,
+    save: (within: Store) => Promise<{id: string}>,
+  ): Promise<{id: string}> =>
+    writeOnce(store, sendOf(request), save, id => resource.read(store, id));
 
   api.get(
     `/${name}`,
@@ -58,7 +67,13 @@ function addRoutes<Input>(
     `/${name}`,
     {...adminForm, schema: {summary: `Add to the ${name}`, body, response: {201: record}}},
     async (request, reply) =>
-      reply.code(201).send(await resource.create(store, formOf(request) as Form<Input>)),
+      reply
+        .code(201)
+        .send(
+          await saveOnce(request, within =>
+            resource.create(within, formOf(request) as Form<Input>),
+          ),
+        ),
   );
 
   api.patch(
@@ -68,11 +83,14 @@ function addRoutes<Input>(
       schema: {
         summary: `Change one of the ${name}`,
         params: idParams,
-        body: body.partial(),
+        body: body.partial().extend('version' in record.shape ? ifVersionField : {}),
         response: {200: record},
       },
     },
-    request => resource.update(store, request.params.id, formOf(request) as Form<Input>),
+    request =>
+      saveOnce(request, within =>
+        resource.update(within, request.params.id, formOf(request) as Change<Input>),
+      ),
   );
 
   api.delete(

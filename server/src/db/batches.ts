@@ -41,7 +41,7 @@ export function batchedLookup<Row>(
 ): (db: Db, key: string) => Promise<Row[]> {
   return batched(async (db, keys: string[]) => {
     const byKey = new Map<string | null, Row[]>(keys.map(key => [key, []]));
-    for (const row of await read(db, {keys})) byKey.get(keyOf(row))?.push(row);
+    for (const row of await read(db, {keys: [...new Set(keys)]})) byKey.get(keyOf(row))?.push(row);
     return keys.map(key => byKey.get(key) ?? []);
   });
 }

@@ -8,8 +8,6 @@ import {onlyRow} from './statements';
 /** The plain queries of a table whose rows have an id. A row that is not there is `undefined`. */
 export interface RecordQueries<Table extends TableWithId, Row = Table['$inferSelect']> {
   find: (db: Db, id: string | undefined) => Promise<Row | undefined>;
-  /** Holds back other changes to the row until the transaction ends. */
-  lock: (tx: Db, id: string) => Promise<Row | undefined>;
   insert: (db: Db, row: PgInsertValue<Table>) => Promise<Row>;
   update: (db: Db, id: string, change: Partial<Table['$inferInsert']>) => Promise<Row>;
   remove: (db: Db, id: string) => Promise<Row | undefined>;
@@ -20,8 +18,6 @@ export function recordQueries<Table extends TableWithId>(of: Table): RecordQueri
   const withId = (id: string): SQL => eq(table.id, id);
   return {
     find: async (db, id) => (id ? (await db.select().from(table).where(withId(id)))[0] : undefined),
-    lock: async (tx, id) =>
-      (await tx.select().from(table).where(withId(id)).for('no key update'))[0],
     insert: async (db, row) => onlyRow(await db.insert(table).values(row).returning()),
     // Setting the id keeps the statement whole when nothing else is changed.
     update: async (db, id, change) =>

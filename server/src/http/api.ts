@@ -26,6 +26,10 @@ export function itemsOf<Item extends z.ZodType>(
   return z.object({items: z.array(item)});
 }
 
+export function pageOf(item: z.ZodType): z.ZodType {
+  return itemsOf(item).extend({next: z.string().nullable()});
+}
+
 export function fileOf(type: string): {content: Record<string, {schema: z.ZodType<unknown>}>} {
   return {content: {[type]: {schema: z.string().meta({format: 'binary'})}}};
 }

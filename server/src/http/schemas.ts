@@ -19,7 +19,7 @@ const checkPart: FastifySchemaCompiler<unknown> =
   };
 
 /** A reply holds its schema's fields and no others, without the cost of parsing it. */
-function writerFor(schema: z.ZodType): (reply: unknown) => string {
+export function writerFor(schema: z.ZodType): (reply: unknown) => string {
   // This dialect marks a value nullable; the others offer a choice, which is slow to write.
   const jsonSchema = z.toJSONSchema(schema, {target: 'openapi-3.0', unrepresentable: 'any'});
   return fastJson(jsonSchema as Schema);

@@ -1,9 +1,9 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, max, ne} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
 import {insertRows} from '../db/rows';
 import {statusEvents} from '../db/schema/history';
-import {placeholder, prepared} from '../db/statements';
+import {anyOf, placeholder, prepared} from '../db/statements';
 
 export type EventRow = typeof statusEvents.$inferSelect;
 export type NewEvent = typeof statusEvents.$inferInsert;
@@ -24,11 +24,13 @@ export function insertEvents(tx: Db, events: NewEvent[]): Promise<void> {
   return insertRows(tx, statusEvents, events);
 }
 
-export async function findEventByKey(
-  db: Db,
-  userId: string,
-  key: string,
-): Promise<EventRow | undefined> {
-  const hasKey = and(eq(statusEvents.byUserId, userId), eq(statusEvents.idempotencyKey, key));
-  return (await db.select().from(statusEvents).where(hasKey))[0];
+/** By request, the version made by its latest event that was not a reply. */
+export async function findLastChangeVersions(db: Db, ids: string[]): Promise<Map<string, number>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .select({id: statusEvents.entityId, version: max(statusEvents.version)})
+    .from(statusEvents)
+    .where(and(anyOf(statusEvents.entityId, ids), ne(statusEvents.kind, 'reply')))
+    .groupBy(statusEvents.entityId);
+  return new Map(rows.map(({id, version}) => [id, version ?? 0]));
 }

@@ -12,11 +12,7 @@ export type FacilityRow = typeof facilities.$inferSelect;
 /** A facility is listed, and can be chosen, while both it and its district are active. */
 export type FacilityWithListing = FacilityRow & {isListed: boolean};
 
-export const {
-  lock: lockFacility,
-  insert: insertFacility,
-  update: updateFacility,
-} = recordQueries(facilities);
+export const {insert: insertFacility, update: updateFacility} = recordQueries(facilities);
 
 const selectFacilities = prepared('read_facilities', db =>
   db

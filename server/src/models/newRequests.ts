@@ -9,12 +9,14 @@ import {insertRows, updateRows} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {statusEvents} from '../db/schema/history';
 import {requestTables, type NewRequestRow} from '../db/schema/requests';
+import {sends} from '../db/schema/sends';
 import {anyOf, placeholder, prepared} from '../db/statements';
 
 export interface NewRequest {
   kind: RequestKind;
   row: NewRequestRow;
   event: typeof statusEvents.$inferInsert;
+  send?: typeof sends.$inferInsert;
   /** With the `version` that the rules were checked against, and the new `tally`. */
   owner: Pick<Account, 'id' | 'version' | 'tally'>;
 }
@@ -50,6 +52,11 @@ async function insertIfUnchanged(
     tx,
     statusEvents,
     accepted.map(({event}) => event),
+  );
+  await insertRows(
+    tx,
+    sends,
+    accepted.flatMap(({send}) => send ?? []),
   );
   return requests.map(request => accepted.includes(request));
 }

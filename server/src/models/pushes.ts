@@ -1,4 +1,4 @@
-import {and, between, eq} from 'drizzle-orm';
+import {and, between, desc, eq} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
 import {insertRows} from '../db/rows';
@@ -7,6 +7,9 @@ import {placeholder, prepared} from '../db/statements';
 
 export type PushRow = typeof pushes.$inferSelect;
 export type NewPush = typeof pushes.$inferInsert;
+
+/** A device that is further behind is told only the latest. Its lists are right all the same. */
+const maxPushes = 200;
 
 const readPushes = prepared('read_pushes', db =>
   db
@@ -18,16 +21,17 @@ const readPushes = prepared('read_pushes', db =>
         between(pushes.accountVersion, placeholder('first'), placeholder('last')),
       ),
     )
-    .orderBy(pushes.accountVersion),
+    .orderBy(desc(pushes.accountVersion))
+    .limit(maxPushes),
 );
 
 /** Those that took the account from one version to another. */
-export function listPushes(
+export async function listPushes(
   db: Db,
   userId: string,
   versions: {after: number; upTo: number},
 ): Promise<PushRow[]> {
-  return readPushes(db, {userId, first: versions.after + 1, last: versions.upTo});
+  return (await readPushes(db, {userId, first: versions.after + 1, last: versions.upTo})).reverse();
 }
 
 export function insertPushes(tx: Db, rows: NewPush[]): Promise<void> {

@@ -12,7 +12,7 @@ import {ofKind, type RequestWithMobile} from './requests';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
 import {registrations, requestTables} from '../db/schema/requests';
-import {onlyRow} from '../db/statements';
+import {anyOf, onlyRow} from '../db/statements';
 
 export interface QueueMatch extends Omit<QueueFilters, 'q'> {
   kind: RequestKind;
@@ -44,21 +44,24 @@ function matches(match: QueueMatch, status: Status): SQL | undefined {
   );
   return and(
     ...equalities,
+    match.ids ? anyOf(registrations.id, match.ids) : undefined,
     overdue ? isOverdue(status, today) : undefined,
     search === undefined ? undefined : matchesSearch(kind, search),
   );
 }
 
+export interface QueueRange {
+  statuses: readonly Status[];
+  afterArrival: number;
+  limit: number;
+}
+
 /**
- * Oldest first. Each status is searched apart, in an index's own order and without visiting the
- * table. Only the rows that make the page are then read.
+ * Each status is searched apart, in an index's own order and without visiting the table. Only the
+ * rows that make the page are then read.
  */
-export async function listQueue<Kind extends RequestKind>(
-  db: Db,
-  match: QueueMatch & {kind: Kind},
-  page: {statuses: readonly Status[]; afterArrival: number; limit: number},
-): Promise<RequestWithMobile<Kind>[]> {
-  const table = requestTables[match.kind as RequestKind];
+function isInPage(db: Db, match: QueueMatch, page: QueueRange): SQL {
+  const table = requestTables[match.kind];
   const perStatus = page.statuses.map(status =>
     db
       .select({status: table.status, arrival: table.arrival})
@@ -67,13 +70,37 @@ export async function listQueue<Kind extends RequestKind>(
       .orderBy(table.arrival)
       .limit(page.limit),
   );
-  const chosen = sql`select * from (${sql.join(perStatus, sql` union all `)}) merged
-    order by arrival limit ${page.limit}`;
+  return sql`(${table.status}, ${table.arrival}) in (
+    select * from (${sql.join(perStatus, sql` union all `)}) merged
+    order by arrival limit ${page.limit})`;
+}
+
+/** Oldest first. */
+export function listQueueVersions(
+  db: Db,
+  match: QueueMatch,
+  page: QueueRange,
+): Promise<{id: string; version: number}[]> {
+  const table = requestTables[match.kind];
+  return db
+    .select({id: table.id, version: table.version})
+    .from(table)
+    .where(isInPage(db, match, page))
+    .orderBy(table.arrival);
+}
+
+/** Oldest first. */
+export async function listQueue<Kind extends RequestKind>(
+  db: Db,
+  match: QueueMatch & {kind: Kind},
+  page: QueueRange,
+): Promise<RequestWithMobile<Kind>[]> {
+  const table = requestTables[match.kind as RequestKind];
   const rows = await db
     .select({request: table, mobile: users.mobile})
     .from(table)
     .innerJoin(users, eq(users.id, table.userId))
-    .where(sql`(${table.status}, ${table.arrival}) in (${chosen})`)
+    .where(isInPage(db, match, page))
     .orderBy(table.arrival);
   return rows.map(({request, mobile}) => Object.assign(ofKind<Kind>(request), {mobile}));
 }

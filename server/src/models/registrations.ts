@@ -1,7 +1,20 @@
-import {openStatuses, type Day, type DueCount} from '@covid-health/domain';
-import {and, between, count, eq, getTableColumns, gte, inArray, or, sql} from 'drizzle-orm';
+import {openStatuses, waitingStatuses, type Day, type DueCount} from '@covid-health/domain';
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  or,
+  sql,
+} from 'drizzle-orm';
 
 import type {RequestRow, RequestWithMobile} from './requests';
+import {accountColumns, type Account} from './users';
 import {batched} from '../db/batches';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
@@ -32,6 +45,32 @@ export const listCurrentTests = batched(async (db, calls: {ownerId: string; toda
   const tests = await readCurrentTests(db, {ownerIds: calls.map(call => call.ownerId), today});
   return calls.map(({ownerId}) => tests.filter(test => test.userId === ownerId));
 });
+
+/** Newest first. */
+export function listOpenTestsBefore(db: Db, ownerId: string, arrival: number): Promise<TestRow[]> {
+  return db
+    .select()
+    .from(registrations)
+    .where(
+      and(
+        eq(userId, ownerId),
+        inArray(status, openStatuses.test),
+        lt(registrations.arrival, arrival),
+      ),
+    )
+    .orderBy(desc(registrations.arrival));
+}
+
+/** In the order in which accounts are always locked. */
+export function lockOwnersWaitingAt(tx: Db, centreId: string): Promise<Account[]> {
+  const isWaiting = and(eq(facilityId, centreId), anyOf(status, waitingStatuses));
+  return tx
+    .select(accountColumns)
+    .from(users)
+    .where(inArray(users.id, tx.select({userId}).from(registrations).where(isWaiting)))
+    .orderBy(users.id)
+    .for('no key update');
+}
 
 export function countScheduledTests(
   db: Db,

@@ -1,6 +1,6 @@
 // Tests, declarations and tickets have a table each, with the same columns for what they share.
-import {requestKinds, type RequestKind} from '@covid-health/domain';
-import {and, desc, eq, inArray, lte, sql} from 'drizzle-orm';
+import {forEachKind, myRequestsPageSize, type RequestKind} from '@covid-health/domain';
+import {and, desc, eq, inArray, lt, lte, sql} from 'drizzle-orm';
 
 import {accountColumns, type Account} from './users';
 import {batchedLookup} from '../db/batches';
@@ -13,11 +13,6 @@ import {anyOf, placeholder, prepared} from '../db/statements';
 export type {RequestRow};
 export type RequestUpdate<Kind extends RequestKind> = Partial<RequestRow<Kind>> & {id: string};
 export type RequestWithMobile<Kind extends RequestKind> = RequestRow<Kind> & {mobile: string};
-
-export function forEachKind<Value>(make: (kind: RequestKind) => Value): Record<RequestKind, Value> {
-  const entries = requestKinds.map(kind => [kind, make(kind)]);
-  return Object.fromEntries(entries) as Record<RequestKind, Value>;
-}
 
 /** Drizzle cannot tell from a kind that is a type parameter which table it read. */
 export function ofKind<Kind extends RequestKind>(row: object): RequestRow<Kind> {
@@ -48,14 +43,21 @@ const queries = forEachKind(kind => {
         .orderBy(users.id)
         .for('no key update'),
     ),
-    byOwner: batchedLookup(
-      prepared(`read_${kind}s_of_owners`, db =>
-        db
+    newest: batchedLookup(
+      prepared(`read_newest_${kind}s`, db => {
+        const newestIds = db
+          .select({id: table.id})
+          .from(table)
+          .where(eq(table.userId, sql`owner_id`))
+          .orderBy(desc(table.arrival))
+          .limit(myRequestsPageSize + 1);
+        const ofEachOwner = sql`array(select id from unnest(${placeholder('keys')}::uuid[]) owner_id, lateral ${newestIds} newest)`;
+        return db
           .select()
           .from(table)
-          .where(anyOf(table.userId, placeholder('keys')))
-          .orderBy(desc(table.arrival)),
-      ),
+          .where(anyOf(table.id, ofEachOwner))
+          .orderBy(desc(table.arrival));
+      }),
       ({userId}) => userId,
     ),
   };
@@ -71,13 +73,29 @@ export async function findRequests<Kind extends RequestKind>(
   return rows.map(({request, mobile}) => Object.assign(ofKind<Kind>(request), {mobile}));
 }
 
-/** Newest first. */
-export async function listRequestsOf<Kind extends RequestKind>(
+/** A page and one more, newest first. */
+export async function listNewestRequests<Kind extends RequestKind>(
   db: Db,
   kind: Kind,
   ownerId: string,
 ): Promise<RequestRow<Kind>[]> {
-  return (await queries[kind].byOwner(db, ownerId)).map(ofKind<Kind>);
+  return (await queries[kind].newest(db, ownerId)).map(ofKind<Kind>);
+}
+
+/** The same, from further back. */
+export function listRequestsBefore(
+  db: Db,
+  kind: RequestKind,
+  ownerId: string,
+  arrival: number,
+): Promise<RequestRow[]> {
+  const table = requestTables[kind];
+  return db
+    .select()
+    .from(table)
+    .where(and(eq(table.userId, ownerId), lt(table.arrival, arrival)))
+    .orderBy(desc(table.arrival))
+    .limit(myRequestsPageSize + 1);
 }
 
 /** A request changes only under its owner's lock, so these stay as read until `tx` ends. */

@@ -14,6 +14,8 @@ export const accountColumns = {
   role: users.role,
   name: users.name,
   version: users.version,
+  epoch: users.epoch,
+  epochVersion: users.epochVersion,
   tally: users.tally,
 };
 export type Account = Pick<UserRow, keyof typeof accountColumns>;
@@ -58,10 +60,17 @@ export async function demoteOtherAdministrators(tx: Db, mobile: string): Promise
     .where(and(eq(users.role, 'admin'), ne(users.mobile, mobile)));
 }
 
-export function saveAccounts(tx: Db, accounts: Omit<Account, 'role' | 'name'>[]): Promise<void> {
+export function saveAccounts(
+  tx: Db,
+  accounts: Pick<Account, 'id' | 'version' | 'tally'>[],
+): Promise<void> {
   return updateRows(
     tx,
     users,
     accounts.map(({id, version, tally}) => ({id, version, tally})),
   );
+}
+
+export async function startEpoch(tx: Db, epoch: number): Promise<void> {
+  await tx.update(users).set({epoch, epochVersion: users.version});
 }

@@ -8,8 +8,11 @@ import type {Store} from '../store';
 
 export function setArticleImage(store: Store, id: string, jpeg: Buffer): Promise<Article> {
   return reviseList(store, 'articles', async tx => {
-    const {imageKey: earlierKey} = found(await findArticle(tx, id));
-    const article = await updateArticle(tx, id, {imageKey: await insertImage(tx, jpeg)});
+    const {imageKey: earlierKey, version} = found(await findArticle(tx, id));
+    const article = await updateArticle(tx, id, {
+      imageKey: await insertImage(tx, jpeg),
+      version: version + 1,
+    });
     await deleteImage(tx, earlierKey);
     return article;
   });

@@ -51,7 +51,8 @@ async function saveChanges<Kind extends RequestKind>(
     if (push) {
       const {from, to, slotDate} = event ?? {};
       const news = {entityType, entityId, at, kind: push, ref, from, to, slotDate};
-      pushes.push({id: randomUUID(), userId, accountVersion, ...news});
+      const byOwner = event?.byUserId === userId;
+      pushes.push({id: randomUUID(), userId, accountVersion, byOwner, ...news});
     }
     return {id: entityId, version, ...set} as RequestUpdate<Kind>;
   });

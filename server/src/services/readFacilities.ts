@@ -8,7 +8,7 @@ import {
 } from '@covid-health/domain';
 
 import {byName, type Listing, type ListView} from './listings';
-import {districtInScope} from './permissions';
+import {districtInScope, requireDistrict} from './permissions';
 import type {Db} from '../db/database';
 import {HttpError, found} from '../httpError';
 import {listDistricts, type DistrictRow} from '../models/districts';
@@ -30,6 +30,16 @@ export async function readFacility(
   const facility = found(await findFacility(db, id));
   const isManager = viewer && managesDistrict(viewer, facility.districtId);
   if (!facility.isListed && !isManager) throw new HttpError('not_found');
+  return withFreeBeds(facility);
+}
+
+export async function readManagedFacility(
+  {db}: Store,
+  actor: Actor,
+  id: string,
+): Promise<Facility> {
+  const facility = found(await findFacility(db, id));
+  requireDistrict(actor, facility.districtId);
   return withFreeBeds(facility);
 }
 

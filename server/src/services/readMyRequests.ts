@@ -1,37 +1,77 @@
-import {allowanceOf, type Day, type MyRequests} from '@covid-health/domain';
+import {
+  allowanceOf,
+  isOpen,
+  myRequestsPageSize as pageSize,
+  type Day,
+  type MyRequests,
+  type OlderRequests,
+  type Registration,
+  type RequestKind,
+} from '@covid-health/domain';
 
 import {applyAllTimedTransitions, hasTimedTransitionDue} from './applyTimedTransitions';
 import {toRecords} from './readRequest';
+import type {Db} from '../db/database';
 import {found} from '../httpError';
 import {listPushes} from '../models/pushes';
-import {listRequestsOf} from '../models/requests';
+import {listOpenTestsBefore} from '../models/registrations';
+import {listNewestRequests, listRequestsBefore, type RequestRow} from '../models/requests';
 import {deleteReceivedAlerts} from '../models/smsAlerts';
 import {findUser, type Account} from '../models/users';
 import type {Store} from '../store';
 
-/** The day is part of it because the allowance changes at midnight with nothing written. */
 export interface Cursor {
   version: number;
+  /** Because the allowance changes at midnight with nothing written. */
   day: Day;
+  /** Because a restore takes versions back, and they are then used again for other changes. */
+  epoch: number;
 }
 
 /** One that this server could not have made is no cursor, and gets everything afresh. */
 export function parseCursor(text: string | null | undefined): Cursor | null {
-  const [, version, day] = /^(\d{1,9})\.([\d-]{10})$/.exec(text ?? '') ?? [];
-  return day ? {version: Number(version), day} : null;
+  const [, version, day, epoch = 0] =
+    /^(\d{1,9})\.([\d-]{10})(?:\.(\d{1,9}))?$/.exec(text ?? '') ?? [];
+  return day ? {version: Number(version), day, epoch: Number(epoch)} : null;
+}
+
+function formatCursor({version, epoch}: Account, today: Day): string {
+  return epoch === 0 ? `${version}.${today}` : `${version}.${today}.${epoch}`;
+}
+
+/** The latest of the account's versions that the cursor's holder is sure to have. */
+function versionSeen(owner: Account, since: Cursor): number {
+  return since.epoch === owner.epoch ? since.version : Math.min(since.version, owner.epochVersion);
 }
 
 /** A poll's cursor shows which pushes a device has, and those need no text. */
 export async function noteReceived(store: Store, owner: Account, since: Cursor): Promise<void> {
-  // A cursor from ahead of the account, as after a restore, proves nothing about its pushes.
-  if (store.smsAlerts && since.version <= owner.version) {
-    await deleteReceivedAlerts(store.db, owner.id, since.version);
+  const version = versionSeen(owner, since);
+  // A cursor from ahead of the account proves nothing about its pushes.
+  if (store.smsAlerts && version <= owner.version) {
+    await deleteReceivedAlerts(store.db, owner.id, version);
   }
 }
 
 export async function hasNews(store: Store, owner: Account, since: Cursor): Promise<boolean> {
-  if (owner.version !== since.version || store.clock.now().today !== since.day) return true;
+  const isBehind = owner.version !== since.version || owner.epoch !== since.epoch;
+  if (isBehind || store.clock.now().today !== since.day) return true;
   return hasTimedTransitionDue(store, owner.id);
+}
+
+/** `rows` has one more than a page if there are older ones. */
+function pageOf<Row extends RequestRow>(rows: Row[]): {items: Row[]; next: string | null} {
+  const items = rows.slice(0, pageSize);
+  return {items, next: rows.length > pageSize ? String(items.at(-1)?.arrival) : null};
+}
+
+async function newestTests(
+  db: Db,
+  owner: Account,
+): Promise<{items: (Registration & RequestRow<'test'>)[]; next: string | null}> {
+  const {items, next} = pageOf(await listNewestRequests(db, 'test', owner.id));
+  const olderOpen = next ? await listOpenTestsBefore(db, owner.id, Number(next)) : [];
+  return {items: await toRecords(db, 'test', [...items, ...olderOpen]), next};
 }
 
 /** The owner was read first, so the lists are never behind the cursor, and no push is skipped. */
@@ -41,17 +81,37 @@ export async function readMyRequests(
   since: Cursor | null,
 ): Promise<MyRequests> {
   const {db} = store;
-  const {iso, today} = store.clock.now();
-  const [tests, declarations, tickets, pushes] = await Promise.all([
-    listRequestsOf(db, 'test', owner.id).then(rows => toRecords(db, 'test', rows)),
-    listRequestsOf(db, 'declaration', owner.id),
-    listRequestsOf(db, 'ticket', owner.id),
-    since ? listPushes(db, owner.id, {after: since.version, upTo: owner.version}) : [],
+  const {today} = store.clock.now();
+  const [tests, declarations, tickets, pushes, isTransitionDue] = await Promise.all([
+    newestTests(db, owner),
+    listNewestRequests(db, 'declaration', owner.id).then(pageOf),
+    listNewestRequests(db, 'ticket', owner.id).then(pageOf),
+    since ? listPushes(db, owner.id, {after: versionSeen(owner, since), upTo: owner.version}) : [],
+    hasTimedTransitionDue(store, owner.id),
   ]);
-  if ([...declarations, ...tickets].some(({clockMoveAt}) => clockMoveAt && clockMoveAt <= iso)) {
+  if (isTransitionDue) {
     await applyAllTimedTransitions(store, {userId: owner.id});
     return readMyRequests(store, found(await findUser(db, owner.id)), since);
   }
-  const allowance = allowanceOf(tests, today);
-  return {tests, declarations, tickets, allowance, pushes, cursor: `${owner.version}.${today}`};
+  return {
+    tests: tests.items,
+    declarations: declarations.items,
+    tickets: tickets.items,
+    older: {test: tests.next, declaration: declarations.next, ticket: tickets.next},
+    allowance: allowanceOf(tests.items, today),
+    pushes,
+    cursor: formatCursor(owner, today),
+  };
+}
+
+/** Open tests are left out, since `readMyRequests` gives them all. */
+export async function readOlderRequests(
+  store: Store,
+  owner: Account,
+  {kind, cursor}: {kind: RequestKind; cursor: string},
+): Promise<OlderRequests> {
+  await applyAllTimedTransitions(store, {userId: owner.id});
+  const {items, next} = pageOf(await listRequestsBefore(store.db, kind, owner.id, Number(cursor)));
+  const finished = items.filter(({status}) => kind !== 'test' || !isOpen(kind, status));
+  return {items: await toRecords(store.db, kind, finished), next};
 }

@@ -1,4 +1,5 @@
 import {
+  bulkLimit,
   defaultPageSize,
   openStatuses,
   readSearch,
@@ -10,12 +11,13 @@ import {
   type QueuePage,
   type QueueQuery,
   type RequestKind,
+  type Selection,
 } from '@covid-health/domain';
 
 import {applyTimedTransitions} from './applyTimedTransitions';
 import {districtInScope, type Place} from './permissions';
 import {toRecords} from './readRequest';
-import {countQueue, listQueue, type QueueMatch} from '../models/queues';
+import {countQueue, listQueue, listQueueVersions, type QueueMatch} from '../models/queues';
 import type {Store} from '../store';
 
 /** What the filters match, held to the actor's district. */
@@ -50,6 +52,20 @@ export async function readQueue<Kind extends RequestKind>(
   });
   const items = await toRecords(store.db, kind, rows.slice(0, limit));
   return {items, next: rows.length > limit ? String(items.at(-1)?.arrival) : null};
+}
+
+export async function selectTests(
+  store: Store,
+  actor: Actor,
+  query: QueueQuery,
+): Promise<Selection> {
+  const rows = await listQueueVersions(store.db, await matchFor(store, actor, 'test', query), {
+    statuses: query.status ?? statuses.test,
+    afterArrival: 0,
+    limit: bulkLimit + 1,
+  });
+  const versions = rows.slice(0, bulkLimit).map(({id, version}) => [id, version]);
+  return {versions: Object.fromEntries(versions), more: rows.length > bulkLimit};
 }
 
 export async function countOpenRequests(

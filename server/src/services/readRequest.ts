@@ -43,11 +43,8 @@ export async function readRequest<Kind extends RequestKind>(
   await applyTimedTransitions(store, kind, {id});
   const rows = await findRequests(store.db, kind, [id]);
   requireActorRoles(actor, found(rows[0]));
-  const [records, events] = await Promise.all([
-    toRecords(store.db, kind, rows),
-    listEventsOf(store.db, id),
-  ]);
-  const record = found(records[0]);
+  const record = found((await toRecords(store.db, kind, rows))[0]);
+  const events = await listEventsOf(store.db, id);
   // A change made between the two reads is left for the next.
   return {...record, timeline: events.filter(({version}) => version <= record.version)};
 }

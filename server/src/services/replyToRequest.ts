@@ -11,7 +11,6 @@ import {withLockedRequests} from './changeRequests';
 import {countAction} from './dailyCaps';
 import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
-import type {Send} from './sends';
 import {HttpError, found} from '../httpError';
 import type {Store} from '../store';
 
@@ -19,7 +18,7 @@ export async function replyToRequest(
   store: Store,
   actor: Actor,
   {kind, id}: {kind: RequestKind; id: string},
-  {text, send}: {text: string; send?: Send},
+  text: string,
 ): Promise<RequestDetail> {
   await applyTimedTransitions(store, kind, {id});
   await withLockedRequests(store, kind, [id], async ({requests, ownerOf, save}) => {
@@ -33,7 +32,7 @@ export async function replyToRequest(
       {
         request,
         at: store.clock.now().iso,
-        event: {kind: 'reply', note: text, ...send, ...authorOf(actor, actorRoles)},
+        event: {kind: 'reply', note: text, ...authorOf(actor, actorRoles)},
         push: isStaff ? 'reply' : undefined,
         ownerTally: isStaff ? undefined : countAction(store, ownerOf(request), 'replies'),
       },

@@ -9,13 +9,15 @@ import {
 } from '@covid-health/domain';
 
 import {errorIf, requireValid} from './forms';
+import {notifyCentreChange} from './notifyCentreChange';
 import {requireDistrict} from './permissions';
 import {withFreeBeds} from './readFacilities';
+import {withNextVersion, type Change} from './versions';
 import {found} from '../httpError';
 import {unknownDistrictErrors} from './resources/districts';
 import {renewFacilityRevision} from '../models/districts';
-import {insertFacility, lockFacility, updateFacility, type FacilityRow} from '../models/facilities';
-import type {Store} from '../store';
+import {findFacility, insertFacility, updateFacility, type FacilityRow} from '../models/facilities';
+import {inOneTransaction, type Store} from '../store';
 
 function stamped(
   beds: NonNullable<FacilityInput['beds']>,
@@ -52,19 +54,23 @@ function changeErrors(facility: FacilityRow, change: Partial<FacilityInput>): Fi
 }
 
 /** Saving unchanged counts stamps them anew: it says that they still hold. */
-export function editFacility(
+export async function editFacility(
   store: Store,
   actor: Actor,
   id: string,
-  form: Form<Partial<FacilityInput>>,
+  form: Change<FacilityInput>,
 ): Promise<Facility> {
-  return store.transaction(async tx => {
-    const facility = found(await lockFacility(tx, id));
-    requireDistrict(actor, facility.districtId);
-    const change = requireValid(form, changeErrors(facility, form.values));
+  const {districtId} = found(await findFacility(store.db, id));
+  requireDistrict(actor, districtId);
+  return inOneTransaction(store, async ({db: tx, afterChange}) => {
+    // It locks the district, so that its facilities change one at a time.
+    await renewFacilityRevision(tx, districtId);
+    const before = found(await findFacility(tx, id));
+    const change = withNextVersion(before, requireValid(form, changeErrors(before, form.values)));
     const updatedAt = store.clock.now().iso;
     const beds = change.beds ? stamped(change.beds, actor, updatedAt) : undefined;
-    await renewFacilityRevision(tx, facility.districtId);
-    return withFreeBeds(await updateFacility(tx, id, {...change, beds, updatedAt}));
+    const after = await updateFacility(tx, id, {...change, beds, updatedAt});
+    afterChange(await notifyCentreChange(tx, before, after));
+    return withFreeBeds(after);
   });
 }

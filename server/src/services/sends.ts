@@ -1,16 +1,13 @@
-import type {Actor} from '@covid-health/domain';
+import type {Actor, ArrivedSend} from '@covid-health/domain';
 
 import {violatedUniqueIndex} from '../db/errors';
 import {digestOf} from '../digest';
-import {HttpError} from '../httpError';
-import {findEventByKey} from '../models/events';
-import type {Store} from '../store';
+import {HttpError, found} from '../httpError';
+import {findSend, insertSend, type NewSend, type SendRow} from '../models/sends';
+import {inOneTransaction, type Store} from '../store';
 
-/** A write's `Idempotency-Key`. It is kept on the event that the write makes. */
-export interface Send {
-  idempotencyKey: string;
-  bodyDigest: string;
-}
+/** A write's `Idempotency-Key`, whose it is, and what was sent under it. */
+export type Send = Pick<SendRow, 'userId' | 'key' | 'bodyDigest'>;
 
 /** Of a parsed body, whose fields are in the schema's order. Null and missing are the same. */
 export function bodyDigestOf(target: string, input: unknown): string {
@@ -18,22 +15,61 @@ export function bodyDigestOf(target: string, input: unknown): string {
 }
 
 /**
- * A repeat is either refused by a rule, or waits for the first and then finds its key taken. So the
- * key is looked up only when the write fails, and a refused call uses up none.
+ * `write` stores its send with what it writes. A repeat is then either refused by a rule, or waits
+ * for the first and finds its key taken. So the key is looked up only when the write fails, and a
+ * refused call uses up none.
  */
-export async function writeOnce<Result>(
+export async function unlessRepeat<Result>(
   store: Store,
-  {actor, send}: {actor: Actor; send?: Send},
+  send: Send | undefined,
   write: () => Promise<Result>,
-  readEarlier: (id: string) => Promise<Result>,
+  answerRepeat: (earlier: SendRow) => Promise<Result>,
 ): Promise<Result> {
   try {
     return await write();
   } catch (error) {
     const mayBeRepeat = send && (error instanceof HttpError || violatedUniqueIndex(error));
-    const earlier = mayBeRepeat && (await findEventByKey(store.db, actor.id, send.idempotencyKey));
+    const earlier = mayBeRepeat && (await findSend(store.db, send.userId, send.key));
     if (!earlier) throw error;
-    if (earlier.bodyDigest !== send.bodyDigest) throw new HttpError('key_reused');
-    return readEarlier(earlier.entityId);
+    if (earlier.bodyDigest === send.bodyDigest) return answerRepeat(earlier);
+    throw new HttpError('key_reused', {
+      id: earlier.recordId ?? undefined,
+      ref: earlier.ref ?? undefined,
+    });
   }
+}
+
+/** Runs any service so that its send is stored if, and only if, its work is. */
+export function withSend<Result>(
+  store: Store,
+  send: Send | undefined,
+  write: (store: Store) => Promise<Result>,
+  outcomeOf: (result: Result) => Omit<NewSend, keyof Send>,
+): Promise<Result> {
+  if (!send) return write(store);
+  return inOneTransaction(store, async within => {
+    const result = await write(within);
+    await insertSend(within.db, {...send, ...outcomeOf(result)});
+    return result;
+  });
+}
+
+/** A write to one record, done once per key. A repeat gets the record as it now stands. */
+export function writeOnce<Result extends {id: string; ref?: string}>(
+  store: Store,
+  send: Send | undefined,
+  write: (store: Store) => Promise<Result>,
+  read: (id: string) => Promise<Result>,
+): Promise<Result> {
+  return unlessRepeat(
+    store,
+    send,
+    () => withSend(store, send, write, ({id, ref}) => ({recordId: id, ref})),
+    ({recordId}) => read(found(recordId)),
+  );
+}
+
+export async function readSend({db}: Store, actor: Actor, key: string): Promise<ArrivedSend> {
+  const {recordId, ref} = found(await findSend(db, actor.id, key));
+  return {id: recordId, ref};
 }

@@ -74,8 +74,8 @@ export async function saveRequest<Kind extends RequestKind>(
       at: row.createdAt,
       byUserId: actor.id,
       byRole: actor.id === owner.id ? 'citizen' : actor.role,
-      ...send,
     },
+    send: send && {recordId: row.id, ref: row.ref, ...send},
   });
   if (isSaved) store.afterChange([owner.id]);
   return isSaved;

@@ -26,6 +26,9 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     /** Raised by every change to the account's requests. It guards the limits and orders pushes. */
     version: integer().notNull().default(0),
+    /** Drawn anew by a restore, when `epochVersion` takes the `version` that was restored. */
+    epoch: integer().notNull().default(0),
+    epochVersion: integer().notNull().default(0),
     tally: jsonb().$type<DailyTally>(),
   },
   table => [

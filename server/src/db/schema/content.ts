@@ -5,6 +5,7 @@ import {bytes, instant} from '../columns';
 
 export const contacts = pgTable('contacts', {
   id: uuid().primaryKey().defaultRandom(),
+  version: integer().notNull().default(1),
   districtId: uuid()
     .notNull()
     .references(() => districts.id),
@@ -15,6 +16,7 @@ export const contacts = pgTable('contacts', {
 
 export const faqs = pgTable('faqs', {
   id: uuid().primaryKey().defaultRandom(),
+  version: integer().notNull().default(1),
   category: text().notNull(),
   question: text().notNull(),
   answer: text().notNull(),
@@ -24,6 +26,7 @@ export const faqs = pgTable('faqs', {
 
 export const articles = pgTable('articles', {
   id: uuid().primaryKey().defaultRandom(),
+  version: integer().notNull().default(1),
   title: text().notNull(),
   body: text().notNull(),
   imageKey: uuid().references(() => images.key),

@@ -7,6 +7,7 @@ export const districts = pgTable(
   'districts',
   {
     id: uuid().primaryKey().defaultRandom(),
+    version: integer().notNull().default(1),
     name: text().notNull(),
     code: text().notNull(),
     active: boolean().notNull(),

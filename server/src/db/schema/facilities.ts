@@ -5,6 +5,7 @@ import {
   check,
   doublePrecision,
   index,
+  integer,
   jsonb,
   pgTable,
   text,
@@ -23,6 +24,7 @@ export const facilities = pgTable(
   'facilities',
   {
     id: uuid().primaryKey().defaultRandom(),
+    version: integer().notNull().default(1),
     districtId: uuid()
       .notNull()
       .references(() => districts.id),

@@ -1,6 +1,7 @@
 import type {Push, RequestKind, Role, Status, TimelineEntry} from '@covid-health/domain';
-import {isNotNull, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   index,
@@ -8,13 +9,12 @@ import {
   pgTable,
   primaryKey,
   text,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import {users} from './accounts';
 import {registrations} from './requests';
-import {instant, keyText} from '../columns';
+import {instant} from '../columns';
 
 const happening = {
   entityType: text().$type<RequestKind>().notNull(),
@@ -36,13 +36,8 @@ export const statusEvents = pgTable(
     note: text(),
     byUserId: uuid().references(() => users.id),
     byRole: text().$type<Role>(),
-    idempotencyKey: keyText(),
-    bodyDigest: text(),
   },
-  table => [
-    primaryKey({columns: [table.entityId, table.version]}),
-    uniqueIndex().on(table.byUserId, table.idempotencyKey).where(isNotNull(table.idempotencyKey)),
-  ],
+  table => [primaryKey({columns: [table.entityId, table.version]})],
 );
 
 export const pushes = pgTable(
@@ -56,6 +51,7 @@ export const pushes = pgTable(
     accountVersion: integer().notNull(),
     kind: text().$type<Push['kind']>().notNull(),
     ref: text().notNull(),
+    byOwner: boolean().notNull().default(false),
   },
   table => [primaryKey({columns: [table.userId, table.accountVersion]})],
 );

@@ -64,7 +64,7 @@ function queueIndexes(
   const {ref, userId, districtId, status, arrival, nameKey} = table;
   return [
     uniqueIndex(`${name}_by_ref`).on(ref),
-    index(`${name}_by_account`).on(userId),
+    index(`${name}_by_account`).on(userId, arrival),
     index(`${name}_by_status`).on(status, arrival, nameKey),
     index(`${name}_by_district`).on(districtId, status, arrival, nameKey, ...alsoFiltered),
     index(`${name}_by_name`).on(status, nameKey, districtId, arrival),

@@ -11,10 +11,13 @@ import {
 } from '../../models/articles';
 import {deleteImage} from '../../models/images';
 import {requireValid} from '../forms';
+import {withNextVersion} from '../versions';
 
 export const articleResource: Resource<Article, ArticleInput> = {
   list: ({db}, view) =>
     revisedListing(db, ['articles'], () => listArticles(db, {withHidden: showsHidden(view)})),
+
+  read: async ({db}, id) => found(await findArticle(db, id)),
 
   create: (store, form) =>
     reviseList(store, 'articles', tx => {
@@ -26,8 +29,8 @@ export const articleResource: Resource<Article, ArticleInput> = {
 
   update: (store, id, form) =>
     reviseList(store, 'articles', async tx => {
-      const change = requireValid(form);
       const article = found(await findArticle(tx, id));
+      const change = withNextVersion(article, requireValid(form));
       // Mending a typo does not make an article the latest again.
       const isPublishing = change.published && !article.published;
       const publishedAt = isPublishing ? store.clock.now().iso : undefined;

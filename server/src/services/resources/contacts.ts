@@ -12,12 +12,15 @@ import {
   updateContact,
 } from '../../models/contacts';
 import {requireValid} from '../forms';
+import {withNextVersion} from '../versions';
 
 export const contactResource: Resource<Contact, ContactInput> = {
   list: ({db}, view) =>
     revisedListing(db, ['contacts', 'districts'], () =>
       listContacts(db, {withHidden: showsHidden(view), districtId: view.districtId}),
     ),
+
+  read: async ({db}, id) => found(await findContact(db, id)),
 
   create: (store, form) =>
     reviseList(store, 'contacts', async tx => {
@@ -28,8 +31,8 @@ export const contactResource: Resource<Contact, ContactInput> = {
 
   update: (store, id, form) =>
     reviseList(store, 'contacts', async tx => {
-      const change = requireValid(form, await unknownDistrictErrors(tx, form.values.districtId));
-      found(await findContact(tx, id));
+      const input = requireValid(form, await unknownDistrictErrors(tx, form.values.districtId));
+      const change = withNextVersion(found(await findContact(tx, id)), input);
       return updateContact(tx, id, {...change, order: change.order ?? undefined});
     }),
 

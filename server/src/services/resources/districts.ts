@@ -19,6 +19,7 @@ import {
 } from '../../models/districts';
 import {errorIf, requireValid} from '../forms';
 import {byName} from '../listings';
+import {withNextVersion} from '../versions';
 
 /** An inactive district will do, since one is set up before it is opened. */
 export async function unknownDistrictErrors(db: Db, id?: string): Promise<FieldError[]> {
@@ -48,6 +49,8 @@ export const districtResource: Resource<District, DistrictInput> = {
     );
   },
 
+  read: async ({db}, id) => found(await findDistrict(db, id)),
+
   create: (store, form) =>
     reviseList(store, 'districts', async tx => {
       const input = requireValid(form, await takenErrors(tx, form.values));
@@ -56,8 +59,8 @@ export const districtResource: Resource<District, DistrictInput> = {
 
   update: (store, id, form) =>
     reviseList(store, 'districts', async tx => {
-      const change = requireValid(form, await takenErrors(tx, form.values, id));
-      found(await findDistrict(tx, id));
+      const input = requireValid(form, await takenErrors(tx, form.values, id));
+      const change = withNextVersion(found(await findDistrict(tx, id)), input);
       return updateDistrict(tx, id, change);
     }),
 

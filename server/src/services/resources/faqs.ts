@@ -4,10 +4,13 @@ import {revisedListing, reviseList, showsHidden, type Resource} from './resource
 import {found} from '../../httpError';
 import {afterLastFaq, deleteFaq, findFaq, insertFaq, listFaqs, updateFaq} from '../../models/faqs';
 import {requireValid} from '../forms';
+import {withNextVersion} from '../versions';
 
 export const faqResource: Resource<Faq, FaqInput> = {
   list: ({db}, view) =>
     revisedListing(db, ['faqs'], () => listFaqs(db, {withHidden: showsHidden(view)})),
+
+  read: async ({db}, id) => found(await findFaq(db, id)),
 
   create: (store, form) =>
     reviseList(store, 'faqs', tx => {
@@ -17,8 +20,8 @@ export const faqResource: Resource<Faq, FaqInput> = {
 
   update: (store, id, form) =>
     reviseList(store, 'faqs', async tx => {
-      const change = requireValid(form);
-      found(await findFaq(tx, id));
+      const input = requireValid(form);
+      const change = withNextVersion(found(await findFaq(tx, id)), input);
       return updateFaq(tx, id, {...change, order: change.order ?? undefined});
     }),
 

@@ -50,6 +50,8 @@ export const officerResource: Resource<User, OfficerInput> = {
   // Officers edit their own profiles too, so only the rows themselves tell what has changed.
   list: async ({db}, {districtId}) => listingOf(byName(await listOfficers(db, districtId))),
 
+  read: ({db}, id) => requireOfficer(db, id),
+
   create: (store, form) =>
     reviseList(store, 'staff', async tx => {
       const input = requireValid(form, await officerErrors(tx, form.values));

@@ -4,12 +4,14 @@ import type {Db} from '../../db/database';
 import {readListRevision, renewListRevision, type ListName} from '../../models/listRevisions';
 import type {Store} from '../../store';
 import type {Listing, ListView} from '../listings';
+import type {Change} from '../versions';
 
 /** A list that the administrator keeps. */
 export interface Resource<Item, Input> {
   list: (store: Store, view: ListView) => Promise<Listing<Item>>;
+  read: (store: Store, id: string) => Promise<Item>;
   create: (store: Store, form: Form<Input>) => Promise<Item>;
-  update: (store: Store, id: string, form: Form<Partial<Input>>) => Promise<Item>;
+  update: (store: Store, id: string, form: Change<Input>) => Promise<Item>;
   remove: (store: Store, id: string) => Promise<void>;
 }
 
