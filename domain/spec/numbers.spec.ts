@@ -52,6 +52,16 @@ test('a code keeps its leading zero', () => {
   expect(errorCodeOf(signInCodeField, '12345')).toBe('code_format');
 });
 
+test('a code is read out of a pasted text, unless that could mean two', () => {
+  const text = '012345 is your Covid Health Services sign-in code. It works for 5 minutes.';
+  for (const pasted of [text, `${text} ${text}`, 'कोड ०१२३४५ है। सहायता: 1800123456']) {
+    expect(signInCodeField.parse(pasted)).toBe('012345');
+  }
+  for (const pasted of [`${text} 654321`, '1234567', 'It works for 5 minutes.']) {
+    expect(errorCodeOf(signInCodeField, pasted)).toBe('code_format');
+  }
+});
+
 describe('a phone', () => {
   test.each([
     ['108', '108'],

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import {minuteMs} from './calendar';
-import {ageField, blankable, idField, line, oneOf} from './fields';
+import {withCode} from './fieldErrors';
+import {ageField, blankable, idField, line, oneOf, typedText, yesNoField} from './fields';
 import {personNameField} from './names';
 import {mobileField, signInCodeField} from './phones';
 
@@ -23,16 +24,34 @@ export const userSchema = z.object({
   homeDistrictId: z.string().nullable(),
   role: z.enum(roles),
   officerDistrictId: z.string().nullable(),
+  /** False only for an officer from the trial, who has no staff access until confirmed. */
+  confirmed: z.boolean(),
   pushToken: z.string().nullable(),
   createdAt: z.string(),
 });
 export type User = z.infer<typeof userSchema>;
 
-export const codeRequestInput = z.object({mobile: mobileField});
-export const codeSentSchema = z.object({expiresAt: z.string(), resendsLeft: z.number()});
+/** A random secret that a device keeps, by which a number knows it again. */
+const deviceKeyField = blankable(
+  typedText().min(32, withCode('invalid')).max(128, withCode('invalid')),
+);
+
+export const codeRequestInput = z.object({mobile: mobileField, deviceKey: deviceKeyField});
+export type CodeRequest = z.output<typeof codeRequestInput>;
+export const codeSentSchema = z.object({
+  expiresAt: z.string(),
+  resendsLeft: z.number(),
+  /** The SMS gateway did not say whether it took the text. The code works if it arrives. */
+  unsure: z.literal(true).optional(),
+});
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
-export const signInInput = z.object({mobile: mobileField, code: signInCodeField});
+export const signInInput = z.object({
+  mobile: mobileField,
+  code: signInCodeField,
+  deviceKey: deviceKeyField,
+});
+export type SignInInput = z.output<typeof signInInput>;
 export const signedInSchema = z.object({token: z.string(), user: userSchema});
 export type SignedIn = z.infer<typeof signedInSchema>;
 
@@ -43,12 +62,15 @@ export const profileInput = z.object({
   homeDistrictId: blankable(idField),
 });
 
-export const accountChangeInput = profileInput.partial().extend({pushToken: blankable(line(200))});
+export const accountChangeInput = profileInput
+  .partial()
+  .extend({pushToken: blankable(line(200)), deviceKey: deviceKeyField});
 export type AccountChange = z.output<typeof accountChangeInput>;
 
 export const officerInput = z.object({
   mobile: mobileField,
   districtId: idField,
   name: blankable(personNameField),
+  confirmed: yesNoField.optional(),
 });
 export type OfficerInput = z.output<typeof officerInput>;

@@ -15,6 +15,7 @@ export * from './fieldErrors';
 export * from './fields';
 export * from './forms';
 export * from './transitions';
+export * from './loopback';
 export * from './names';
 export * from './phones';
 export * from './problems';

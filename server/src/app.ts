@@ -19,7 +19,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: 256 * 1024,
     requestTimeout: 120_000,
-    trustProxy: context.settings.trustedProxies ?? false,
+    trustProxy: context.settings.trustedProxies,
     // An Idempotency-Key, percent-encoded.
     routerOptions: {maxParamLength: 800},
     return503OnClosing: false,

@@ -7,7 +7,7 @@ import type {Context} from './context';
 import type {Database} from './db/database';
 import {smsGateway} from './gateways/sms';
 import {startWakeups} from './gateways/wakeups';
-import {appointAdministrator} from './services/appointAdministrator';
+import {startService} from './services/startService';
 import type {Settings} from './settings';
 
 export interface Parts {
@@ -29,10 +29,10 @@ export async function createContext({settings, database, clock, log}: Parts): Pr
     ...database,
     clock,
     acceptsStandInCode: !settings.smsGateway,
+    trial: !settings.smsGateway && !settings.demo,
     smsAlerts: settings.smsAlerts,
     afterChange: wakeups.announce,
   };
-  await appointAdministrator(store, settings.adminMobile);
   const sendText = settings.smsGateway && smsGateway(settings.smsGateway, log);
   return {settings, store, wakeups, sendText, log};
 }
@@ -40,9 +40,13 @@ export async function createContext({settings, database, clock, log}: Parts): Pr
 export async function listen(context: Context): Promise<Listening> {
   const {host, port} = context.settings;
   const app = await buildApp(context);
-  const url = await app
-    .listen({host, port, backlog: 4096})
-    .catch(error => throwConfigError(`HOST ${host} and PORT ${port} cannot be listened on`, error));
+  const url = await startService(context, () =>
+    app
+      .listen({host, port, backlog: 4096})
+      .catch(error =>
+        throwConfigError(`HOST ${host} and PORT ${port} cannot be listened on`, error),
+      ),
+  );
   return {
     url,
     close: async () => {

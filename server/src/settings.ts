@@ -1,4 +1,4 @@
-import {mobileField} from '@covid-health/domain';
+import {isLoopbackHost, mobileField} from '@covid-health/domain';
 import * as z from 'zod';
 
 import {ConfigError} from './configError';
@@ -15,11 +15,11 @@ export interface Settings {
   host: string;
   dataDir: string;
   databaseUrl?: string;
-  adminMobile: string;
+  adminMobile?: string;
   timeZone: string;
   smsGateway?: SmsGatewaySettings;
   smsAlerts: boolean;
-  trustedProxies?: string[];
+  trustedProxies: string[];
   sentryOrigin?: string;
   webFolder: string;
   /** The demo keeps nothing, so its stand-in code may be used from anywhere. */
@@ -28,8 +28,6 @@ export interface Settings {
 
 type Environment = Record<string, string | undefined>;
 
-const standInAdminMobile = '9000000000';
-export const loopback = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
 const webAddress = z.url({protocol: /^https?$/});
 // `fetch` refuses an address that holds a password.
 const gatewayAddress = webAddress.regex(/^\w+:\/\/[^/@]*(\/|$)/);
@@ -73,14 +71,18 @@ function settingsFrom(env: Environment, demo: boolean): Settings {
     host: read('HOST', z.string(), 'an address') ?? '127.0.0.1',
     dataDir: read('DATA_DIR', z.string(), 'a folder') ?? './data',
     databaseUrl: read('DATABASE_URL', postgresAddress, 'a postgres:// address'),
-    adminMobile: adminMobile ?? standInAdminMobile,
+    adminMobile,
     timeZone:
       read('STATE_TIME_ZONE', z.string().refine(isTimeZone), 'a time zone such as Asia/Kolkata') ??
       'Asia/Kolkata',
     // The app gives up after 15 s, and should hear of the failure before then.
     smsGateway: url ? {url, token, timeoutMs: 10_000} : undefined,
     smsAlerts: read('SMS_ALERTS', z.enum(['on', 'off']), 'on or off') === 'on',
-    trustedProxies: read('TRUST_PROXY', proxyList, 'a list of addresses such as 10.0.0.0/8,::1'),
+    trustedProxies: read(
+      'TRUST_PROXY',
+      proxyList,
+      'a list of addresses such as 10.0.0.0/8,::1',
+    ) ?? ['loopback'],
     sentryOrigin: sentryDsn && new URL(sentryDsn).origin,
     webFolder,
     demo,
@@ -91,12 +93,17 @@ export function readSettings(env: Environment): Settings {
   const settings = settingsFrom(env, false);
   if (settings.smsGateway) return settings;
   if (settings.smsAlerts) throw new ConfigError('SMS_ALERTS=on needs SMS_GATEWAY_URL to be set.');
-  if (!loopback.test(settings.host)) {
+  if (!isLoopbackHost(settings.host)) {
     throw new ConfigError(
       'HOST must be a loopback address until SMS_GATEWAY_URL is set, because until then anyone can sign in as anyone.',
     );
   }
   return settings;
+}
+
+/** For a command that serves nobody, and so needs no gateway. */
+export function readDatabaseSettings(env: Environment): Settings {
+  return settingsFrom(env, false);
 }
 
 /** Reads nothing that could lead to real records or real phones. */

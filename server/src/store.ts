@@ -5,6 +5,8 @@ import type {Database} from './db/database';
 export interface Store extends Database {
   clock: Clock;
   acceptsStandInCode: boolean;
+  /** It accepts the stand-in code, and unlike the demo keeps its records. */
+  trial: boolean;
   smsAlerts: boolean;
   /** Called after a commit, with the accounts whose phones should look again. */
   afterChange: (userIds: string[]) => void;

@@ -11,7 +11,13 @@ const admin = ['admin'] as const;
 const staff = ['officer', ...admin] as const;
 const allStaff = ['otherOfficer', ...staff] as const;
 const involved = ['owner', ...staff] as const;
-const signedIn = ['owner', 'otherCitizen', 'removedOfficer', ...allStaff] as const;
+const signedIn = [
+  'owner',
+  'otherCitizen',
+  'removedOfficer',
+  'unconfirmedOfficer',
+  ...allStaff,
+] as const;
 export const everyone = ['nobody', ...signedIn] as const;
 
 export type Who = (typeof everyone)[number];

@@ -33,6 +33,10 @@ test('with a gateway, the server may listen anywhere', () => {
   });
 });
 
+test('by default a proxy on this machine is trusted, and no administrator is named', () => {
+  expect(readSettings({})).toMatchObject({trustedProxies: ['loopback'], adminMobile: undefined});
+});
+
 test('the demo may listen anywhere, and ignores real databases and gateways', () => {
   const env = {...gateway, HOST: '0.0.0.0', SMS_ALERTS: 'on', DATABASE_URL: 'postgres://db'};
   expect(readDemoSettings(env)).toEqual({...readDemoSettings({}), host: '0.0.0.0'});

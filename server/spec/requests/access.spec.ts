@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 
+import {updateUser} from '../../src/models/users';
 import {aMobile, districtForm} from '../factories/forms';
 import {everyone, routeTable, routesOf, send, type Who} from '../factories/routes';
 import {setUpDistrict} from '../factories/state';
@@ -24,6 +25,11 @@ const callers: Record<Who, () => Client | Promise<Client>> = {
   removedOfficer: async () => {
     const officer = await anOfficerOf(here.district.id);
     await here.admin.delete(`/officers/${officer.user.id}`);
+    return officer.signIn();
+  },
+  unconfirmedOfficer: async () => {
+    const officer = await anOfficerOf(here.district.id);
+    await updateUser(server.context.store.db, officer.user.id, {confirmed: false});
     return officer;
   },
   admin: () => here.admin,

@@ -63,12 +63,33 @@ describe('officers', () => {
     await here.admin.change(officerPath, {districtId: elsewhere.id});
     expect(await outcomeOf(here.officer.get(path))).toBe('forbidden');
     expect(await outcomeOf(here.admin.delete(officerPath))).toBe(204);
+    expect(await outcomeOf(here.officer.get('/me'))).toBe('signed_out');
+    await here.officer.signIn();
     expect(await here.officer.read('/me')).toMatchObject({
       role: 'citizen',
       officerDistrictId: null,
     });
     expect(await outcomeOf(here.officer.get('/dashboard'))).toBe('forbidden');
     expect(await here.admin.items('/officers')).toEqual([]);
+  });
+
+  test("a removed one's held poll ends, and the phone stays signed out when the number is appointed again", async () => {
+    const {answer} = await server.holdPoll(here.officer);
+    await here.admin.delete(`/officers/${here.officer.user.id}`);
+    expect(await outcomeOf(answer)).toBe('signed_out');
+    expect(await outcomeOf(appoint(here.officer.user.mobile))).toBe(201);
+    expect(await outcomeOf(here.officer.get('/test-registrations'))).toBe('signed_out');
+  });
+
+  test("appointing, or changing one's mobile, names only an account that has no name", async () => {
+    const {mobile} = await here.citizen.change('/me', {name: 'Meena'});
+    const post = {name: 'Dr Rao', districtId: here.district.id};
+    const officer = await here.admin.create('/officers', {...post, mobile: aMobile()});
+    expect(officer.name).toBe('Dr Rao');
+    const moved = await here.admin.change(`/officers/${officer.id}`, {...post, mobile});
+    expect(moved).toMatchObject({name: 'Meena', role: 'officer'});
+    await here.admin.delete(`/officers/${moved.id}`);
+    expect((await here.admin.create('/officers', {...post, mobile})).name).toBe('Meena');
   });
 
   test("editing one's mobile promotes the other account, which inherits no records", async () => {
@@ -78,6 +99,8 @@ describe('officers', () => {
     const successor = await server.nobody.signIn(mobile);
     expect(successor.user).toMatchObject({role: 'officer', officerDistrictId: here.district.id});
     expect((await successor.read('/requests/mine')).tests).toEqual([]);
+    expect(await outcomeOf(here.officer.get('/me'))).toBe('signed_out');
+    await here.officer.signIn();
     expect(await here.officer.read('/me')).toMatchObject({
       role: 'citizen',
       mobile: here.officer.user.mobile,

@@ -24,6 +24,7 @@ test("health tells the state's day, in any zone", async () => {
     timeZone: 'Asia/Kolkata',
     utcOffsetMinutes: 330,
     standInCode: true,
+    trial: true,
   });
   expect(await outcomeOf(server.nobody.call('HEAD', '/health'))).toBe(200);
   await server.alongside({timeZone: 'America/St_Johns'}, async ({nobody}) => {

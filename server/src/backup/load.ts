@@ -11,7 +11,13 @@ import {columnList, rowsOf} from '../db/statements';
 import {startEpoch} from '../models/users';
 
 /** What a first start, and the administrator's signing in, leave behind. */
-const bookkeeping = ['list_revisions', 'sessions', 'sign_in_histories', 'sign_in_rates'];
+const bookkeeping = [
+  'list_revisions',
+  'sessions',
+  'sign_in_histories',
+  'sign_in_rates',
+  'went_live',
+];
 
 async function refuseIfHoldingData(tx: Db): Promise<void> {
   for (const {name} of await tablesOf(tx)) {

@@ -7,11 +7,10 @@ import {HttpError} from '../httpError';
 import {countSignInCall, sendCode, signIn} from '../services/signIn';
 
 export function signInRoutes(api: Api, context: Context): void {
-  const {store, settings} = context;
-  // The stand-in code would let anyone who can reach a proxy in as the administrator.
-  const isLocalOnly = store.acceptsStandInCode && !settings.demo;
+  const {store} = context;
   api.addHook('onRequest', async request => {
-    if (isLocalOnly && cameFromAfar(request)) {
+    // The stand-in code would let anyone who can reach a proxy in as the administrator.
+    if (store.trial && cameFromAfar(request)) {
       throw new HttpError('forbidden', {
         detail: 'Until an SMS gateway is set, signing in works only on the server’s own machine.',
       });
@@ -29,7 +28,7 @@ export function signInRoutes(api: Api, context: Context): void {
         response: {200: codeSentSchema},
       },
     },
-    ({body}) => sendCode(context, body.mobile),
+    ({body}) => sendCode(context, body),
   );
 
   api.post(
@@ -42,6 +41,6 @@ export function signInRoutes(api: Api, context: Context): void {
         response: {200: signedInSchema},
       },
     },
-    ({body}) => signIn(store, body.mobile, body.code),
+    ({body}) => signIn(store, body),
   );
 }

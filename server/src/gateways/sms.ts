@@ -2,18 +2,25 @@ import type {Logger} from 'pino';
 
 import type {SmsGatewaySettings} from '../settings';
 
-/** Resolves to whether the gateway accepted the text. */
-export type SendText = (mobile: string, text: string) => Promise<boolean>;
+/** Only `refused` means that the text certainly will not arrive. */
+export type TextOutcome = 'accepted' | 'refused' | 'unsure';
+
+export type SendText = (mobile: string, text: string) => Promise<TextOutcome>;
+
+const gatewayTimeout = 504;
+/** The name was not found, or the connection or its TLS handshake failed, so nothing was sent. */
+const notConnected =
+  /^(ENOTFOUND|EAI_|ECONNREFUSED|E(HOST|NET)UNREACH|UND_ERR_CONNECT_TIMEOUT|UNABLE_TO_|ERR_SSL_WRONG_VERSION)|CERT/;
 
 export function smsGateway(settings: SmsGatewaySettings, log: Logger): SendText {
-  const {url, token} = settings;
+  const {token} = settings;
   const headers = {
     'content-type': 'application/json',
     ...(token && {authorization: `Bearer ${token}`}),
   };
   return async (mobile, text) => {
     try {
-      const response = await fetch(url, {
+      const response = await fetch(settings.url, {
         method: 'POST',
         headers,
         body: JSON.stringify({mobile, text}),
@@ -22,11 +29,13 @@ export function smsGateway(settings: SmsGatewaySettings, log: Logger): SendText 
         signal: AbortSignal.timeout(settings.timeoutMs),
       });
       await response.body?.cancel();
-      if (!response.ok) log.warn({status: response.status}, 'The SMS gateway refused a text');
-      return response.ok;
+      if (response.ok) return 'accepted';
+      log.warn({status: response.status}, 'The SMS gateway did not accept a text');
+      return response.status === gatewayTimeout ? 'unsure' : 'refused';
     } catch (error) {
       log.warn({error}, 'The SMS gateway did not answer');
-      return false;
+      const {cause} = error as {cause?: {code?: string}};
+      return notConnected.test(cause?.code ?? '') ? 'refused' : 'unsure';
     }
   };
 }

@@ -1,17 +1,19 @@
+import {isLoopbackHost, isLoopbackUrl} from '@covid-health/domain';
 import type {FastifyRequest} from 'fastify';
-
-import {loopback} from '../settings';
 
 const proxyHeader = /^(forwarded|via|x-forwarded-.*|x-real-ip|.*-(client|connecting)-ip)$/;
 
 /**
- * Whether a call that arrived on loopback began elsewhere. nginx as it comes adds no header, but
- * speaks HTTP/1.0. A tunnel, or a web page whose name now points here, gives another host's name.
+ * Whether a call that arrived on loopback shows that it began elsewhere. Some proxies add a header,
+ * speak HTTP/1.0 or pass on another host's name. Behind one that leaves no trace, only the address
+ * that the app says it called gives it away, so a "no" proves nothing.
  */
 export function cameFromAfar({headers, hostname, raw}: FastifyRequest): boolean {
   return (
     Object.keys(headers).some(name => proxyHeader.test(name)) ||
     raw.httpVersion === '1.0' ||
-    !loopback.test(hostname.replace(/^\[|\]$/g, ''))
+    !isLoopbackHost(hostname) ||
+    // A browser that withholds its page's origin sends "null".
+    [headers.origin, headers.referer].some(url => url && url !== 'null' && !isLoopbackUrl(url))
   );
 }

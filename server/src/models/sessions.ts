@@ -16,6 +16,7 @@ const readSessions = batchedLookup(
     db
       .select({
         session: sessions,
+        confirmed: users.confirmed,
         caller: {...accountColumns, officerDistrictId: users.officerDistrictId},
       })
       .from(sessions)
@@ -28,7 +29,7 @@ const readSessions = batchedLookup(
 export async function findSession(
   db: Db,
   tokenHash: string,
-): Promise<{session: SessionRow; caller: Caller} | undefined> {
+): Promise<{session: SessionRow; caller: Caller; confirmed: boolean} | undefined> {
   return (await readSessions(db, tokenHash))[0];
 }
 
@@ -38,6 +39,14 @@ export async function insertSession(db: Db, session: SessionRow): Promise<void> 
 
 export async function deleteSession(db: Db, tokenHash: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function deleteSessionsOf(tx: Db, userId: string): Promise<void> {
+  await tx.delete(sessions).where(eq(sessions.userId, userId));
+}
+
+export async function deleteStandInSessions(tx: Db): Promise<void> {
+  await tx.delete(sessions).where(eq(sessions.byStandInCode, true));
 }
 
 export async function deleteExpiredSessions(db: Db, now: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type {SignInHistory} from '@covid-health/domain';
+import {emptySignInHistory, type SignInHistory} from '@covid-health/domain';
 import {eq, lt} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
@@ -8,23 +8,23 @@ import {onlyRow} from '../db/statements';
 /** The row stays locked until `tx` ends, so parallel calls and servers count one at a time. */
 export async function lockSignInHistory(
   tx: Db,
-  mobile: string,
+  mobileHash: string,
   expiresAt: string,
 ): Promise<SignInHistory> {
   const rows = await tx
     .insert(signInHistories)
-    .values({mobile, expiresAt, history: {sent: [], wrongAtMs: []}})
-    .onConflictDoUpdate({target: signInHistories.mobile, set: {expiresAt}})
+    .values({mobileHash, expiresAt, history: emptySignInHistory})
+    .onConflictDoUpdate({target: signInHistories.mobileHash, set: {expiresAt}})
     .returning();
   return onlyRow(rows).history;
 }
 
 export async function saveSignInHistory(
   tx: Db,
-  mobile: string,
+  mobileHash: string,
   history: SignInHistory,
 ): Promise<void> {
-  await tx.update(signInHistories).set({history}).where(eq(signInHistories.mobile, mobile));
+  await tx.update(signInHistories).set({history}).where(eq(signInHistories.mobileHash, mobileHash));
 }
 
 export async function deleteExpiredSignInHistories(db: Db, now: string): Promise<void> {

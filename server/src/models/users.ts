@@ -20,9 +20,14 @@ export const accountColumns = {
 };
 export type Account = Pick<UserRow, keyof typeof accountColumns>;
 
-export const asCitizen = {role: 'citizen', officerDistrictId: null} as const;
+export const asCitizen = {
+  role: 'citizen',
+  officerDistrictId: null,
+  appointedInTrial: false,
+  confirmed: true,
+} as const;
 
-export const {find: findUser, update: updateUser} = recordQueries(users);
+export const {find: findUser, lock: lockUser, update: updateUser} = recordQueries(users);
 
 export async function findUserByMobile(db: Db, mobile: string): Promise<UserRow | undefined> {
   return (await db.select().from(users).where(eq(users.mobile, mobile)))[0];
@@ -53,11 +58,19 @@ export function listOfficers(db: Db, districtId?: string | null): Promise<UserRo
     .orderBy(users.mobile);
 }
 
-export async function demoteOtherAdministrators(tx: Db, mobile: string): Promise<void> {
+export async function findAdministrator(db: Db): Promise<UserRow | undefined> {
+  return (await db.select().from(users).where(eq(users.role, 'admin')))[0];
+}
+
+export async function unconfirmTrialOfficers(tx: Db): Promise<void> {
   await tx
     .update(users)
-    .set(asCitizen)
-    .where(and(eq(users.role, 'admin'), ne(users.mobile, mobile)));
+    .set({confirmed: false})
+    .where(and(eq(users.role, 'officer'), eq(users.appointedInTrial, true)));
+}
+
+export async function forgetAllDevices(tx: Db): Promise<void> {
+  await tx.update(users).set({knownDevices: []}).where(ne(users.knownDevices, []));
 }
 
 export function saveAccounts(

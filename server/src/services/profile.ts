@@ -1,5 +1,6 @@
 import type {AccountChange, Actor, Form, User} from '@covid-health/domain';
 
+import {rememberDevice} from './devices';
 import {errorIf, requireValid} from './forms';
 import {found} from '../httpError';
 import {findDistrict} from '../models/districts';
@@ -19,9 +20,12 @@ export async function editProfile(
   const {homeDistrictId} = form.values;
   const isMoving = homeDistrictId && homeDistrictId !== user.homeDistrictId;
   const isUnavailable = isMoving && !(await findDistrict(store.db, homeDistrictId))?.active;
-  const change = requireValid(
+  const {deviceKey, ...change} = requireValid(
     form,
     errorIf(isUnavailable, 'homeDistrictId', 'district_unavailable'),
   );
-  return updateUser(store.db, user.id, change);
+  return store.transaction(async tx => {
+    if (deviceKey) await rememberDevice(tx, user.id, deviceKey);
+    return updateUser(tx, user.id, change);
+  });
 }

@@ -10,7 +10,7 @@ export async function sendDueAlerts(context: Context, stopping?: AbortSignal): P
   const alerts = await claimDueAlerts(store.db, store.clock.now().iso, textsAtOnce);
   const accepted = await Promise.all(
     alerts.map(async alert => {
-      const isAccepted = await sendText(alert.mobile, alertText(alert));
+      const isAccepted = (await sendText(alert.mobile, alertText(alert))) === 'accepted';
       if (isAccepted) await deleteSentAlert(store.db, alert);
       return isAccepted;
     }),

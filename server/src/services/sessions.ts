@@ -1,11 +1,25 @@
-import {sessionLifeMs, type Actor, type SignedIn} from '@covid-health/domain';
+import {
+  afterSigningOut,
+  sessionLifeMs,
+  type Actor,
+  type SignedIn,
+  type User,
+} from '@covid-health/domain';
 import {randomBytes} from 'node:crypto';
 
+import {advanceHistory} from './signInHistory';
 import {toIso} from '../db/columns';
 import type {Db} from '../db/database';
 import {digestOf} from '../digest';
-import {deleteSession, findSession, insertSession, type Caller} from '../models/sessions';
-import {upsertUser} from '../models/users';
+import {found} from '../httpError';
+import {
+  deleteSession,
+  deleteSessionsOf,
+  findSession,
+  insertSession,
+  type Caller,
+} from '../models/sessions';
+import {asCitizen, findUser, updateUser, upsertUser} from '../models/users';
 import type {Store} from '../store';
 
 /** A mobile's first sign-in makes its account. */
@@ -27,14 +41,29 @@ export async function openSession(store: Store, tx: Db, mobile: string): Promise
 export async function findCaller(store: Store, token: string): Promise<Caller | null> {
   const signedIn = await findSession(store.db, digestOf(token));
   if (!signedIn) return null;
-  const {session, caller} = signedIn;
+  const {session, caller, confirmed} = signedIn;
   // The present role counts too, so a citizen's long session does not become an officer's.
   const endOfRoleLife = Date.parse(session.startedAt) + sessionLifeMs(caller.role);
   const hasExpired = store.clock.now().ms >= Math.min(Date.parse(session.expiresAt), endOfRoleLife);
-  return hasExpired || (session.byStandInCode && !store.acceptsStandInCode) ? null : caller;
+  if (hasExpired || (session.byStandInCode && !store.acceptsStandInCode)) return null;
+  return confirmed ? caller : {...caller, role: 'citizen', officerDistrictId: null};
+}
+
+async function forgetSpentCodes(store: Store, tx: Db, mobile: string): Promise<void> {
+  await advanceHistory(store, tx, mobile, before => ({history: afterSigningOut(before)}));
 }
 
 export async function signOut(store: Store, actor: Actor, token: string): Promise<void> {
-  await deleteSession(store.db, digestOf(token));
+  await store.transaction(async tx => {
+    await forgetSpentCodes(store, tx, found(await findUser(tx, actor.id)).mobile);
+    await deleteSession(tx, digestOf(token));
+  });
   store.afterChange([actor.id]);
+}
+
+/** Leaves a resident's account that no phone is signed in to, since a lost one is the usual reason. */
+export async function dismiss(store: Store, tx: Db, {id, mobile}: User): Promise<void> {
+  await forgetSpentCodes(store, tx, mobile);
+  await updateUser(tx, id, {...asCitizen, knownDevices: []});
+  await deleteSessionsOf(tx, id);
 }

@@ -22,6 +22,11 @@ export const users = pgTable(
     homeDistrictId: uuid().references(() => districts.id),
     role: text().$type<Role>().notNull().default('citizen'),
     officerDistrictId: uuid().references(() => districts.id),
+    /** Going live takes `confirmed` from the officers who have this. */
+    appointedInTrial: boolean().notNull().default(false),
+    confirmed: boolean().notNull().default(true),
+    /** Digests of the keys of the devices that signed in last, newest first. */
+    knownDevices: text().array().notNull().default([]),
     pushToken: text(),
     createdAt: instant().notNull(),
     /** Raised by every change to the account's requests. It guards the limits and orders pushes. */
@@ -53,11 +58,11 @@ export const sessions = pgTable(
     startedAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
-  table => [index().on(table.expiresAt)],
+  table => [index().on(table.expiresAt), index().on(table.userId)],
 );
 
 export const signInHistories = pgTable('sign_in_histories', {
-  mobile: keyText().primaryKey(),
+  mobileHash: keyText().primaryKey(),
   history: jsonb().$type<SignInHistory>().notNull(),
   expiresAt: instant().notNull(),
 });
@@ -66,4 +71,9 @@ export const signInRates = pgTable('sign_in_rates', {
   address: keyText().primaryKey(),
   calls: integer().notNull(),
   expiresAt: instant().notNull(),
+});
+
+/** Holds a row once a server has sent real codes from this database. Until then it is a trial. */
+export const wentLive = pgTable('went_live', {
+  at: instant().primaryKey(),
 });

@@ -4,17 +4,11 @@ import {unknownDistrictErrors} from './districts';
 import {reviseList, type Resource} from './resource';
 import type {Db} from '../../db/database';
 import {HttpError} from '../../httpError';
-import {
-  asCitizen,
-  findUser,
-  findUserByMobile,
-  listOfficers,
-  updateUser,
-  upsertUser,
-} from '../../models/users';
+import {findUser, findUserByMobile, listOfficers, updateUser, upsertUser} from '../../models/users';
 import type {Store} from '../../store';
 import {errorIf, requireValid} from '../forms';
 import {byName, listingOf} from '../listings';
+import {dismiss} from '../sessions';
 
 async function requireOfficer(tx: Db, id: string): Promise<User> {
   const user = await findUser(tx, id);
@@ -24,26 +18,29 @@ async function requireOfficer(tx: Db, id: string): Promise<User> {
 
 async function officerErrors(
   tx: Db,
-  {mobile, districtId}: Partial<OfficerInput>,
-  ownId?: string,
+  {mobile, districtId, confirmed}: Partial<OfficerInput>,
+  officer?: User,
 ): Promise<FieldError[]> {
   const holder = mobile ? await findUserByMobile(tx, mobile) : undefined;
   return [
     ...errorIf(holder?.role === 'admin', 'mobile', 'admin_mobile'),
-    ...errorIf(holder?.role === 'officer' && holder.id !== ownId, 'mobile', 'taken'),
+    ...errorIf(holder?.role === 'officer' && holder.id !== officer?.id, 'mobile', 'taken'),
+    // Access is taken away by removing the officer.
+    ...errorIf(confirmed === false && officer?.confirmed !== false, 'confirmed', 'invalid'),
     ...(await unknownDistrictErrors(tx, districtId)),
   ];
 }
 
-/** An existing citizen keeps their requests, and their name unless another is given. */
-function appoint(
+/** An existing account keeps its requests, and its name if it has one. */
+async function appoint(
   store: Store,
   tx: Db,
   {mobile, name}: Pick<OfficerInput, 'mobile' | 'name'>,
   officerDistrictId: string | null,
 ): Promise<User> {
-  const post = {role: 'officer' as const, officerDistrictId, name: name ?? undefined};
-  return upsertUser(tx, {mobile, createdAt: store.clock.now().iso}, post);
+  const post = {role: 'officer' as const, officerDistrictId, appointedInTrial: store.trial};
+  const officer = await upsertUser(tx, {mobile, createdAt: store.clock.now().iso}, post);
+  return name && officer.name === null ? updateUser(tx, officer.id, {name}) : officer;
 }
 
 export const officerResource: Resource<User, OfficerInput> = {
@@ -52,30 +49,35 @@ export const officerResource: Resource<User, OfficerInput> = {
 
   read: ({db}, id) => requireOfficer(db, id),
 
-  create: (store, form) =>
-    reviseList(store, 'staff', async tx => {
+  create: async (store, form) => {
+    const officer = await reviseList(store, 'staff', async tx => {
       const input = requireValid(form, await officerErrors(tx, form.values));
       return appoint(store, tx, input, input.districtId);
-    }),
+    });
+    store.afterChange([officer.id]);
+    return officer;
+  },
 
-  update: (store, id, form) =>
-    reviseList(store, 'staff', async tx => {
+  update: async (store, id, form) => {
+    const holder = await reviseList(store, 'staff', async tx => {
       const officer = await requireOfficer(tx, id);
-      const {mobile, name, districtId} = requireValid(
+      const {mobile, name, districtId, confirmed} = requireValid(
         form,
-        await officerErrors(tx, form.values, id),
+        await officerErrors(tx, form.values, officer),
       );
       const officerDistrictId = districtId ?? officer.officerDistrictId;
       if (!mobile || mobile === officer.mobile)
-        return updateUser(tx, id, {name, officerDistrictId});
+        return updateUser(tx, id, {name, officerDistrictId, confirmed});
       // An account's mobile never changes, or its new holder would inherit health records.
-      await updateUser(tx, id, asCitizen);
+      await dismiss(store, tx, officer);
       return appoint(store, tx, {mobile, name}, officerDistrictId);
-    }),
+    });
+    store.afterChange([id, holder.id]);
+    return holder;
+  },
 
-  remove: (store, id) =>
-    reviseList(store, 'staff', async tx => {
-      await requireOfficer(tx, id);
-      await updateUser(tx, id, asCitizen);
-    }),
+  remove: async (store, id) => {
+    await reviseList(store, 'staff', async tx => dismiss(store, tx, await requireOfficer(tx, id)));
+    store.afterChange([id]);
+  },
 };
