@@ -27,7 +27,12 @@ export const asCitizen = {
   confirmed: true,
 } as const;
 
-export const {find: findUser, lock: lockUser, update: updateUser} = recordQueries(users);
+export const {find: findUser, update: updateUser} = recordQueries(users);
+
+/** Holds back other changes to the account until `tx` ends. */
+export async function lockUser(tx: Db, id: string): Promise<UserRow | undefined> {
+  return (await tx.select().from(users).where(eq(users.id, id)).for('no key update'))[0];
+}
 
 export async function findUserByMobile(db: Db, mobile: string): Promise<UserRow | undefined> {
   return (await db.select().from(users).where(eq(users.mobile, mobile)))[0];
