@@ -5,6 +5,7 @@ import type {Context} from './context';
 import {controllers} from './controllers';
 import type {Api} from './http/api';
 import {guardRoutes} from './http/auth';
+import {dropStalledConnections} from './http/connections';
 import {setHeaders} from './http/headers';
 import {documentRoutes} from './http/openapi';
 import {problemSender} from './http/problems';
@@ -25,6 +26,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     return503OnClosing: false,
     frameworkErrors: sendProblem,
   });
+  dropStalledConnections(app, context.settings.stallMs);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(() => {
     throw new HttpError('not_found');

@@ -27,6 +27,7 @@ function say(...lines: string[]): void {
 }
 
 function contextOn(settings: Settings, database: Database): Promise<Context> {
+  if (database.createdIn) say(`Made a new, empty database in ${database.createdIn}.`);
   return createContext({settings, database, clock: clockIn(settings.timeZone), log: createLog()});
 }
 
@@ -74,6 +75,12 @@ async function migrate(): Promise<void> {
 }
 
 async function backUpTo(file: string): Promise<void> {
+  // Left to itself, a signal would end the process without removing the unfinished file.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => {
+      throw new ConfigError(`The backup was stopped by ${signal}.`);
+    });
+  }
   await backUp(readDatabaseSettings(process.env), file);
   say(`The backup is in ${file}.`);
 }

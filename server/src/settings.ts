@@ -22,6 +22,8 @@ export interface Settings {
   trustedProxies: string[];
   sentryOrigin?: string;
   webFolder: string;
+  /** How long a caller may neither send nor read before it is cut off. */
+  stallMs: number;
   /** The demo keeps nothing, so its stand-in code may be used from anywhere. */
   demo: boolean;
 }
@@ -85,6 +87,7 @@ function settingsFrom(env: Environment, demo: boolean): Settings {
     ) ?? ['loopback'],
     sentryOrigin: sentryDsn && new URL(sentryDsn).origin,
     webFolder,
+    stallMs: 30_000,
     demo,
   };
 }

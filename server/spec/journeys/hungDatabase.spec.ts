@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {connect, createServer, type AddressInfo} from 'node:net';
-import {describe, expect, onTestFinished, test} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 
 import {connectPostgres} from '../../src/db/postgres';
 import {aState} from '../factories/state';
@@ -12,14 +12,21 @@ import {aServerOn} from '../support/testServer';
 async function aCableTo(databaseUrl: string) {
   const address = new URL(databaseUrl);
   const [port, host] = [Number(address.port || 5432), address.hostname];
-  const cable = {url: '', isPulled: false};
+  const cable = {url: '', isPulled: false, isListenerCut: false};
+  const listening = new Set<unknown>();
   const relay = createServer(near => {
     const far = connect(port, host);
+    let isFirstListener = false;
+    near.on('data', bytes => {
+      if (!bytes.includes('listen ') || listening.has(near)) return;
+      isFirstListener = listening.add(near).size === 1;
+    });
+    const isSilent = () => cable.isPulled || (cable.isListenerCut && isFirstListener);
     for (const [from, to] of [
       [near, far],
       [far, near],
     ] as const) {
-      from.on('data', bytes => cable.isPulled || to.write(bytes));
+      from.on('data', bytes => isSilent() || to.write(bytes));
       from.on('error', () => to.destroy()).on('close', () => to.destroy());
     }
   });
@@ -47,6 +54,19 @@ describe.runIf(postgresUrl)('a PostgreSQL that hangs', {timeout: 60_000}, () => 
     const {answer} = await server.holdPoll(here.citizen);
     await here.officer.change(path, {status: 'cancelled'});
     expect((await answer).body.pushes).toHaveLength(1);
+  });
+
+  test('only on the connection that listens has it replaced before a poll runs out', async () => {
+    const cable = await aCableTo((await aPlace()).databaseUrl ?? '');
+    const server = await aServerOn(cable.url);
+    const here = await aState(server.url);
+    const {path} = await here.submit('test');
+    const {answer} = await server.holdPoll(here.citizen);
+
+    cable.isListenerCut = true;
+    await here.officer.change(path, {status: 'cancelled'});
+    expect((await vi.waitFor(() => answer, {timeout: 15_000})).body.pushes).toHaveLength(1);
+    expect(server.logLines.join()).toContain('wakes held polls was lost');
   });
 
   test('on a lock is left with no abandoned queries, which would pile up and write late', async () => {

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {request} from 'node:http';
+import {connect} from 'node:net';
 import {expect, test, vi} from 'vitest';
 
 import {aState} from '../factories/state';
@@ -8,7 +9,7 @@ import {aPlace} from '../support/databases';
 import {startProcess} from '../support/processes';
 
 test(
-  'SIGTERM releases held polls, finishes a call under way and ends cleanly',
+  'SIGTERM releases held polls, finishes a call under way, drops silent callers and ends cleanly',
   {timeout: 90_000},
   async () => {
     const server = await startProcess((await aPlace()).env);
@@ -26,6 +27,16 @@ test(
       },
     });
     await once(slowCall, 'continue');
+    const unfinishedBody = 'content-type: application/json\r\ncontent-length: 50\r\n\r\n{';
+    const start = 'POST /auth/code HTTP/1.1\r\nhost: localhost\r\n';
+    for (const sent of ['', start, start + unfinishedBody]) {
+      const silent = connect(Number(new URL(server.url).port), '127.0.0.1');
+      await once(
+        silent.on('error', () => {}),
+        'connect',
+      );
+      silent.write(sent);
+    }
     for (let trips = 0; trips < 10; trips++) await phone.read('/me');
 
     const ended = server.stop('SIGTERM');

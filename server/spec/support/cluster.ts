@@ -15,11 +15,11 @@ function clusterOwner() {
 }
 
 /** A PostgreSQL that the test may crash, made with the programs of the one it was given. */
-export async function aCluster() {
+export async function aCluster(parentFolder = tmpdir()) {
   const [{setting: programs}] = await runOnPostgres(
     `select * from pg_config where name = 'BINDIR'`,
   );
-  const folder = mkdtempSync(path.join(tmpdir(), 'cluster-'));
+  const folder = mkdtempSync(path.join(parentFolder, 'cluster-'));
   const owner = clusterOwner();
   if (owner) chownSync(folder, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]) => {

@@ -15,9 +15,9 @@ export async function runOnPostgres(statement: string) {
   return (await client.query(statement).finally(() => client.end())).rows;
 }
 
-export async function createPostgresDatabase() {
+export async function createPostgresDatabase(options = '') {
   const name = `spec_${randomUUID().replaceAll('-', '')}`;
-  await runOnPostgres(`create database ${name}`);
+  await runOnPostgres(`create database ${name} ${options}`);
   // Not UTC, so that an instant which escapes without conversion is noticed.
   await runOnPostgres(`alter database ${name} set timezone = 'America/St_Johns'`);
   const url = Object.assign(new URL(postgresUrl ?? ''), {pathname: name}).href;

@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 import {onTestFinished} from 'vitest';
 
-const bundle = fileURLToPath(new URL('../../../dist/server.js', import.meta.url));
+export const bundle = fileURLToPath(new URL('../../../dist/server.js', import.meta.url));
 
 /** The process sees only the settings given. */
 export function runProgram(program: string, args: string[], env = {}, cwd?: string) {

@@ -1,7 +1,8 @@
 import {dump} from './dump';
-import {batchesIn, checkBackup, saveBackup} from './file';
+import {batchesIn, checkBackup} from './file';
 import {dumpFromServer} from './live';
 import {load} from './load';
+import {saveBackup} from './save';
 import {ConfigError, throwConfigError} from '../configError';
 import {FolderInUse, holdsDatabase} from '../db/embedded';
 import {readMigrations} from '../db/migrations';

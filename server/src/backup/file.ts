@@ -1,11 +1,8 @@
 // A backup is gzipped text: a heading with the schema's version, then lines that each hold a
 // table's name and a JSON list of some of its rows, then a last line.
-import {randomUUID} from 'node:crypto';
-import {createReadStream, createWriteStream} from 'node:fs';
-import {rename, rm} from 'node:fs/promises';
+import {createReadStream} from 'node:fs';
 import {pipeline as chain} from 'node:stream';
-import {pipeline} from 'node:stream/promises';
-import {createGunzip, createGzip} from 'node:zlib';
+import {createGunzip} from 'node:zlib';
 
 import {ConfigError, throwConfigError} from '../configError';
 
@@ -62,21 +59,4 @@ export async function checkBackup(file: string): Promise<number> {
   }
   if (first.startsWith(heading) && last === lastLine) return Number(first.slice(heading.length));
   throw new ConfigError(`${file} is cut short, damaged or not a backup of Covid Health Services.`);
-}
-
-/** The file takes its name only once it is whole and on the disk. */
-export async function saveBackup(file: string, text: AsyncIterable<unknown>): Promise<void> {
-  const draft = `${file}.${randomUUID()}.partial`;
-  try {
-    await pipeline(
-      text,
-      createGzip({level: 3}),
-      createWriteStream(draft, {mode: 0o600, flush: true}),
-    );
-    await rename(draft, file);
-  } catch (error) {
-    await rm(draft, {force: true}).finally(() =>
-      throwConfigError(`${file} was not written`, error),
-    );
-  }
 }

@@ -10,7 +10,7 @@ export function serviceRoutes(api: Api, context: Context): void {
     {
       config: {access: 'anyone'},
       schema: {
-        summary: "The state's time; 503 while the database is down",
+        summary: "The state's time; 503 while writes cannot succeed",
         response: {200: healthSchema},
       },
     },

@@ -5,6 +5,7 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 
 export interface Listener {
   onMessage: (payload: string) => void;
+  onLost: () => void;
   /** Messages may have been missed while the connection was down. */
   onReconnect: () => void;
 }
@@ -17,6 +18,8 @@ export interface Connection {
 }
 
 export interface Database extends Connection {
+  /** Where it is, if opening it has just made it. */
+  createdIn?: string;
   listen: (channel: string, listener: Listener) => Promise<void>;
   /** Housekeeping that this database does not do for itself. */
   maintain?: () => Promise<void>;

@@ -27,8 +27,19 @@ export async function lockSchema(tx: Db): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(${migrationLock})`);
 }
 
+async function refuseOtherEncodings(db: Db): Promise<void> {
+  const {server_encoding: encoding} = onlyRow(
+    await rowsOf<{server_encoding: string}>(db, sql`show server_encoding`),
+  );
+  if (encoding === 'UTF8') return;
+  throw new ConfigError(
+    `The database at DATABASE_URL is encoded in ${encoding}, and Indian scripts need one made with the encoding UTF8.`,
+  );
+}
+
 /** Drizzle's own migrator commits by itself, and a restore must migrate within its transaction. */
 export async function migrate(tx: Db, migrations = readMigrations()): Promise<void> {
+  await refuseOtherEncodings(tx);
   await lockSchema(tx);
   const version = await schemaVersionOf(tx);
   if (migrations.every(({folderMillis}) => folderMillis < version)) {

@@ -2,33 +2,73 @@ import {DrizzleQueryError, sql} from 'drizzle-orm';
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-import type {Connection, Database, Db, Listener} from './database';
+import type {Connection, Database, Db} from './database';
 import {isOutage} from './errors';
-import {migrate} from './migrations';
+import {keepListening} from './listener';
+import {migrate, schemaVersionOf} from './migrations';
 import {perDatabase} from './statements';
-import {throwConfigError} from '../configError';
+import {ConfigError, throwConfigError} from '../configError';
 
-const reconnectMs = 500;
 const reach = {connectionTimeoutMillis: 3000, keepAlive: true, keepAliveInitialDelayMillis: 10_000};
+
+// Set after connecting, since a pooler refuses start-up parameters that it does not know.
+const sessionSettings = `
+  set datestyle = 'ISO';
+  set extra_float_digits = 1;
+  set default_transaction_isolation = 'read committed';`;
+
+const servingSettings = [
+  sessionSettings,
+  // PostgreSQL gives up first, or queries that we had abandoned would use up its connections.
+  'set statement_timeout = 4500;',
+  // A server that freezes in a transaction must not hold its accounts' locks against the others.
+  'set idle_in_transaction_session_timeout = 15000;',
+  // A shared statement's estimate can pass the threshold, and compiling takes far longer than it.
+  'set jit = off;',
+].join('');
 
 /** A broken connection also fails its query, which is where it is handled. */
 function ignore(): void {}
+
+function throwUnreachable(error: NodeJS.ErrnoException): never {
+  const refusal = 'The database at DATABASE_URL cannot be reached';
+  // The only files that connecting reads are certificates and keys.
+  if (error.syscall === 'open') {
+    throwConfigError(`${refusal}, because the TLS file ${error.path} cannot be read`, error);
+  }
+  if (/CERT|SIGNATURE/.test(error.code ?? '')) {
+    throwConfigError(
+      `${refusal}, because its TLS certificate is not trusted: check its name and dates, and give its authority's file as sslrootcert`,
+      error,
+    );
+  }
+  if (error.message.includes('does not support SSL')) {
+    throw new ConfigError(`${refusal}, because it does not offer the TLS that sslmode asks for.`);
+  }
+  return throwConfigError(refusal, error);
+}
 
 /** One connection with no time limit on its queries, for migrating, backing up and restoring. */
 export async function connectPostgres(connectionString: string): Promise<Connection> {
   try {
     const client = new pg.Client({connectionString, ...reach}).on('error', ignore);
     await client.connect();
+    await client.query(sessionSettings);
     const db = drizzle(client);
     return {db, transaction: work => db.transaction(work), close: () => client.end()};
   } catch (error) {
-    return throwConfigError('The database at DATABASE_URL cannot be reached', error);
+    return throwUnreachable(error as Error);
   }
 }
 
-async function migrateAlone(connectionString: string): Promise<void> {
+/** Resolves to whether the database was empty. */
+async function migrateAlone(connectionString: string): Promise<boolean> {
   const {transaction, close} = await connectPostgres(connectionString);
-  await transaction(migrate)
+  return transaction(async tx => {
+    const wasEmpty = (await schemaVersionOf(tx)) === 0;
+    await migrate(tx);
+    return wasEmpty;
+  })
     .catch(error =>
       throwConfigError('The tables at DATABASE_URL cannot be brought up to date', error),
     )
@@ -63,52 +103,24 @@ async function inTransaction<Result>(
   }
 }
 
-async function keepListening(
-  config: pg.ClientConfig,
-  channel: string,
-  listener: Listener,
-): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  const reconnectSoon = (): void => {
-    retry = setTimeout(() => void connect().then(listener.onReconnect, ignore), reconnectMs);
-  };
-  const connect = async (): Promise<void> => {
-    const attempt = new pg.Client(config);
-    client = attempt.on('error', ignore).once('end', reconnectSoon);
-    attempt.on('notification', ({payload}) => listener.onMessage(payload ?? ''));
-    try {
-      await attempt.connect();
-      await attempt.query(`listen ${pg.escapeIdentifier(channel)}`);
-    } catch (error) {
-      await attempt.end();
-      throw error;
-    }
-  };
-  await connect();
-  return async () => {
-    clearTimeout(retry);
-    await client.off('end', reconnectSoon).end();
-  };
+function placeOf(connectionString: string): string {
+  const {database, host, port} = new pg.Client(connectionString);
+  return `${database} on the PostgreSQL at ${host}:${port}`;
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
-  await migrateAlone(connectionString);
+  const wasEmpty = await migrateAlone(connectionString);
 
   const config = {connectionString, ...reach, query_timeout: 5000};
   const pool = new pg.Pool({
     ...config,
-    // PostgreSQL gives up first, or queries that we had abandoned would use up its connections.
-    statement_timeout: 4500,
-    // A server that freezes in a transaction must not hold its accounts' locks against the others.
-    idle_in_transaction_session_timeout: 15_000,
-    // A shared statement's estimate can pass the threshold, and compiling takes far longer than it.
-    options: '-c jit=off',
+    onConnect: client => client.on('error', ignore).query(servingSettings),
   });
-  pool.on('error', ignore).on('connect', client => client.on('error', ignore));
+  pool.on('error', ignore);
   const stops: (() => Promise<void>)[] = [() => pool.end()];
   return {
     db: drizzle(pool),
+    createdIn: wasEmpty ? placeOf(connectionString) : undefined,
     transaction: work => inTransaction(pool, work),
     listen: async (channel, listener) => {
       stops.push(await keepListening(config, channel, listener));

@@ -60,6 +60,7 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
 
   await database.listen(channel, {
     onMessage: payload => wake(payload.split(',')),
+    onLost: () => log.warn('The connection that wakes held polls was lost, and is being replaced'),
     onReconnect: () => wake(subscribers.keys()),
   });
   return {

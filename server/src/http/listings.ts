@@ -3,6 +3,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 import * as z from 'zod';
 
 import {authenticate} from './auth';
+import {sendShared} from './sharedReplies';
 import {digestOf} from '../digest';
 import type {Listing, ListView} from '../services/listings';
 import type {Store} from '../store';
@@ -28,11 +29,14 @@ export async function sendListing(
   {revision, load}: Listing<unknown>,
   {staff, shapeTag}: {staff: ListView['staff']; shapeTag: string},
 ): Promise<FastifyReply> {
-  const {url, headers} = reply.request;
-  const view = [url, staff?.role, staff?.officerDistrictId];
-  const tag = `"${digestOf([revision, shapeTag, ...view].join())}"`;
+  const {routeOptions, query, headers} = reply.request;
+  // The parsed query, so that parameters which mean nothing do not make another view.
+  const view = JSON.stringify([routeOptions.url, query, staff?.role, staff?.officerDistrictId]);
+  const tag = `"${digestOf([revision, shapeTag, view].join())}"`;
   reply.header('etag', `W/${tag}`);
   if (!staff) reply.header('cache-control', 'no-cache');
   if (headers['if-none-match']?.includes(tag)) return reply.code(304).send();
-  return reply.send({items: await load()});
+  const loadBody = async (): Promise<object> => ({items: await load()});
+  const isPublic = !staff && routeOptions.config.access === 'anyone';
+  return isPublic ? sendShared(reply, {view, revision}, loadBody) : reply.send(await loadBody());
 }

@@ -1,6 +1,7 @@
 import {maxImageBytes} from '@covid-health/domain';
 import multipart from '@fastify/multipart';
 import type {FastifyRequest} from 'fastify';
+import {finished} from 'node:stream';
 
 import type {Api} from './api';
 import {reducedPicture} from '../gateways/pictures';
@@ -42,6 +43,13 @@ async function uploadIn(request: FastifyRequest, fields: string[]): Promise<Buff
   }
 }
 
+/** The plugin would wait for ever on a caller who had hung up before it began to read. */
+function hangUpOf({raw}: FastifyRequest): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    finished(raw, error => error && reject(new HttpError('unreadable')));
+  });
+}
+
 function countUploads(userId: string, change: number): number {
   const count = (uploadsByAccount.get(userId) ?? 0) + change;
   if (count === 0) uploadsByAccount.delete(userId);
@@ -54,7 +62,7 @@ export async function receivePicture(request: FastifyRequest): Promise<Buffer> {
   const {fileFields = ['file']} = request.routeOptions.config;
   try {
     if (countUploads(request.caller.id, 1) > uploadsAtOnce) throw tryAgainIn('slow_down', 10_000);
-    const upload = await uploadIn(request, fileFields);
+    const upload = await Promise.race([uploadIn(request, fileFields), hangUpOf(request)]);
     if (!upload) throw invalidAt(fileFields[0], 'required');
     return await reducedPicture(upload);
   } finally {

@@ -1,10 +1,10 @@
 import type {Health} from '@covid-health/domain';
 
 import type {Context} from '../context';
-import {pingDatabase} from '../models/health';
+import {checkWritable} from '../models/health';
 
 export async function checkHealth({store, settings}: Context): Promise<Health> {
-  await pingDatabase(store.db);
+  await checkWritable(store);
   const {iso, today, utcOffsetMinutes} = store.clock.now();
   return {
     status: 'ok',
