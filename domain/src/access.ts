@@ -3,6 +3,11 @@ import type {ActorRole, RequestKind} from './transitions';
 
 export type Actor = Pick<User, 'id' | 'role' | 'officerDistrictId'>;
 
+/** An officer from the trial is a resident until the administrator confirms them. */
+export function awaitsConfirmation({confirmed}: Partial<Pick<User, 'confirmed'>>): boolean {
+  return confirmed === false;
+}
+
 export function managesDistrict(actor: Actor, districtId: string): boolean {
   return (
     actor.role === 'admin' || (actor.role === 'officer' && actor.officerDistrictId === districtId)

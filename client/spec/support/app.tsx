@@ -53,6 +53,7 @@ export async function openApp(account?) {
     device.storage().clear();
     device.secureStore().set(storageKeys.token, account.token);
     device.storage().set(storageKeys.session, JSON.stringify({user: JSON.stringify(account.user)}));
+    device.storage().set(storageKeys.signIn, JSON.stringify({deviceKnown: 'true'}));
   }
   const store = wakeApp();
   render(<App store={store} />);

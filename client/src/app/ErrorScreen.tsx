@@ -8,15 +8,17 @@ import {EmptyState} from '../components/ui/States';
 /** Fills the window when the app cannot show any screen. */
 export function ErrorScreen({
   title,
+  hint,
   onRetry,
 }: {
   title: string;
+  hint?: string;
   onRetry: () => unknown;
 }): ReactElement {
   const {t} = useTranslation();
   return (
-    <View style={styles.middle}>
-      <EmptyState icon="alert-circle" title={title}>
+    <View role="main" style={styles.middle}>
+      <EmptyState icon="alert-circle" title={title} hint={hint}>
         <Button variant="primary" label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
     </View>

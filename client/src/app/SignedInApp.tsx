@@ -1,4 +1,4 @@
-import type {User} from '@covid-health/domain';
+import {awaitsConfirmation, type User} from '@covid-health/domain';
 import {useNavigationContainerRef} from '@react-navigation/native';
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -133,5 +133,6 @@ export default function SignedInApp({user}: {user: User}): ReactElement {
       </Navigation>
     );
   }
-  return <Screens key={`${user.role}:${user.officerDistrictId}`} role={user.role} />;
+  const role = awaitsConfirmation(user) ? 'citizen' : user.role;
+  return <Screens key={`${role}:${user.officerDistrictId}`} role={role} />;
 }

@@ -12,6 +12,7 @@ import {offlineListsSlice} from '../features/offlineLists/offlineListsSlice';
 import {pushSlice} from '../features/push/pushSlice';
 import {myRequestsSlice} from '../features/requests/myRequestsSlice';
 import {sessionSlice} from '../features/session/sessionSlice';
+import {signInSlice} from '../features/session/signInSlice';
 import {settingsSlice} from '../features/settings/settingsSlice';
 import type {RootState} from '../utils/redux';
 
@@ -42,6 +43,7 @@ declare module '../utils/redux' {
   interface RootState {
     settings: StateOf<typeof settingsSlice>;
     session: StateOf<typeof sessionSlice>;
+    signIn: StateOf<typeof signInSlice>;
     myRequests: StateOf<typeof myRequestsSlice>;
     drafts: StateOf<typeof draftsSlice>;
     reference: StateOf<typeof offlineListsSlice>;
@@ -56,6 +58,7 @@ export function makeRootReducer(): Reducer<RootState & {api: ReturnType<typeof a
   return combineReducers({
     settings: stored(storageKeys.settings, settingsSlice.reducer),
     session: stored(storageKeys.session, sessionSlice.reducer, ['token', 'tokenStore']),
+    signIn: stored(storageKeys.signIn, signInSlice.reducer),
     myRequests: stored(storageKeys.myRequests, myRequestsSlice.reducer),
     drafts: stored(storageKeys.drafts, draftsSlice.reducer),
     reference: stored(

@@ -10,6 +10,7 @@ import {watchNetwork, configureNetworkProbe} from '../device/network/network';
 import {refreshAccount} from '../features/account/accountApi';
 import {syncClock} from '../features/clock/syncClock';
 import {sync} from '../features/offlineLists/sync';
+import {introduceDevice} from '../features/session/deviceKey';
 import {selectUser} from '../features/session/sessionSlice';
 import {useAppDispatch, useAppSelector} from '../utils/redux';
 
@@ -34,6 +35,7 @@ export function useAutoRefresh(): void {
     const refresh = (): void => {
       void dispatch(syncClock());
       for (const name of id ? listsOnceSignedIn : listsForAnyone) void dispatch(sync(name));
+      if (id) void dispatch(introduceDevice());
       // The stored account serves until the next try.
       if (id) dispatch(refreshAccount()).catch(() => undefined);
     };

@@ -1,5 +1,6 @@
 import {
   afterSigningOut,
+  awaitsConfirmation,
   sessionLifeMs,
   type Actor,
   type SignedIn,
@@ -41,12 +42,14 @@ export async function openSession(store: Store, tx: Db, mobile: string): Promise
 export async function findCaller(store: Store, token: string): Promise<Caller | null> {
   const signedIn = await findSession(store.db, digestOf(token));
   if (!signedIn) return null;
-  const {session, caller, confirmed} = signedIn;
+  const {session, caller} = signedIn;
   // The present role counts too, so a citizen's long session does not become an officer's.
   const endOfRoleLife = Date.parse(session.startedAt) + sessionLifeMs(caller.role);
   const hasExpired = store.clock.now().ms >= Math.min(Date.parse(session.expiresAt), endOfRoleLife);
   if (hasExpired || (session.byStandInCode && !store.acceptsStandInCode)) return null;
-  return confirmed ? caller : {...caller, role: 'citizen', officerDistrictId: null};
+  return awaitsConfirmation(signedIn)
+    ? {...caller, role: 'citizen', officerDistrictId: null}
+    : caller;
 }
 
 async function forgetSpentCodes(store: Store, tx: Db, mobile: string): Promise<void> {

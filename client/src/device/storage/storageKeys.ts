@@ -7,6 +7,7 @@ const secure = {
 const notSecure = {
   settings: 'settings',
   session: 'session',
+  signIn: 'sign-in',
   myRequests: 'my-requests',
   drafts: 'drafts',
   offlineLists: 'reference',

@@ -1,5 +1,6 @@
 import {
   articleInput,
+  awaitsConfirmation,
   contactInput,
   defaultIsolationDays,
   districtInput,
@@ -70,9 +71,12 @@ export const resources: {[Name in AdminResource]: ResourceConfig<ResourceRecords
       districtId: officerDistrictId,
       name,
     }),
-    summarise: ({name, mobile, officerDistrictId}) => ({
+    summarise: ({name, mobile, officerDistrictId, confirmed}, t) => ({
       title: name ?? mobile,
-      details: [name && mobile],
+      details: [
+        name && mobile,
+        awaitsConfirmation({confirmed}) && t('confirmOfficers.unconfirmed'),
+      ],
       districtId: officerDistrictId,
     }),
     fields: t => (

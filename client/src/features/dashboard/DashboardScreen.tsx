@@ -13,6 +13,7 @@ import {EmptyState, QueryFallback} from '../../components/ui/States';
 import {Heading} from '../../components/ui/Text';
 import type {IconName} from '../../device/icons/Icon';
 import {useAppSelector} from '../../utils/redux';
+import {ConfirmOfficers} from '../admin/ConfirmOfficers';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {selectDistrictName} from '../offlineLists/offlineListsSlice';
 import {countsRefreshMs} from '../queues/queueCountsApi';
@@ -79,6 +80,7 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
       <Heading variant="titleLarge">
         {isAdmin ? t('dashboard.statewide') : (district ?? t('dashboard.yourDistrict'))}
       </Heading>
+      {isAdmin && <ConfirmOfficers />}
       {counts.data ? <OpenCounts counts={counts.data} /> : <QueryFallback {...counts} />}
       <Heading>{t(isAdmin ? 'dashboard.console' : 'dashboard.more')}</Heading>
       <View style={styles.links}>

@@ -11,6 +11,7 @@ import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
+import {UnconfirmedNotice} from '../account/UnconfirmedNotice';
 import {ArticleCard} from '../articles/ArticleCard';
 import type {ScreenProps} from '../navigation/routes';
 import {selectArticles, selectDistricts} from '../offlineLists/offlineListsSlice';
@@ -34,6 +35,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   return (
     <Screen>
       <View style={layout.snug}>
+        <UnconfirmedNotice />
         {latestArticle && <ArticleCard article={latestArticle} />}
         {hasDistricts && user?.role === 'citizen' && !user.homeDistrictId && (
           <Notice tone="info" text={t('home.askDistrict')}>

@@ -1,9 +1,11 @@
 import {codeRequestInput} from '@covid-health/domain';
 import type {ReactElement} from 'react';
-import {FormProvider} from 'react-hook-form';
+import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {sendCode} from './signInApi';
+import {codeAwaited} from './signInSlice';
+import {useErrorUntilEdited} from './useErrorUntilEdited';
 import {TextField} from '../../components/form/TextField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {useSubmit} from '../../components/form/useSubmit';
@@ -11,28 +13,18 @@ import {Button} from '../../components/ui/Button';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
 import {useAppDispatch} from '../../utils/redux';
 
-export interface Challenge {
-  mobile: string;
-  resendsLeft: number;
-}
-
-interface Props {
-  startMobile: string;
-  onSent: (challenge: Challenge) => void;
-}
-
-export function MobileStep({startMobile, onSent}: Props): ReactElement {
+export function MobileStep({startMobile}: {startMobile: string}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const form = useSchemaForm(codeRequestInput, {mobile: startMobile});
   const {submit, loading, error} = useSubmit(
     form,
-    form.handleSubmit(async ({mobile}) => {
-      const {resendsLeft} = await dispatch(sendCode(mobile));
-      onSent({mobile, resendsLeft});
-    }),
+    form.handleSubmit(({mobile}) => dispatch(sendCode(mobile))),
   );
-  const enterEarlierCode = form.handleSubmit(({mobile}) => onSent({mobile, resendsLeft: 0}));
+  const refusal = useErrorUntilEdited(error, useWatch({control: form.control, name: 'mobile'}));
+  const enterEarlierCode = form.handleSubmit(({mobile}) =>
+    dispatch(codeAwaited({mobile, resendsLeft: 0})),
+  );
   return (
     <FormProvider {...form}>
       <TextField
@@ -42,8 +34,8 @@ export function MobileStep({startMobile, onSent}: Props): ReactElement {
         inputType="ownMobile"
         onSubmit={submit}
       />
-      <ErrorNotice error={error}>
-        {error?.code === 'resend_limit' && (
+      <ErrorNotice error={refusal}>
+        {refusal?.code === 'resend_limit' && (
           <Button label={t('signIn.haveCode')} onPress={enterEarlierCode} />
         )}
       </ErrorNotice>

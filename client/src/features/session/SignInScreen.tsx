@@ -1,29 +1,37 @@
-import {useState, type ReactElement} from 'react';
+import {codeLifeMs} from '@covid-health/domain';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {CodeStep} from './CodeStep';
-import {MobileStep, type Challenge} from './MobileStep';
+import {MobileStep} from './MobileStep';
+import {StandInNotice} from './StandInNotice';
 import {selectLastUser} from './sessionSlice';
+import {codeAbandoned, selectChallenge} from './signInSlice';
 import {Card} from '../../components/ui/Card';
 import {LinkCard} from '../../components/ui/LinkCard';
 import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {Heading, Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
-import {useAppSelector} from '../../utils/redux';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
 import type {ScreenProps} from '../navigation/routes';
 import {LanguagePicker} from '../settings/LanguagePicker';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
   const expired = useAppSelector(selectLastUser) !== null;
-  const [challenge, setChallenge] = useState<Challenge | null>(null);
+  const dispatch = useAppDispatch();
+  const challenge = useAppSelector(selectChallenge);
   const [lastMobile, setLastMobile] = useState('');
   const changeNumber = (): void => {
     setLastMobile(challenge?.mobile ?? '');
-    setChallenge(null);
+    dispatch(codeAbandoned());
   };
+  // A step left from before a restart is no use once its code has run out.
+  useLayoutEffect(() => {
+    if (challenge && Date.now() - challenge.sentAtMs > codeLifeMs) dispatch(codeAbandoned());
+  }, [challenge, dispatch]);
   return (
     <Screen>
       <View style={styles.narrow}>
@@ -33,12 +41,13 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
           <Muted variant="bodyLarge">{t('signIn.purpose')}</Muted>
         </View>
         {expired && <Notice tone="warning" live text={t('signIn.expired')} />}
+        <StandInNotice />
         <Card>
           <View style={layout.stack}>
             {challenge ? (
               <CodeStep challenge={challenge} onBack={changeNumber} />
             ) : (
-              <MobileStep startMobile={lastMobile} onSent={setChallenge} />
+              <MobileStep startMobile={lastMobile} />
             )}
           </View>
         </Card>

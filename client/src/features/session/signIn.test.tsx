@@ -2,6 +2,8 @@ import {act} from '@testing-library/react-native';
 
 import {
   aTown,
+  Client,
+  times,
   control,
   controls,
   device,
@@ -22,6 +24,7 @@ import {
   until,
   valueOf,
 } from '../../../spec/support/app';
+import {storageKeys} from '../../device/storage/storageKeys';
 
 test('a new citizen signs in with a pasted mobile, gives a profile and lands on Home', async () => {
   const {district} = await aTown();
@@ -37,6 +40,7 @@ test('a new citizen signs in with a pasted mobile, gives a profile and lands on 
   await tap('Sign in');
   await see(/That code is wrong or has expired/);
   await fill({'6-digit code': '१२३४५६'});
+  await seeNo(/That code is wrong/);
   await tap('Sign in');
 
   await fill({'Your name': 'किरण देवी', 'Age in years': '41'});
@@ -117,4 +121,65 @@ test('a locked secure store is not a sign-out', async () => {
   device.setSecureStoreLocked(false);
   device.toForeground();
   await see('Register for test');
+});
+
+test('the code step survives a restart, with its countdown, until its code has run out', async () => {
+  await openApp();
+  await fill({'Mobile number': '9000000001'});
+  await tap('Send code');
+  await see(/Sent to 9000000001/);
+  timers.moveClock(30_000);
+  await restartApp();
+  await see(/Sent to 9000000001/);
+  await see('3 resends left');
+  expect(await control('Resend code')).toBeEnabled();
+
+  timers.moveClock(5 * 60_000);
+  await restartApp();
+  expect(await valueOf('Mobile number')).toBe('');
+  await until(() => expect(everythingStored()).not.toContain('9000000001'));
+});
+
+test('a pasted text signs in, even when the first reply is lost', async () => {
+  await openApp();
+  await fill({'Mobile number': '9000000000'});
+  await tap('Send code');
+  await fill({'6-digit code': '123456 is your sign-in code. It works for 5 minutes.'});
+  network.loseReply(/auth\/verify/);
+  await tap('Sign in', 'Retry');
+  await see('Dashboard');
+});
+
+test.each([
+  ['signed in', () => openApp().then(() => signInAs('9000000000'))],
+  [
+    'was signed in before the app had device keys',
+    async () => {
+      await openApp(await server.admin());
+      await killApp();
+      device.storage().delete(storageKeys.signIn);
+      await openApp();
+    },
+  ],
+])('a stranger cannot lock out a phone that %s', async (_how, signInFirst) => {
+  await signInFirst();
+  await signOut();
+  await restartApp();
+  const stranger = new Client(server.url);
+  const guess = () => stranger.post('/auth/verify', {mobile: '9000000000', code: '000000'});
+  await stranger.post('/auth/code', {mobile: '9000000000'});
+  await Promise.all(times(5, guess));
+  expect((await guess()).outcome).toBe('slow_down');
+  await signInAs('9000000000');
+  await see('Dashboard');
+});
+
+test('a phone says which address it called, as a browser does', async () => {
+  await openApp();
+  const calls = jest.spyOn(hostNode.webApis, 'fetch');
+  await signInAs('9000000000');
+  await see('Dashboard');
+  const signIns = calls.mock.calls.filter(([url]) => url.includes('/auth/'));
+  calls.mockRestore();
+  expect(signIns.map(([, init]) => init.headers.Origin)).toEqual([server.url, server.url]);
 });
