@@ -13,7 +13,6 @@ async function expectAccessible(page: Page) {
   expect(violations.filter(({impact}) => impact === 'serious' || impact === 'critical')).toEqual(
     [],
   );
-  await page.screenshot({path: `/tmp/s11shot-${Date.now()}.png`}); // TEMP
 }
 
 async function startGateway() {

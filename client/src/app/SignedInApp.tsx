@@ -4,7 +4,7 @@ import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Navigation, Stack} from './Navigation';
-import {adminPaths, residentPaths, staffPaths} from './paths';
+import {adminPaths, residentPaths, staffPaths, unconfirmedPaths} from './paths';
 import {onNotificationOpened} from '../device/notifications/notifications';
 import {AccountScreen} from '../features/account/AccountScreen';
 import {ProfileScreen} from '../features/account/ProfileScreen';
@@ -37,7 +37,7 @@ import {useAppDispatch} from '../utils/redux';
 
 const byId = ({params}: {params: {id: string}}): string => params.id;
 
-function Screens({role}: Pick<User, 'role'>): ReactElement {
+function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean}): ReactElement {
   const {t} = useTranslation();
   const container = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
@@ -53,7 +53,12 @@ function Screens({role}: Pick<User, 'role'>): ReactElement {
   return (
     <Navigation
       first={isStaff ? 'Dashboard' : 'Home'}
-      paths={{...residentPaths, ...(isStaff && staffPaths), ...(isAdmin && adminPaths)}}
+      paths={{
+        ...residentPaths,
+        ...(unconfirmed && unconfirmedPaths),
+        ...(isStaff && staffPaths),
+        ...(isAdmin && adminPaths),
+      }}
       container={container}
       onReady={() => setReady(true)}>
       <Stack.Screen name="Home" component={HomeScreen} />
@@ -133,6 +138,9 @@ export default function SignedInApp({user}: {user: User}): ReactElement {
       </Navigation>
     );
   }
-  const role = awaitsConfirmation(user) ? 'citizen' : user.role;
-  return <Screens key={`${role}:${user.officerDistrictId}`} role={role} />;
+  const unconfirmed = awaitsConfirmation(user);
+  const role = unconfirmed ? 'citizen' : user.role;
+  return (
+    <Screens key={`${role}:${user.officerDistrictId}`} role={role} unconfirmed={unconfirmed} />
+  );
 }

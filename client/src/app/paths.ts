@@ -42,3 +42,6 @@ export const adminPaths: Paths = {
   AdminList: `admin/${resource}`,
   AdminForm: `admin/${resource}/form`,
 };
+
+/** A confirmed officer has no such address, so their browser moves on to the dashboard. */
+export const unconfirmedPaths: Paths = {Home: 'unconfirmed'};

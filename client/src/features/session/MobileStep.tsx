@@ -11,11 +11,13 @@ import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {useSubmit} from '../../components/form/useSubmit';
 import {Button} from '../../components/ui/Button';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
-import {useAppDispatch} from '../../utils/redux';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {selectUsesStandInCode} from '../settings/settingsSlice';
 
 export function MobileStep({startMobile}: {startMobile: string}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const usesStandIn = useAppSelector(selectUsesStandInCode);
   const form = useSchemaForm(codeRequestInput, {mobile: startMobile});
   const {submit, loading, error} = useSubmit(
     form,
@@ -30,7 +32,7 @@ export function MobileStep({startMobile}: {startMobile: string}): ReactElement {
       <TextField
         name="mobile"
         label={t('field.mobile')}
-        hint={t('signIn.mobileHint')}
+        hint={usesStandIn ? undefined : t('signIn.mobileHint')}
         inputType="ownMobile"
         onSubmit={submit}
       />
