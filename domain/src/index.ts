@@ -17,6 +17,7 @@ export * from './forms';
 export * from './transitions';
 export * from './loopback';
 export * from './names';
+export * from './pass';
 export * from './phones';
 export * from './problems';
 export * from './queue';

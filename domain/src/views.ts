@@ -87,6 +87,11 @@ export const myRequestsSchema = z.object({
 });
 export type MyRequests = z.infer<typeof myRequestsSchema>;
 
+/** It differs after a restore, when versions are used again for other changes. */
+export function epochOf(cursor: MyRequests['cursor'] | null): string {
+  return cursor?.split('.')[2] ?? '';
+}
+
 export const dashboardSchema = z.object({
   tests: z.number(),
   declarations: z.number(),

@@ -1,3 +1,7 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
 // The server's own factories, which were written for Vitest and its clock.
 jest.doMock('vitest', () => ({expect: value => expect(value)}));
 jest.doMock('@faker-js/faker/locale/en_IN', () => hostNode.faker);
@@ -18,6 +22,13 @@ export const server = {
   url: hostNode.server.url as string,
   reset: () => hostNode.server.tell({reset: true, advanceMs: startMs - Date.now()}),
   advance: (advanceMs: number) => hostNode.server.tell({advanceMs}),
+  /** Resolves to a function that restores this backup, once. */
+  async backUp() {
+    const folder = await mkdtemp(join(tmpdir(), 'covid-health-'));
+    const file = join(folder, 'backup.gz');
+    await hostNode.server.tell({backUp: file});
+    return () => hostNode.server.tell({restore: file}).finally(() => rm(folder, {recursive: true}));
+  },
   signIn: (mobile: string) => new Client(server.url).signIn(mobile),
   admin: () => server.signIn('9000000000'),
 };

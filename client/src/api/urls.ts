@@ -13,6 +13,7 @@ export const urls = {
   dashboard: '/dashboard',
 
   myRequests: '/requests/mine',
+  olderRequests: '/requests/mine/older',
   requests: (kind: RequestKind): string => requestPaths[kind],
   queueCounts: (kind: RequestKind): string => `${requestPaths[kind]}/counts`,
   request,

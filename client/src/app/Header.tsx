@@ -10,7 +10,7 @@ import {selectOnline} from '../api/connectionSlice';
 import {IconButton} from '../components/ui/IconButton';
 import {layout} from '../components/ui/layout';
 import {Icon} from '../device/icons/Icon';
-import {PushBanner} from '../features/push/PushBanner';
+import {PushBanners} from '../features/push/PushBanners';
 import {useAppTheme} from '../utils/appTheme';
 import {useAppSelector} from '../utils/redux';
 
@@ -71,7 +71,7 @@ export function Header({navigation, route, options, back}: NativeStackHeaderProp
         )}
       </View>
       {inView && !online && <OfflineBanner />}
-      {inView && <PushBanner />}
+      {inView && <PushBanners />}
     </View>
   );
 }

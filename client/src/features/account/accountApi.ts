@@ -4,11 +4,17 @@ import type {RequestOptions} from '../../api/fetchFromServer';
 import {requestOrThrow} from '../../api/request';
 import {urls} from '../../api/urls';
 import type {AppThunk} from '../../utils/redux';
-import {userUpdated} from '../session/sessionSlice';
+import {selectUser, userUpdated} from '../session/sessionSlice';
 
+/** Takes only what the reply changes, so that a late one undoes nothing saved since it was asked. */
 function requestAccount(options: Omit<RequestOptions, 'path'>): AppThunk<Promise<void>> {
-  return async dispatch => {
-    dispatch(userUpdated(await dispatch(requestOrThrow<User>({path: urls.account, ...options}))));
+  return async (dispatch, getState) => {
+    const before = selectUser(getState());
+    const user = await dispatch(requestOrThrow<User>({path: urls.account, ...options}));
+    const changed = Object.entries(user).filter(
+      ([field, value]) => before?.[field as keyof User] !== value,
+    );
+    dispatch(userUpdated(Object.fromEntries(changed)));
   };
 }
 

@@ -20,7 +20,7 @@ import {useSync} from '../offlineLists/useSync';
 export function FacilityScreen({route, navigation}: ScreenProps<'Facility'>): ReactElement {
   const {t} = useTranslation();
   const facility = useAppSelector(state => selectFacility(state, route.params.id));
-  useSync('facilities');
+  useSync('facilities', {live: true});
   if (!facility) {
     return (
       <OnceSynced name="facilities">

@@ -29,7 +29,7 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
   const [districtId, setDistrictId] = useState(useAppSelector(selectUser)?.homeDistrictId ?? null);
   const [mapWanted, setMapWanted] = useState(false);
   const {basis, found} = useFinder(type, districtId);
-  useSync('facilities');
+  useSync('facilities', {live: true});
 
   const open = (id: string): void => navigation.navigate('Facility', {id});
   const byDistrict = basis === 'noPosition' || basis === 'nothingNearby';

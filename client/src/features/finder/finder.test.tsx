@@ -8,6 +8,7 @@ import {
   openApp,
   see,
   server,
+  settle,
   shows,
   tap,
   textsLike,
@@ -36,6 +37,18 @@ test('a CCC with 12 of 30 beds taken shows 18 free, "updated 0 min ago", and is 
   await server.advance(25 * hourMs);
   device.toForeground();
   await see(/^Stale/);
+});
+
+test('beds that change under an open finder are seen without a reload', async () => {
+  const {citizen, officer, aFacility} = await aTown();
+  const {id} = await aFacility({type: 'ccc', beds});
+  await openApp(citizen);
+  await tap('CCC');
+  await see(/General\s18/);
+  await settle();
+  await officer.put(`/facilities/${id}/beds`, {beds: [{...beds[0], occupied: 30}]});
+  timers.hurry(20_000);
+  await see(/General\s0/);
 });
 
 test.each(['refused', 'silent'])(

@@ -1,4 +1,4 @@
-import {isOpen} from '@covid-health/domain';
+import {isOpen, nextTestOf} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,6 +13,7 @@ import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import {UnconfirmedNotice} from '../account/UnconfirmedNotice';
 import {ArticleCard} from '../articles/ArticleCard';
+import {useToday} from '../clock/useClock';
 import type {ScreenProps} from '../navigation/routes';
 import {selectArticles, selectDistricts} from '../offlineLists/offlineListsSlice';
 import {useSync} from '../offlineLists/useSync';
@@ -27,9 +28,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const hasDistricts = useAppSelector(selectDistricts).length > 0;
   const unseen = useAppSelector(selectUnseenIds).length;
   const open = useAppSelector(selectMyTests).filter(({status}) => isOpen('test', status));
-  const [nextTest] = open
-    .filter(({status}) => status === 'scheduled')
-    .sort((one, other) => String(one.slotDate).localeCompare(String(other.slotDate)));
+  const nextTest = nextTestOf(open, useToday());
   useSync('articles');
   useSync('districts');
   return (
@@ -37,6 +36,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
       <View style={layout.snug}>
         <UnconfirmedNotice />
         {latestArticle && <ArticleCard article={latestArticle} />}
+        {nextTest && <RequestCard request={{kind: 'test', record: nextTest}} />}
         {hasDistricts && user?.role === 'citizen' && !user.homeDistrictId && (
           <Notice tone="info" text={t('home.askDistrict')}>
             <Button
@@ -46,7 +46,6 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
           </Notice>
         )}
         <RegisterTile />
-        {nextTest && <RequestCard request={{kind: 'test', record: nextTest}} />}
         <LinkCard
           icon="clipboard-list"
           title={t('title.MyRequests')}
@@ -55,7 +54,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
           }
           onPress={() => navigation.navigate('MyRequests')}>
           {unseen > 0 && (
-            <Badge tone="success" icon="bell" label={t('home.updates', {count: unseen})} />
+            <Badge tone="info" icon="bell" label={t('home.updates', {count: unseen})} />
           )}
         </LinkCard>
       </View>

@@ -5,8 +5,17 @@ import type {SyncedName} from './offlineListsSlice';
 import {sync} from './sync';
 import {useAppDispatch} from '../../utils/redux';
 
-/** Refreshes a cached list whenever the screen comes into view. */
-export function useSync(name: SyncedName): void {
+const refreshEveryMs = 20_000;
+
+/** Refreshes a cached list when the screen comes into view, and if `live` for as long as it stays there. */
+export function useSync(name: SyncedName, {live = false} = {}): void {
   const dispatch = useAppDispatch();
-  useFocusEffect(useCallback(() => void dispatch(sync(name)), [dispatch, name]));
+  useFocusEffect(
+    useCallback(() => {
+      const refresh = (): void => void dispatch(sync(name));
+      refresh();
+      const timer = live ? setInterval(refresh, refreshEveryMs) : undefined;
+      return () => clearInterval(timer);
+    }, [dispatch, name, live]),
+  );
 }

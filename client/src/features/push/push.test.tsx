@@ -12,11 +12,13 @@ import {
   setOnline,
   settle,
   tap,
+  textsLike,
   timers,
   until,
   wakeApp,
 } from '../../../spec/support/app';
 import {newPhoneState, phone} from '../../../spec/support/phone';
+import {lightTheme} from '../../app/theme';
 import {backoffMs} from '../requests/watchMyRequests';
 
 const alerts = () => device.notifications.alerts().map(({body}) => body);
@@ -77,6 +79,30 @@ test('each change rings once on each phone, across reconnects and restarts, with
   Object.assign(phone, otherPhone);
   await openApp();
   await expectAlerts(...all);
+});
+
+test("a family's changes each get a banner in their own tone, and a reply does not hide a day", async () => {
+  const [second, third] = [await town.submit('test'), await town.submit('test')];
+  await openApp(town.citizen);
+  await town.move(request, 'scheduled');
+  await town.move(second, 'scheduled');
+  await town.officer.change(third.path, {status: 'cancelled', note: 'Registered twice'});
+  const cancelled = `${third.ref} is now: Cancelled`;
+  expect(await see(cancelled)).toHaveStyle({color: lightTheme.tones.error.foreground});
+  expect(await see(scheduled)).toHaveStyle({color: lightTheme.tones.info.foreground});
+
+  await town.officer.change(second.path, {slotDate: '2021-05-12'});
+  await town.officer.create(`${second.path}/replies`, {text: 'Gate 2'});
+  await see('1 earlier update');
+  const banners = () => textsLike(/^T-[\d-]+ /);
+  expect(banners()).toEqual([
+    cancelled,
+    `${second.ref} has moved to Wed, 12 May`,
+    `${second.ref} has a new reply`,
+  ]);
+  await tap(`${second.ref} has a new reply`);
+  await see('Gate 2');
+  expect(banners()).toEqual([scheduled, cancelled]);
 });
 
 test('the background task notifies in Hindi, and a tap opens the timeline offline from a cold start', async () => {

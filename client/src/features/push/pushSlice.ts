@@ -4,21 +4,35 @@ import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import {sessionExpired} from '../../api/request';
 import {accountWiped} from '../session/sessionSlice';
 
-const initialState: {bannerPush: Push | null} = {bannerPush: null};
+const initialState: {banners: Push[]} = {banners: []};
+
+/** A request's new state outdates its earlier one, and a reply an earlier reply. */
+function outdates(later: Push, earlier: Push): boolean {
+  return (
+    later.entityId === earlier.entityId && (later.kind === 'reply') === (earlier.kind === 'reply')
+  );
+}
 
 export const pushSlice = createSlice({
   name: 'push',
   initialState,
   reducers: {
     pushReceived: (state, {payload}: PayloadAction<Push>) => {
-      state.bannerPush = payload;
+      state.banners = state.banners.filter(earlier => !outdates(payload, earlier));
+      if (!payload.byOwner) state.banners.push(payload);
     },
-    bannerDismissed: () => initialState,
+    bannerDismissed: (state, {payload}: PayloadAction<Push>) => {
+      state.banners = state.banners.filter(({id}) => id !== payload.id);
+    },
+    bannerOpened: (state, {payload}: PayloadAction<Push>) => {
+      state.banners = state.banners.filter(({entityId}) => entityId !== payload.entityId);
+    },
+    bannersCleared: () => initialState,
   },
   extraReducers: builder =>
     builder.addMatcher(isAnyOf(accountWiped, sessionExpired), () => initialState),
-  selectors: {selectBannerPush: state => state.bannerPush},
+  selectors: {selectBanners: state => state.banners},
 });
 
-export const {pushReceived, bannerDismissed} = pushSlice.actions;
-export const {selectBannerPush} = pushSlice.selectors;
+export const {pushReceived, bannerDismissed, bannerOpened, bannersCleared} = pushSlice.actions;
+export const {selectBanners} = pushSlice.selectors;

@@ -24,6 +24,7 @@ export function showPush(push: Push): AppThunk<Promise<void>> {
     const {id, entityType, entityId} = push;
     const body = describePush(push, t);
     dispatch(pushReceived(push));
+    if (push.byOwner) return;
     announce(body);
     // The change still shows inside the app if the phone fails to notify.
     await showNotification({

@@ -1,4 +1,4 @@
-import type {TaggedRequest} from '@covid-health/domain';
+import {testWarningOf, type TaggedRequest} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -21,6 +21,7 @@ export function RequestCard({request}: {request: TaggedRequest}): ReactElement {
   const dates = useDates();
   const navigation = useAppNavigation();
   const unseen = useAppSelector(selectUnseenIds).includes(record.id);
+  const warning = kind === 'test' && testWarningOf(record, dates.today);
   return (
     <LinkCard
       title={titleOf(request, t)}
@@ -29,7 +30,8 @@ export function RequestCard({request}: {request: TaggedRequest}): ReactElement {
       <Muted numberOfLines={2}>{subjectOf(request)}</Muted>
       <View style={layout.wrap}>
         <StatusChip status={record.status} />
-        {unseen && <Badge tone="success" icon="bell" label={t('myRequests.unseen')} />}
+        {warning && <Badge tone="warning" icon="alert" label={t(`myRequests.${warning}`)} />}
+        {unseen && <Badge tone="info" icon="bell" label={t('myRequests.unseen')} />}
         <Muted>{record.ref}</Muted>
       </View>
     </LinkCard>

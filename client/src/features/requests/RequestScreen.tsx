@@ -1,5 +1,6 @@
 import {
   tagRequest,
+  testWarningOf,
   waitingStatuses,
   reopenWindowMs,
   dayMs,
@@ -17,13 +18,20 @@ import {RequestHeadline} from './RequestHeadline';
 import {TestPass} from './TestPass';
 import {Timeline} from './Timeline';
 import {UnsentPhoto} from './UnsentPhoto';
-import {requestSeen, selectMyRequest, selectTimeline, selectUnseenIds} from './myRequestsSlice';
+import {
+  requestSeen,
+  selectEpoch,
+  selectMyRequest,
+  selectTimeline,
+  selectUnseenIds,
+} from './myRequestsSlice';
 import {useGetRequestQuery} from './requestsApi';
 import {Card} from '../../components/ui/Card';
 import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {QueryFallback} from '../../components/ui/States';
 import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {useToday} from '../clock/useClock';
 import {PlaceDetails} from '../facilities/PlaceDetails';
 import type {ScreenProps} from '../navigation/routes';
 
@@ -42,7 +50,9 @@ export function RequestScreen({route}: ScreenProps<'Request'>): ReactElement {
   const stored = useAppSelector(state => selectMyRequest(state, kind, id));
   const timeline = useAppSelector(state => selectTimeline(state, id));
   const current = stored !== undefined && stored.version === timeline?.version;
-  const fetched = useGetRequestQuery({kind, id, version: stored?.version}, {skip: current});
+  const epoch = useAppSelector(selectEpoch);
+  const today = useToday();
+  const fetched = useGetRequestQuery({kind, id, version: stored?.version, epoch}, {skip: current});
 
   const inView = useIsFocused();
   const unseen = useAppSelector(selectUnseenIds).includes(id);
@@ -56,27 +66,24 @@ export function RequestScreen({route}: ScreenProps<'Request'>): ReactElement {
   const request = tagRequest(kind, record);
   const test = request.kind === 'test' ? request.record : null;
   const awaited = test && waitingStatuses.includes(test.status);
+  const warning = test && testWarningOf(test, today);
+  const next = {title: t('timeline.next'), text: nextStepOf(kind, record, t)};
   return (
     <Screen>
       {test?.status === 'scheduled' && test.slotDate ? (
         <TestPass test={test} day={test.slotDate} />
       ) : (
-        <RequestHeadline request={request} />
+        <RequestHeadline request={request}>
+          {warning && <Notice tone="warning" text={t(`pass.${warning}`)} />}
+        </RequestHeadline>
       )}
       {awaited && (
         <Card>
-          <PlaceDetails place={test.facility}>
-            {!test.facility.active && <Notice tone="warning" text={t('request.centreClosed')} />}
-          </PlaceDetails>
+          <PlaceDetails place={test.facility} />
         </Card>
       )}
       <UnsentPhoto ticketId={id} />
-      {entries && (
-        <Timeline
-          entries={entries}
-          next={{title: t('timeline.next'), text: nextStepOf(kind, record, t)}}
-        />
-      )}
+      {entries && <Timeline entries={entries} next={warning ? undefined : next} />}
       {(!entries || (!current && fetched.isError)) && <QueryFallback {...fetched} />}
       <OwnerActions kind={kind} record={record} />
       <RequestFacts request={request} />

@@ -1,4 +1,4 @@
-import {isOverdue, type Day, type Registration} from '@covid-health/domain';
+import {isOverdue, testWarningOf, type Day, type Registration} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,14 +17,17 @@ import {useDates} from '../clock/useDates';
 /** What is shown at the centre's gate. */
 export function TestPass({test, day}: {test: Registration; day: Day}): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
+  const {colors, tones} = useAppTheme();
   const dates = useDates();
-  const foreground = {color: colors.onPrimary};
+  const warning = testWarningOf(test, dates.today);
+  // Only a pass that will be honoured at the gate looks like one.
+  const band = warning ? tones.neutral : {background: colors.primary, foreground: colors.onPrimary};
+  const foreground = {color: band.foreground};
   return (
     <Card bare style={layout.clipped}>
-      <View style={[styles.part, {backgroundColor: colors.primary}]}>
+      <View style={[styles.part, {backgroundColor: band.background}]}>
         <Text variant="titleSmall" style={foreground}>
-          {t('pass.day')}
+          {t(isOverdue(test, dates.today) ? 'pass.dayPassed' : 'pass.day')}
         </Text>
         <Text
           variant="headlineMedium"
@@ -44,8 +47,8 @@ export function TestPass({test, day}: {test: Registration; day: Day}): ReactElem
           <Body style={layout.shrink}>{titleOf({kind: 'test', record: test}, t)}</Body>
           <StatusChip status={test.status} />
         </View>
-        {isOverdue(test, dates.today) ? (
-          <Notice tone="warning" text={t('pass.missed')} />
+        {warning ? (
+          <Notice tone="warning" text={t(`pass.${warning}`)} />
         ) : (
           <Muted>{t('pass.show')}</Muted>
         )}

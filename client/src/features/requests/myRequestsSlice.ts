@@ -1,4 +1,5 @@
 import {
+  epochOf,
   listNames,
   type Declaration,
   type MyRequests,
@@ -21,6 +22,8 @@ interface MyRequestsState {
   /** Kept on the phone so that a timeline opens with no network. */
   timelines: Record<string, {version: number; entries: TimelineEntry[]}>;
   unseenIds: string[];
+  /** Where each kind's older requests start, if it has any. */
+  older?: MyRequests['older'];
   /** Null until this sign-in has heard from the server. */
   cursor: string | null;
 }
@@ -45,9 +48,24 @@ export const myRequestsSlice = createSlice({
   initialState,
   reducers: {
     myRequestsReceived: (state, {payload}: PayloadAction<MyRequests>) => {
-      const {tests, declarations, tickets, cursor, pushes} = payload;
-      const unseenIds = [...new Set([...state.unseenIds, ...pushes.map(push => push.entityId)])];
-      return {...state, tests, declarations, tickets, cursor, unseenIds};
+      const {tests, declarations, tickets, older, cursor, pushes} = payload;
+      const listed = new Set([...tests, ...declarations, ...tickets].map(({id}) => id));
+      const restored = epochOf(cursor) !== epochOf(state.cursor);
+      for (const id of Object.keys(state.timelines)) {
+        if (restored || !listed.has(id)) delete state.timelines[id];
+      }
+      const unseenIds = new Set([
+        ...state.unseenIds.filter(id => !restored || listed.has(id)),
+        ...pushes.filter(({byOwner}) => !byOwner).map(({entityId}) => entityId),
+      ]);
+      Object.assign(state, {
+        tests,
+        declarations,
+        tickets,
+        older,
+        cursor,
+        unseenIds: [...unseenIds],
+      });
     },
     requestSeen: (state, {payload}: PayloadAction<string>) => {
       state.unseenIds = state.unseenIds.filter(id => id !== payload);
@@ -68,11 +86,14 @@ export const myRequestsSlice = createSlice({
         ),
         (state, {payload, meta}) => {
           const {timeline, ...record}: RequestDetail = payload;
-          const list = listOf(state, meta.arg.originalArgs.kind);
+          const asked = meta.arg.originalArgs;
+          if ('epoch' in asked && asked.epoch !== epochOf(state.cursor)) return;
+          const list = listOf(state, asked.kind);
           // Only the account's own requests are listed, so nothing from a staff queue is stored.
           const own = list.find(({id}) => id === record.id);
           if (!own || own.version > record.version) return;
-          Object.assign(own, record);
+          // A centre changes under the same version, and the poll has the latest word on that.
+          if (own.version < record.version) Object.assign(own, record);
           state.timelines[record.id] = {version: record.version, entries: timeline};
         },
       ),
@@ -84,6 +105,8 @@ export const myRequestsSlice = createSlice({
     selectTimeline: (state, id: string) => state.timelines[id],
     selectUnseenIds: state => state.unseenIds,
     selectCursor: state => state.cursor,
+    selectEpoch: state => epochOf(state.cursor),
+    selectOlderCursor: (state, kind: RequestKind) => state.older?.[kind],
   },
 });
 
@@ -95,4 +118,6 @@ export const {
   selectTimeline,
   selectUnseenIds,
   selectCursor,
+  selectEpoch,
+  selectOlderCursor,
 } = myRequestsSlice.selectors;

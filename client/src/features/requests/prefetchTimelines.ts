@@ -1,6 +1,6 @@
 import {isOpen, requestKinds} from '@covid-health/domain';
 
-import {selectMyList, selectTimeline, selectUnseenIds} from './myRequestsSlice';
+import {selectEpoch, selectMyList, selectTimeline, selectUnseenIds} from './myRequestsSlice';
 import {requestsApi} from './requestsApi';
 import type {AppThunk} from '../../utils/redux';
 
@@ -9,13 +9,17 @@ export function prefetchTimelines(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {flushStorage}) => {
     const state = getState();
     const unseen = selectUnseenIds(state);
+    const epoch = selectEpoch(state);
     const fetches = requestKinds.flatMap(kind =>
       selectMyList(state, kind)
         .filter(({id, status}) => isOpen(kind, status) || unseen.includes(id))
         .filter(({id, version}) => selectTimeline(state, id)?.version !== version)
         .map(({id, version}) =>
           dispatch(
-            requestsApi.endpoints.getRequest.initiate({kind, id, version}, {subscribe: false}),
+            requestsApi.endpoints.getRequest.initiate(
+              {kind, id, version, epoch},
+              {subscribe: false},
+            ),
           ),
         ),
     );

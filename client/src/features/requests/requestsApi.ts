@@ -16,8 +16,8 @@ export interface TransitionInput {
 
 export const requestsApi = api.injectEndpoints({
   endpoints: build => ({
-    // Naming the version that is wanted makes each new one a fresh fetch.
-    getRequest: build.query<RequestDetail, RequestKey & {version?: number}>({
+    // Naming the version and epoch that are wanted makes each new one a fresh fetch.
+    getRequest: build.query<RequestDetail, RequestKey & {version?: number; epoch?: string}>({
       query: ({kind, id}) => ({path: urls.request(kind, id)}),
       providesTags: ['Request'],
     }),

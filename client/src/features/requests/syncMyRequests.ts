@@ -1,10 +1,12 @@
-import type {MyRequests} from '@covid-health/domain';
+import {epochOf, type MyRequests, type Push} from '@covid-health/domain';
 
-import {myRequestsReceived, selectCursor} from './myRequestsSlice';
+import {myRequestsReceived, selectCursor, selectMyRequest} from './myRequestsSlice';
+import {api} from '../../api/api';
 import {request} from '../../api/request';
 import {urls} from '../../api/urls';
 import type {AppThunk} from '../../utils/redux';
 import type {PushHandler} from '../push/PushGateway';
+import {bannersCleared} from '../push/pushSlice';
 import {selectToken} from '../session/sessionSlice';
 
 /**
@@ -31,11 +33,16 @@ export function syncMyRequests(
 
     const isStale = (): boolean =>
       signal?.aborted || selectToken(getState()) !== token || selectCursor(getState()) !== since;
+    const restored = since !== null && epochOf(since) !== epochOf(mine.cursor);
+    if (restored && !isStale()) dispatch(bannersCleared());
     for (const push of mine.pushes) {
       if (!isStale()) await onPush(push);
     }
     if (!isStale()) {
       dispatch(myRequestsReceived(mine));
+      const isOlder = ({entityType, entityId}: Push): boolean =>
+        !selectMyRequest(getState(), entityType, entityId);
+      if (restored || mine.pushes.some(isOlder)) dispatch(api.util.invalidateTags(['Request']));
       await flushStorage();
     }
     return 'news';

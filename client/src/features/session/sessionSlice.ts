@@ -27,8 +27,8 @@ export const sessionSlice = createSlice({
       state.tokenStore = 'locked';
     },
     signedIn: (state, {payload}: PayloadAction<SignedIn>) => ({...state, ...payload}),
-    userUpdated: (state, {payload}: PayloadAction<User>) => {
-      state.user = payload;
+    userUpdated: (state, {payload}: PayloadAction<Partial<User>>) => {
+      if (state.user) Object.assign(state.user, payload);
     },
   },
   extraReducers: builder =>
