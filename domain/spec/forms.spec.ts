@@ -5,6 +5,7 @@ import {anId, anyDay, fieldErrorsIn, holds} from './support';
 import {
   addDays,
   bedCountInput,
+  ageInUnits,
   bedFreshness,
   bedsInput,
   bookableDays,
@@ -156,4 +157,13 @@ describe('beds', () => {
     expect(bedFreshness(beds, -dayMs)).toEqual({minutes: 0, stale: false});
     expect(bedFreshness([], dayMs)).toBeNull();
   });
+});
+
+test.each([
+  [120, 120, 'minutes'],
+  [121, 2, 'hours'],
+  [2879, 47, 'hours'],
+  [4393, 3, 'days'],
+])('a bed count from %d minutes ago is %d %s old', (minutes, count, unit) => {
+  expect(ageInUnits(minutes)).toEqual({count, unit});
 });

@@ -4,9 +4,9 @@ import {describe, expect, test} from 'vitest';
 import {errorCodeOf, holds} from './support';
 import {
   ageField,
-  dialDigits,
   mobileField,
   phoneField,
+  phoneNumbersIn,
   parseRef,
   readSearch,
   refCount,
@@ -63,27 +63,101 @@ test('a code is read out of a pasted text, unless that could mean two', () => {
 });
 
 describe('a phone', () => {
+  const dialled = (typed: string) =>
+    phoneNumbersIn(typed)
+      .map(({digits}) => digits)
+      .join(' ');
+
   test.each([
     ['108', '108'],
     ['1075', '1075'],
     ['1800-000-0000', '18000000000'],
+    ['1800-000-000', '1800000000'],
+    ['1860 000 000', '1860000000'],
+    ['1800 180 1104', '18001801104'],
     ['02982 -200000', '02982200000'],
     ['(0141) 2000000', '01412000000'],
     ['+91 90000 00001', '+919000000001'],
-  ])('%s is kept as typed, and dials %s', (typed, dialled) => {
-    expect([phoneField.parse(typed), dialDigits(typed)]).toEqual([typed, dialled]);
+    ['91-0141-2000000', '+911412000000'],
+    ['1412000000', '01412000000'],
+    ['141 2000000', '01412000000'],
+    ['9000000001', '9000000001'],
+    ['0141-2000000, 0141-2000001', '01412000000 01412000001'],
+    ['0141-2000000\r\n0141-2000001', '01412000000 01412000001'],
+    ['0141-2000000, 2000001', '01412000000 01412000001'],
+    ['9000000001 9000000002', '9000000001 9000000002'],
+    ['9000000001-9000000002', '9000000001 9000000002'],
+    ['1. 9000000001 2. 9000000002', '9000000001 9000000002'],
+    ['108 or 102', '108 102'],
+    ['108 102', '108 102'],
+    ['1075 104 108', '1075 104 108'],
+    ['0141-2000000/108', '01412000000 108'],
+    ['0141-2000000 Ext 21', '01412000000'],
+    ['0141-2000000 (Extn. 101/102)', '01412000000'],
+    ['0141-2000000x108', '01412000000'],
+    ['Room No. 104: 0141-2000000', '01412000000'],
+    ['Ward 0141-2000000', '01412000000'],
+    ['Fax 200000', '200000'],
+    ['01412000052/53', '01412000052'],
+    ['0141-2000052-53', '01412000052'],
+    ['0141-2000152/153', '01412000152'],
+    ['1075 (toll free)', '1075'],
+    ['108 24x7', '108'],
+    ['108 24 घंटे', '108'],
+    ['104 9 am to 5 pm', '104'],
+    ['104 (9.00-17.00)', '104'],
+    ['Dr Rao (9000000001)', '9000000001'],
+  ])('%j is kept as typed, and dials %s', (typed, digits) => {
+    expect([phoneField.parse(typed), dialled(typed)]).toEqual([typed, digits]);
   });
 
-  test.each([
-    ['NA', 'phone_format'],
-    ['*#06#', 'phone_format'],
-    ['0141-2000000, 0141-2000001', 'phone_several'],
-    ['0141-2000000/01', 'phone_several'],
-    ['108 or 102', 'phone_several'],
-    ['108 102', 'phone_several'],
-    ['9000000001 9000000002', 'phone_several'],
-  ])('%s is refused as %s', (typed, fault) => {
-    expect(errorCodeOf(phoneField, typed)).toBe(fault);
+  test.each(['NA', '-', '0', '*#06#', 'Ext 108', '0141-200000', '90000 000011', '9.00E+09'])(
+    '%s has no number to call',
+    typed => {
+      expect(errorCodeOf(phoneField, typed)).toBe('phone_format');
+    },
+  );
+
+  test('gives each of its numbers through any grouping, notes, separators and script', () => {
+    const gap = fc.constantFrom('', ' ', '-', ' - ', '\u00a0', '\u2013', '\u200e');
+    const landline = fc.integer({min: 1412e6, max: 1413e6 - 1}).map(number => `0${number}`);
+    const mobile = fc.integer({min: 6e9, max: 1e10 - 1}).map(String);
+    const entry = fc.record({
+      digits: fc.oneof(landline, mobile, fc.constantFrom('18001800000')),
+      gap,
+      label: fc.constantFrom('', 'Ph: ', 'Mob. ', 'फ़ोन '),
+      note: fc.constantFrom('', ' (O)', ' Ext 21', ' ext.104', '/53', ' (24x7)', ' (रात में)'),
+    });
+    const entries = fc.uniqueArray(entry, {
+      minLength: 1,
+      maxLength: 3,
+      selector: one => one.digits,
+    });
+    const separator = fc.constantFrom(
+      ', ',
+      ',',
+      '; ',
+      ' / ',
+      '/',
+      '\n',
+      '\r\n',
+      '\t',
+      ' or ',
+      ' | ',
+    );
+    holds(
+      fc.property(entries, separator, anyZero, (all, between, zero) => {
+        const typed = all
+          .map(
+            ({digits, gap, label, note}) =>
+              label + digits.slice(0, 4) + gap + digits.slice(4) + note,
+          )
+          .join(between);
+        expect(dialled(phoneField.parse(inScript(typed, zero)))).toBe(
+          all.map(({digits}) => digits).join(' '),
+        );
+      }),
+    );
   });
 });
 

@@ -38,6 +38,14 @@ export function freeBeds({total, occupied}: {total: number; occupied: number}): 
   return total - occupied;
 }
 
+export function inBedOrder<Bed extends {bedType: BedType}>(beds: readonly Bed[]): Bed[] {
+  return bedTypes.flatMap(type => beds.filter(({bedType}) => bedType === type));
+}
+
+export function hasFreeBed(beds: readonly BedCount[], type: BedType): boolean {
+  return beds.some(bed => bed.bedType === type && freeBeds(bed) > 0);
+}
+
 export function freeTotal(beds: readonly BedCount[]): number {
   return beds.reduce((sum, bed) => sum + freeBeds(bed), 0);
 }
@@ -50,4 +58,11 @@ export function bedFreshness(
   if (beds.length === 0) return null;
   const ageMs = Math.max(0, ...beds.map(bed => nowMs - Date.parse(bed.updatedAt)));
   return {minutes: Math.floor(ageMs / minuteMs), stale: ageMs > dayMs};
+}
+
+/** Minutes up to two hours, hours up to two days, and then days. */
+export function ageInUnits(minutes: number): {unit: 'minutes' | 'hours' | 'days'; count: number} {
+  const hours = Math.floor(minutes / 60);
+  if (minutes <= 120) return {unit: 'minutes', count: minutes};
+  return hours < 48 ? {unit: 'hours', count: hours} : {unit: 'days', count: Math.floor(hours / 24)};
 }

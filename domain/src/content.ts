@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import {phoneField} from './dialling';
 import {
   blankable,
   idField,
@@ -10,7 +11,6 @@ import {
   wholeNumber,
   yesNoField,
 } from './fields';
-import {phoneField} from './phones';
 
 export const maxImageBytes = 5 * 1024 * 1024;
 
@@ -73,6 +73,8 @@ export const articleInput = z.object({
   published: yesNoField,
 });
 export type ArticleInput = z.output<typeof articleInput>;
+/** A null `imageKey` removes the image. Any other is ignored, as when a whole record is sent back. */
+export const articleChangeFields = {imageKey: z.string().nullish()};
 export const articleSchema = z.object({
   id: z.string(),
   version: z.number(),

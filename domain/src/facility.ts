@@ -1,9 +1,11 @@
 import * as z from 'zod';
 
 import {bedCountSchema, bedListField} from './beds';
+import {phoneField} from './dialling';
+import type {Point} from './distance';
 import {withCodeAt, type FieldErrorCode} from './fieldErrors';
-import {addressField, decimalNumber, idField, oneOf, titleField, yesNoField} from './fields';
-import {phoneField} from './phones';
+import {addressField, emptiable, idField, oneOf, titleField, yesNoField} from './fields';
+import {latitudeField, longitudeField, positionError, positionErrorCodes} from './position';
 
 export const facilityTypes = ['test', 'ccc', 'dchc'] as const;
 export type FacilityType = (typeof facilityTypes)[number];
@@ -18,16 +20,21 @@ export const facilityFields = z.object({
   type: oneOf(facilityTypes),
   name: titleField,
   addressText: addressField,
-  lat: decimalNumber(-90, 90, 'latitude_range'),
-  lng: decimalNumber(-180, 180, 'longitude_range'),
-  phone: phoneField,
-  hours: titleField,
+  lat: latitudeField,
+  lng: longitudeField,
+  phone: emptiable(phoneField),
+  hours: emptiable(titleField),
   active: yesNoField.optional(),
   beds: bedListField.nullish(),
 });
 export type FacilityInput = z.output<typeof facilityFields>;
 
+export const positionChecks = positionErrorCodes.map(code =>
+  z.refine<Point>(point => positionError(point) !== code, withCodeAt('lat', code, ['lng'])),
+);
+
 export const facilityInput = facilityFields.check(
+  ...positionChecks,
   ...(['beds_needed', 'beds_unwanted'] as const).map(code =>
     z.refine<z.output<typeof facilityFields>>(
       ({type, beds}) => bedListError(type, beds?.length ?? 0) !== code,

@@ -17,8 +17,8 @@ export const fieldErrorMessages = {
   age_range: 'Enter the age in whole years, from 0 to 120. For a baby under one, enter 0.',
   mobile_format: 'Enter a 10-digit mobile number that starts with 6, 7, 8 or 9.',
   code_format: 'Enter the 6 digits from the text message.',
-  phone_format: 'Enter a number that can be dialled, such as 108 or 0141-2000000.',
-  phone_several: 'This holds two numbers. Enter only one.',
+  phone_format:
+    'Enter a number that can be dialled, such as 108 or 0141-2000000. If a facility has none, leave it empty.',
   day_format: 'Enter a real date as YYYY-MM-DD.',
   day_past: 'That day has passed. Choose today or a later day.',
   day_future: 'That day has not come yet. Choose today or an earlier day.',
@@ -39,8 +39,13 @@ export const fieldErrorMessages = {
   beds_needed: 'Enter the counts for at least one type of bed.',
   beds_unwanted: 'A test centre has no beds.',
   bed_type_twice: 'Give each type of bed only once.',
-  latitude_range: 'Enter a latitude from -90 to 90, such as 26.9124.',
+  latitude_range:
+    'Enter a latitude from -90 to 90, such as 26.9124. Check that it is not swapped with the longitude.',
   longitude_range: 'Enter a longitude from -180 to 180, such as 75.7873.',
+  position_zero:
+    '0, 0 is in the ocean. Copy the position from a maps app, such as 26.9124, 75.7873.',
+  position_swapped:
+    'The latitude and longitude look swapped. In India the latitude is the smaller number.',
   isolation_days_range: 'Enter a whole number of days from 1 to 60.',
   order_range: 'Enter a whole number from 0 to 9,999.',
   limit_range: 'Ask for 1 to 200 rows.',

@@ -119,3 +119,11 @@ export function blankable<Schema extends z.ZodType>(
     )
     .optional();
 }
+
+/** Text that may be left empty, and is then stored as ''. */
+export function emptiable(schema: Typed): z.ZodOptional<z.ZodType<string, string | null>> {
+  return blankable(schema)
+    .unwrap()
+    .transform(value => value ?? '')
+    .optional();
+}

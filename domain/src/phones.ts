@@ -1,6 +1,6 @@
 import {compactNumber, toAsciiDigits, withoutInvisibles} from './digits';
 import {withCode, type FieldErrorCode} from './fieldErrors';
-import {line, typedText, type Typed} from './fields';
+import {typedText, type Typed} from './fields';
 
 const longestTyping = 64;
 const longestTextMessage = 500;
@@ -32,31 +32,3 @@ function readSignInCode(typed: string): string | null {
 }
 
 export const signInCodeField = digitsField(readSignInCode, 'code_format', longestTextMessage);
-
-const shortCode = /^1\d{2,5}$/;
-const tollFree = /^(\+91)?1(800|860)\d{3,9}$/;
-const localLandline = /^[2-9]\d{5,7}$/;
-const nationalNumber = /^(\+?91|0091)?0?[1-9]\d{9}$/;
-
-export function dialDigits(phone: string): string {
-  return compactNumber(phone);
-}
-
-function isDialable(typed: string): boolean {
-  const digits = dialDigits(typed);
-  return [shortCode, tollFree, localLandline, nationalNumber].some(shape => shape.test(digits));
-}
-
-function holdsTwoNumbers(typed: string): boolean {
-  if (/\d\D*([,;/&|]|or|and|या)\D*\d/i.test(dialDigits(typed))) return true;
-  // "108 102" has a short code's six digits, so short codes are tried in halves too.
-  if (isDialable(typed) && !shortCode.test(dialDigits(typed))) return false;
-  return [...typed.matchAll(/[\s-]/g)].some(
-    ({index}) => isDialable(typed.slice(0, index)) && isDialable(typed.slice(index)),
-  );
-}
-
-/** One dialable number, kept as typed. */
-export const phoneField = line(longestTyping, 'phone_format')
-  .refine(typed => !holdsTwoNumbers(typed), withCode('phone_several'))
-  .refine(isDialable, withCode('phone_format'));

@@ -14,7 +14,39 @@ const add = (overrides = {}) =>
 const aCareCentre = async (type = 'ccc') =>
   `/facilities/${(await add({type, beds: general(30, 12)})).body.id}`;
 
+describe('a real list of hospitals', () => {
+  test('may give several phones, or no phone and no hours', async () => {
+    const phone = '0141-2000000 Ext 21\n0141-2000001';
+    const {body} = await add({phone});
+    const path = `/facilities/${body.id}`;
+    const empty = {phone: '', hours: ''};
+    expect(await here.officer.change(path, {name: 'PHC'})).toMatchObject({
+      phone,
+      hours: body.hours,
+    });
+    expect(await here.officer.change(path, {phone: ' ', hours: null})).toMatchObject(empty);
+    expect((await add({phone: undefined, hours: undefined})).body).toMatchObject(empty);
+    expect(await fieldErrorsIn(add({phone: 'NA'}))).toEqual({phone: 'phone_format'});
+  });
+
+  test('may give a position as a pair, but not swapped or as zeros', async () => {
+    const {body} = await add({lat: '', lng: '26.9124° N, 75.7873° E'});
+    expect(body).toMatchObject({lat: 26.9124, lng: 75.7873});
+    const move = (change: object) => here.officer.patch(`/facilities/${body.id}`, change);
+    expect((await move({lat: '27.1, 76.2'})).body).toMatchObject({lat: 27.1, lng: 76.2});
+    expect(await fieldErrorsIn(move({lat: 75.78, lng: 26.91}))).toEqual({lat: 'position_swapped'});
+    expect(await fieldErrorsIn(add({lat: 0, lng: 0}))).toEqual({lat: 'position_zero'});
+  });
+});
+
 describe('beds', () => {
+  test('keep one order, whatever order they were given in', async () => {
+    const beds = ['icu', 'general', 'oxygen'].map(bedType => ({bedType, total: 2, occupied: 1}));
+    await add({type: 'dchc', beds});
+    const [listed] = await server.nobody.items('/facilities?type=dchc');
+    expect(pluck(listed.beds, 'bedType')).toEqual(['general', 'oxygen', 'icu']);
+  });
+
   test('total 20 with 25 occupied is refused with "Occupied cannot exceed total"', async () => {
     const {body} = await here.officer.put(`${await aCareCentre('dchc')}/beds`, {
       beds: general(20, 25),

@@ -125,14 +125,33 @@ test('contacts keep their number as typed, and follow their order', async () => 
     '108',
     '02982 -200000',
   ]);
-  const twoNumbers = contact({phone: '0141-2000000, 0141-2000001', districtId: here.centre.id});
-  expect(await fieldErrorsIn(here.admin.post('/contacts', twoNumbers))).toEqual({
-    phone: 'phone_several',
+  const noNumber = contact({phone: 'NA', districtId: here.centre.id});
+  expect(await fieldErrorsIn(here.admin.post('/contacts', noNumber))).toEqual({
+    phone: 'phone_format',
     districtId: 'district_unavailable',
   });
 });
 
+test.each([
+  ['/contacts', contact],
+  ['/faqs', faq],
+])('emptying a position in %s puts the item last, as if it had none', async (path, form) => {
+  const first = await here.admin.create(path, form({order: 1}));
+  const second = await here.admin.create(path, form({order: 2}));
+  await here.admin.change(`${path}/${first.id}`, {order: ''});
+  expect(pluck(await server.nobody.items(path), 'id')).toEqual([second.id, first.id]);
+});
+
 describe('articles', () => {
+  test('lose their image to a null imageKey, and to nothing else', async () => {
+    const path = `/articles/${(await here.admin.create('/articles', article())).id}`;
+    const png = await aPicture().png().toBuffer();
+    const {imageKey} = (await here.admin.upload(`${path}/image`, 'image', png)).body;
+    expect((await here.admin.change(path, {imageKey: 'another'})).imageKey).toBe(imageKey);
+    expect((await here.admin.change(path, {imageKey: null})).imageKey).toBeNull();
+    expect((await server.nobody.get(`${path}/image`)).status).toBe(404);
+  });
+
   test('are newest first by when they were published, not edited', async () => {
     const draft = await here.admin.create('/articles', article({published: false}));
     const early = await here.admin.create('/articles', article());

@@ -8,8 +8,10 @@ import {
   facilityTypes,
   ifVersionField,
   oneOf,
+  withPastedPosition,
   type Facility,
 } from '@covid-health/domain';
+import type {FastifyRequest} from 'fastify';
 
 import type {Context} from '../context';
 import {idParams, itemsOf, type Api} from '../http/api';
@@ -30,9 +32,17 @@ import type {Store} from '../store';
 
 const shapeTag = shapeTagOf(facilitySchema);
 
+async function readPastedPosition(request: FastifyRequest): Promise<void> {
+  request.body = withPastedPosition(request.body);
+}
+
 export function facilityRoutes(api: Api, {store}: Context): void {
   const config = {access: 'anyone'} as const;
-  const staffForm = {config: {access: 'staff'}, attachValidation: true} as const;
+  const staffForm = {
+    config: {access: 'staff'},
+    preValidation: readPastedPosition,
+    attachValidation: true,
+  } as const;
   const oneFacility = {params: idParams, response: {200: facilitySchema}};
   const saveOnce = (
     request: KeyedRequest,

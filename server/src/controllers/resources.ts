@@ -1,4 +1,5 @@
 import {
+  articleChangeFields,
   articleInput,
   articleSchema,
   contactInput,
@@ -31,6 +32,8 @@ import type {Store} from '../store';
 
 interface Routes<Input> {
   input: z.ZodObject & z.ZodType<Input>;
+  /** What only a change can say. */
+  changeFields?: z.ZodRawShape;
   record: z.ZodObject;
   readers?: 'admin';
 }
@@ -39,7 +42,7 @@ function addRoutes<Input>(
   api: Api,
   store: Store,
   [name, resource]: [string, Resource<{id: string}, Input>],
-  {input, record, readers}: Routes<Input>,
+  {input, changeFields = {}, record, readers}: Routes<Input>,
 ): void {
   const adminForm = {config: {access: 'admin'}, attachValidation: true} as const;
   const shapeTag = shapeTagOf(record);
@@ -83,7 +86,10 @@ function addRoutes<Input>(
       schema: {
         summary: `Change one of the ${name}`,
         params: idParams,
-        body: body.partial().extend('version' in record.shape ? ifVersionField : {}),
+        body: body
+          .extend(changeFields)
+          .partial()
+          .extend('version' in record.shape ? ifVersionField : {}),
         response: {200: record},
       },
     },
@@ -119,6 +125,7 @@ export function resourceRoutes(api: Api, {store}: Context): void {
   addRoutes(api, store, ['faqs', faqResource], {input: faqInput, record: faqSchema});
   addRoutes(api, store, ['articles', articleResource], {
     input: articleInput,
+    changeFields: articleChangeFields,
     record: articleSchema,
   });
   addRoutes(api, store, ['officers', officerResource], {

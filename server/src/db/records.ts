@@ -1,5 +1,5 @@
 import {eq, sql, type SQL} from 'drizzle-orm';
-import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
+import type {PgInsertValue, PgTable, PgUpdateSetSource} from 'drizzle-orm/pg-core';
 
 import type {Db} from './database';
 import type {TableWithId} from './rows';
@@ -9,7 +9,7 @@ import {onlyRow} from './statements';
 export interface RecordQueries<Table extends TableWithId, Row = Table['$inferSelect']> {
   find: (db: Db, id: string | undefined) => Promise<Row | undefined>;
   insert: (db: Db, row: PgInsertValue<Table>) => Promise<Row>;
-  update: (db: Db, id: string, change: Partial<Table['$inferInsert']>) => Promise<Row>;
+  update: (db: Db, id: string, change: PgUpdateSetSource<Table>) => Promise<Row>;
   remove: (db: Db, id: string) => Promise<Row | undefined>;
 }
 

@@ -1,5 +1,6 @@
 import {
   freeBeds,
+  inBedOrder,
   managesDistrict,
   type Actor,
   type Facility,
@@ -19,7 +20,7 @@ import type {Store} from '../store';
 const cache = new Map<string, {revision: string; items: Facility[]}>();
 
 export function withFreeBeds(facility: FacilityRow): Facility {
-  return {...facility, beds: facility.beds.map(bed => ({...bed, free: freeBeds(bed)}))};
+  return {...facility, beds: inBedOrder(facility.beds).map(bed => ({...bed, free: freeBeds(bed)}))};
 }
 
 export async function readFacility(

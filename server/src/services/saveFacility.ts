@@ -1,6 +1,7 @@
 import {
   bedListError,
   fieldError,
+  positionError,
   type Actor,
   type Facility,
   type FacilityInput,
@@ -39,13 +40,25 @@ export async function addFacility(
   const beds = stamped(input.beds ?? [], actor, updatedAt);
   return store.transaction(async tx => {
     await renewFacilityRevision(tx, input.districtId);
-    return withFreeBeds(await insertFacility(tx, {...input, beds, createdBy: actor.id, updatedAt}));
+    return withFreeBeds(
+      await insertFacility(tx, {
+        phone: '',
+        hours: '',
+        ...input,
+        beds,
+        createdBy: actor.id,
+        updatedAt,
+      }),
+    );
   });
 }
 
 function changeErrors(facility: FacilityRow, change: Partial<FacilityInput>): FieldError[] {
   const bedError = change.beds && bedListError(facility.type, change.beds.length);
+  const {lat = facility.lat, lng = facility.lng} = change;
+  const moveError = (lat !== facility.lat || lng !== facility.lng) && positionError({lat, lng});
   return [
+    ...(moveError ? [fieldError('lat', moveError)] : []),
     ...(['districtId', 'type'] as const).flatMap(field =>
       errorIf(change[field] && change[field] !== facility[field], field, 'unchangeable'),
     ),

@@ -1,4 +1,4 @@
-import {dialDigits} from '@covid-health/domain';
+import {phoneNumbersIn} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -6,15 +6,18 @@ import {Button} from './Button';
 import {useToast} from './Toast';
 import {dial} from '../../device/system/links';
 
-export function CallButton({phone, label = phone}: {phone: string; label?: string}): ReactElement {
+/** One button for each number in `phone`. Where there are several, each says its own. */
+export function CallButton({phone, label}: {phone: string; label?: string}): ReactElement[] {
   const {t} = useTranslation();
   const toast = useToast();
-  return (
+  const numbers = phoneNumbersIn(phone);
+  return numbers.map(({text, digits}) => (
     <Button
+      key={digits}
       icon="phone"
-      label={label}
-      accessibilityLabel={t('common.callNumber', {phone})}
-      onPress={() => dial(dialDigits(phone)).catch(() => toast.show(t('common.cannotOpen')))}
+      label={label && numbers.length === 1 ? label : text}
+      accessibilityLabel={t('common.callNumber', {phone: text})}
+      onPress={() => dial(digits).catch(() => toast.show(t('common.cannotOpen')))}
     />
-  );
+  ));
 }

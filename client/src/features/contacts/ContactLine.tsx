@@ -1,16 +1,23 @@
-import type {Contact} from '@covid-health/domain';
+import {phoneNumbersIn, type Contact} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {CallButton} from '../../components/ui/CallButton';
-import {Body} from '../../components/ui/Text';
+import {Body, Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 
-export function ContactLine({contact}: {contact: Contact}): ReactElement {
+export function ContactLine({contact}: {contact: Pick<Contact, 'label' | 'phone'>}): ReactElement {
+  const {label, phone} = contact;
+  const fitsOneButton = phoneNumbersIn(phone)[0]?.text === phone;
   return (
     <View style={[layout.wrap, layout.spread]}>
-      <Body style={layout.shrink}>{contact.label}</Body>
-      <CallButton phone={contact.phone} />
+      <View style={layout.shrink}>
+        <Body>{label}</Body>
+        {!fitsOneButton && <Muted selectable>{phone}</Muted>}
+      </View>
+      <View style={[layout.wrap, layout.shrink]}>
+        <CallButton phone={phone} />
+      </View>
     </View>
   );
 }

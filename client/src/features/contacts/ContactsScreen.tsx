@@ -17,7 +17,14 @@ export function ContactsScreen(): ReactElement {
   const home = useAppSelector(selectUser)?.homeDistrictId;
   const contacts = useAppSelector(selectContacts);
   const districts = useAppSelector(selectDistricts)
-    .filter(({name, code}) => matchesSearch(search, name, code))
+    .map(({id, name, code}) => {
+      const numbers = contacts.filter(
+        ({districtId, label, phone}) =>
+          districtId === id && matchesSearch(search, name, code, label, phone),
+      );
+      return {id, name, code, numbers};
+    })
+    .filter(({name, code, numbers}) => numbers.length > 0 || matchesSearch(search, name, code))
     .sort((one, other) => Number(other.id === home) - Number(one.id === home));
   useSync('districts');
   return (
@@ -26,18 +33,15 @@ export function ContactsScreen(): ReactElement {
       search={{label: t('contacts.search'), value: search, onChange: setSearch}}
       empty={{icon: 'phone', title: t('contacts.none'), hint: t('common.checkLater')}}
       items={districts}
-      renderItem={({id, name}) => {
-        const numbers = contacts.filter(({districtId}) => districtId === id);
-        return (
-          <Card>
-            <Heading>{name}</Heading>
-            {numbers.map(contact => (
-              <ContactLine key={contact.id} contact={contact} />
-            ))}
-            {numbers.length === 0 && <Muted>{t('contacts.none')}</Muted>}
-          </Card>
-        );
-      }}
+      renderItem={({name, numbers}) => (
+        <Card>
+          <Heading>{name}</Heading>
+          {numbers.map(contact => (
+            <ContactLine key={contact.id} contact={contact} />
+          ))}
+          {numbers.length === 0 && <Muted>{t('contacts.none')}</Muted>}
+        </Card>
+      )}
     />
   );
 }

@@ -1,4 +1,4 @@
-import {bedFreshness, type BedCount} from '@covid-health/domain';
+import {ageInUnits, bedFreshness, type BedCount} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,9 +13,10 @@ export function BedFreshness({beds}: {beds: readonly BedCount[]}): ReactElement 
   const {t} = useTranslation();
   const freshness = bedFreshness(beds, useNow());
   if (!freshness) return null;
+  const {unit, count} = ageInUnits(freshness.minutes);
   return (
     <View style={layout.wrap}>
-      <Muted>{t('beds.updated', {minutes: freshness.minutes})}</Muted>
+      <Muted>{t(`beds.updated.${unit}`, {age: count})}</Muted>
       {freshness.stale && <Badge tone="warning" icon="clock-outline" label={t('beds.stale')} />}
     </View>
   );

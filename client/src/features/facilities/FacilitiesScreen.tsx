@@ -1,5 +1,5 @@
 import type {Facility} from '@covid-health/domain';
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -13,11 +13,9 @@ import {useToast} from '../../components/ui/Toast';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
-import {selectDistrictName} from '../offlineLists/offlineListsSlice';
+import {selectDistrictName, selectDistricts} from '../offlineLists/offlineListsSlice';
 import {ResourceList} from '../resources/ResourceList';
 import {useSaveResourceMutation} from '../resources/resourcesApi';
-
-const searchTextOf = ({name, addressText}: Facility): string[] => [name, addressText];
 
 function FacilityRow({
   facility,
@@ -66,7 +64,18 @@ function FacilityRow({
 }
 
 export function FacilitiesScreen({navigation}: ScreenProps<'Facilities'>): ReactElement {
+  const {t} = useTranslation();
+  const districts = useAppSelector(selectDistricts);
   const [closing, setClosing] = useState<Facility | null>(null);
+  const searchTextOf = useCallback(
+    ({name, addressText, type, districtId}: Facility) => [
+      name,
+      addressText,
+      t(`facilityType.${type}`),
+      districts.find(({id}) => id === districtId)?.name ?? '',
+    ],
+    [t, districts],
+  );
   return (
     <>
       <ResourceList

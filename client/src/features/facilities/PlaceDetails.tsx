@@ -26,8 +26,10 @@ export function PlaceDetails({
       {children}
       <Body selectable>{place.addressText}</Body>
       <View>
-        <Muted>{t('facility.hours', {hours: place.hours})}</Muted>
-        <Muted selectable>{t('facility.phone', {phone: place.phone})}</Muted>
+        {place.hours !== '' && <Muted>{t('facility.hours', {hours: place.hours})}</Muted>}
+        {place.phone !== '' && (
+          <Muted selectable>{t('facility.phone', {phone: place.phone})}</Muted>
+        )}
       </View>
       <View style={layout.wrap}>
         <CallButton phone={place.phone} label={t('common.call')} />

@@ -23,7 +23,8 @@ export function FacilityCard({
       title={name}
       detail={[t(`facilityType.${type}`), ...distance].join(' · ')}
       onPress={() => onOpen(id)}>
-      {type === 'test' ? <Muted>{t('facility.hours', {hours})}</Muted> : <BedSummary beds={beds} />}
+      {type === 'test' && hours !== '' && <Muted>{t('facility.hours', {hours})}</Muted>}
+      <BedSummary beds={beds} />
     </LinkCard>
   );
 }

@@ -1,4 +1,4 @@
-import {facilityTypes, nearbyKm} from '@covid-health/domain';
+import {bedTypes, facilityTypes, nearbyKm, type BedType} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -20,36 +20,58 @@ import type {ScreenProps} from '../navigation/routes';
 import {LastSynced, OnceSynced} from '../offlineLists/Synced';
 import {selectDistricts} from '../offlineLists/offlineListsSlice';
 import {useSync} from '../offlineLists/useSync';
-import {selectUser} from '../session/sessionSlice';
 
 export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactElement {
   const {type} = route.params;
   const {t} = useTranslation();
   const districts = useAppSelector(selectDistricts);
-  const [districtId, setDistrictId] = useState(useAppSelector(selectUser)?.homeDistrictId ?? null);
+  const [bedChosen, setBedChosen] = useState<BedType | null>(null);
+  const freeBed = type === 'test' ? null : bedChosen;
   const [mapWanted, setMapWanted] = useState(false);
-  const {basis, found} = useFinder(type, districtId);
+  const {basis, found, districtId, lookIn} = useFinder(type, freeBed);
   useSync('facilities', {live: true});
 
   const open = (id: string): void => navigation.navigate('Facility', {id});
-  const byDistrict = basis === 'noPosition' || basis === 'nothingNearby';
+  const byDistrict = basis !== 'nearby' && basis !== 'locating';
+  const noneInDistrict = freeBed ? 'finder.noFreeBed' : 'finder.noneInDistrict';
   const mappable = hasMap && found.length > 0;
   const header = (
     <>
       <RadioGroup
         label={t('field.facilityType')}
-        options={facilityTypes.map(value => ({value, label: t(`tile.${value}.title`)}))}
+        options={facilityTypes.map(value => ({value, label: t(`finder.type.${value}`)}))}
         value={type}
         onChange={chosen => navigation.setParams({type: chosen})}
       />
-      {(byDistrict || basis === 'nearby') && <Muted>{t(`finder.${basis}`, {km: nearbyKm})}</Muted>}
-      {byDistrict && (
-        <Picker
-          label={t('field.district')}
-          options={districts}
-          value={districtId}
-          onChange={setDistrictId}
-        />
+      {basis !== 'noneListed' && (
+        <View style={layout.wrap}>
+          <View style={styles.filter}>
+            <Picker
+              label={t('field.district')}
+              noneLabel={t('finder.nearMe')}
+              options={districts}
+              value={byDistrict ? (districtId ?? 'unchosen') : null}
+              onChange={id => lookIn(id || null)}
+            />
+          </View>
+          {type !== 'test' && (
+            <View style={styles.filter}>
+              <Picker
+                label={t('beds.title')}
+                noneLabel={t('finder.anyBed')}
+                options={bedTypes.map(id => ({id, name: t(`finder.freeBed.${id}`)}))}
+                value={freeBed}
+                onChange={id => setBedChosen((id as BedType) || null)}
+              />
+            </View>
+          )}
+        </View>
+      )}
+      {(basis === 'nearby' || basis === 'nothingNearby' || basis === 'noPosition') && (
+        <Muted>{t(`finder.${basis}`, {km: nearbyKm})}</Muted>
+      )}
+      {basis === 'noPosition' && (
+        <Button icon="map-marker" label={t('finder.locateAgain')} onPress={() => lookIn(null)} />
       )}
       <LastSynced name="facilities" />
     </>
@@ -64,7 +86,7 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
         ) : (
           <EmptyState
             icon="map-marker"
-            title={t(districtId ? 'finder.noneInDistrict' : 'finder.pickDistrict')}
+            title={t(districtId ? noneInDistrict : 'finder.pickDistrict')}
           />
         )}
       </OnceSynced>
@@ -81,7 +103,11 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
       {mappable && mapWanted ? (
         <>
           <View style={[layout.column, layout.snug, styles.aboveMap]}>{header}</View>
-          <FinderMap key={`${type}:${districtId}`} facilities={found} onOpen={open} />
+          <FinderMap
+            key={[type, basis, districtId, freeBed].join()}
+            facilities={found}
+            onOpen={open}
+          />
         </>
       ) : (
         <List
@@ -96,5 +122,6 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
 }
 
 const styles = StyleSheet.create({
+  filter: {flexGrow: 1, flexBasis: 150},
   aboveMap: {paddingVertical: 12},
 });

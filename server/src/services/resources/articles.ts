@@ -13,7 +13,7 @@ import {deleteImage} from '../../models/images';
 import {requireValid} from '../forms';
 import {withNextVersion} from '../versions';
 
-export const articleResource: Resource<Article, ArticleInput> = {
+export const articleResource: Resource<Article, ArticleInput & {imageKey?: string | null}> = {
   list: ({db}, view) =>
     revisedListing(db, ['articles'], () => listArticles(db, {withHidden: showsHidden(view)})),
 
@@ -30,11 +30,14 @@ export const articleResource: Resource<Article, ArticleInput> = {
   update: (store, id, form) =>
     reviseList(store, 'articles', async tx => {
       const article = found(await findArticle(tx, id));
-      const change = withNextVersion(article, requireValid(form));
+      const {imageKey, ...change} = withNextVersion(article, requireValid(form));
       // Mending a typo does not make an article the latest again.
       const isPublishing = change.published && !article.published;
       const publishedAt = isPublishing ? store.clock.now().iso : undefined;
-      return updateArticle(tx, id, {...change, publishedAt});
+      if (imageKey !== null) return updateArticle(tx, id, {...change, publishedAt});
+      const changed = await updateArticle(tx, id, {...change, publishedAt, imageKey});
+      await deleteImage(tx, article.imageKey);
+      return changed;
     }),
 
   remove: (store, id) =>

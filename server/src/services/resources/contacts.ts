@@ -32,8 +32,10 @@ export const contactResource: Resource<Contact, ContactInput> = {
   update: (store, id, form) =>
     reviseList(store, 'contacts', async tx => {
       const input = requireValid(form, await unknownDistrictErrors(tx, form.values.districtId));
-      const change = withNextVersion(found(await findContact(tx, id)), input);
-      return updateContact(tx, id, {...change, order: change.order ?? undefined});
+      const contact = found(await findContact(tx, id));
+      const change = withNextVersion(contact, input);
+      const last = afterLastContactOf(change.districtId ?? contact.districtId);
+      return updateContact(tx, id, {...change, order: change.order === null ? last : change.order});
     }),
 
   remove: (store, id) =>

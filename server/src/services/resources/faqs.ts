@@ -22,7 +22,10 @@ export const faqResource: Resource<Faq, FaqInput> = {
     reviseList(store, 'faqs', async tx => {
       const input = requireValid(form);
       const change = withNextVersion(found(await findFaq(tx, id)), input);
-      return updateFaq(tx, id, {...change, order: change.order ?? undefined});
+      return updateFaq(tx, id, {
+        ...change,
+        order: change.order === null ? afterLastFaq() : change.order,
+      });
     }),
 
   remove: (store, id) =>
