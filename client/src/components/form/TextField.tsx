@@ -10,6 +10,7 @@ const inputTypes = {
   text: {},
   name: {autoCapitalize: 'words', autoCorrect: false},
   paragraph: {multiline: true, numberOfLines: 4},
+  lines: {multiline: true, autoCorrect: false},
   code: {autoCapitalize: 'characters', autoCorrect: false},
   number: {inputMode: 'numeric'},
   decimal: {inputMode: 'decimal'},

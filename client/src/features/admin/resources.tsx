@@ -10,7 +10,7 @@ import {
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import type {z} from 'zod';
+import * as z from 'zod';
 
 import {urls} from '../../api/urls';
 import {CheckboxField} from '../../components/form/ChoiceFields';
@@ -35,6 +35,13 @@ interface ResourceConfig<Item> {
   summarise: (record: Item, t: TFunction) => Summary;
   fields: (t: TFunction, record?: Item) => ReactElement;
 }
+
+/** A new image is uploaded by itself, and replaces the old one whether or not that was to go. */
+const articleForm = articleInput
+  .extend({image: z.unknown(), removeImage: z.boolean()})
+  .transform(({image, removeImage, ...article}) =>
+    removeImage && !image ? {...article, imageKey: null} : article,
+  );
 
 const orderField = (t: TFunction): ReactElement => (
   <TextField
@@ -100,7 +107,12 @@ export const resources: {[Name in AdminResource]: ResourceConfig<ResourceRecords
       <>
         <DistrictField name="districtId" label={t('field.district')} />
         <TextField name="label" label={t('field.label')} hint={t('manage.labelHint')} />
-        <TextField name="phone" label={t('field.phone')} inputType="phone" />
+        <TextField
+          name="phone"
+          label={t('field.phone')}
+          hint={t('manage.phoneHint')}
+          inputType="lines"
+        />
         {orderField(t)}
       </>
     ),
@@ -123,8 +135,8 @@ export const resources: {[Name in AdminResource]: ResourceConfig<ResourceRecords
     ),
   },
   articles: {
-    schema: articleInput,
-    emptyValues: {title: '', body: '', image: null, published: true},
+    schema: articleForm,
+    emptyValues: {title: '', body: '', image: null, removeImage: false, published: true},
     summarise: ({title, published}, t) => ({
       title,
       details: [!published && t('manage.unpublished')],
@@ -140,6 +152,7 @@ export const resources: {[Name in AdminResource]: ResourceConfig<ResourceRecords
             label={article.title}
           />
         )}
+        {article?.imageKey && <CheckboxField name="removeImage" label={t('field.removeImage')} />}
         <PhotoField name="image" label={t(article?.imageKey ? 'field.newImage' : 'field.image')} />
         <CheckboxField name="published" label={t('field.published')} />
       </>

@@ -41,3 +41,17 @@ test('a poster says that it waits for a network, then shows in its own shape and
   await control('Close');
   expect(shows('Wear one.')).toBe(false);
 });
+
+test("the administrator removes an article's image", async () => {
+  const {admin} = await aTown();
+  const {id} = await admin.create('/articles', {
+    title: 'Masks',
+    body: 'Wear one.',
+    published: true,
+  });
+  await admin.upload(`/articles/${id}/image`, 'image', onePixel);
+  await openApp(admin);
+  await tap('Articles', 'Masks', 'Remove this image', 'Save');
+  await see('Saved');
+  expect(await admin.items('/articles')).toMatchObject([{title: 'Masks', imageKey: null}]);
+});

@@ -2,19 +2,20 @@ import {
   facilityFields,
   facilityInput,
   facilityTypes,
+  positionChecks,
+  withPastedPosition,
   type FacilityType,
 } from '@covid-health/domain';
 import type {ReactElement} from 'react';
-import {useFormContext, useWatch} from 'react-hook-form';
+import {useFormContext, useWatch, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
 
 import {BedFields} from './BedFields';
+import {PositionFields} from './PositionFields';
 import {RadioGroupField} from '../../components/form/ChoiceFields';
 import {EditForm} from '../../components/form/EditForm';
 import {TextField} from '../../components/form/TextField';
-import {Button} from '../../components/ui/Button';
-import {useToast} from '../../components/ui/Toast';
-import {currentPosition} from '../../device/location/location';
 import {useAppSelector} from '../../utils/redux';
 import type {ScreenProps} from '../navigation/routes';
 import {DistrictField} from '../offlineLists/DistrictField';
@@ -22,33 +23,28 @@ import {ResourceLoader} from '../resources/ResourceLoader';
 import {useSaveResourceMutation} from '../resources/resourcesApi';
 import {selectUser} from '../session/sessionSlice';
 
-const editableInput = facilityFields.omit({districtId: true, type: true, active: true, beds: true});
+const newInput = z.preprocess(withPastedPosition<FieldValues>, facilityInput);
+const editableInput = z.preprocess(
+  withPastedPosition<FieldValues>,
+  facilityFields
+    .omit({districtId: true, type: true, active: true, beds: true})
+    .check(...positionChecks),
+);
 
 function PlaceFields(): ReactElement {
   const {t} = useTranslation();
-  const toast = useToast();
-  const {setValue} = useFormContext();
-  const fillPosition = async (): Promise<void> => {
-    const position = await currentPosition();
-    if (!position) return toast.show(t('manage.noPosition'));
-    for (const name of ['lat', 'lng'] as const) {
-      setValue(name, position[name].toFixed(6), {shouldDirty: true, shouldValidate: true});
-    }
-  };
   return (
     <>
       <TextField name="name" label={t('field.name')} />
       <TextField name="addressText" label={t('field.address')} inputType="paragraph" />
-      <TextField name="phone" label={t('field.phone')} inputType="phone" />
-      <TextField name="hours" label={t('field.hours')} hint={t('manage.hoursHint')} />
       <TextField
-        name="lat"
-        label={t('field.lat')}
-        hint={t('manage.positionHint')}
-        inputType="decimal"
+        name="phone"
+        label={t('field.phone')}
+        hint={`${t('manage.phoneHint')} ${t('manage.mayBeEmpty')}`}
+        inputType="lines"
       />
-      <TextField name="lng" label={t('field.lng')} inputType="decimal" />
-      <Button icon="map-marker" label={t('manage.useMyPosition')} onPress={fillPosition} />
+      <TextField name="hours" label={t('field.hours')} hint={t('manage.hoursHint')} />
+      <PositionFields />
     </>
   );
 }
@@ -101,7 +97,7 @@ export function FacilityFormScreen({route}: ScreenProps<'FacilityForm'>): ReactE
     beds: [],
   };
   return (
-    <EditForm schema={facilityInput} defaultValues={emptyValues} save={save}>
+    <EditForm schema={newInput} defaultValues={emptyValues} save={save}>
       <NewFacilityFields askDistrict={!districtId} />
     </EditForm>
   );

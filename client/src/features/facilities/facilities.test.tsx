@@ -4,6 +4,7 @@ import {
   fill,
   openApp,
   see,
+  seeNo,
   tap,
   textsLike,
   until,
@@ -38,6 +39,33 @@ test('an officer adds a hospital with its beds, and total 20 with 25 occupied is
   await fill({'Oxygen: occupied': '20'});
   await tap('Save');
   await see(/Free beds: Oxygen\s0/);
+});
+
+test('a pasted position fills both fields, and an error goes when the other field mends it', async () => {
+  const {officer} = await aTown();
+  await openApp(officer);
+  await tap('Facilities', 'Add a facility', 'COVID care centre (CCC)', 'ICU', 'General');
+  expect(textsLike(/: total$/)).toEqual(['General: total', 'ICU: total']);
+  await tap('ICU');
+  await fill({Name: 'Town Hall', Address: '1 Station Road', Longitude: '75.78, 26.91'});
+  await fill({'General: total': '2', 'General: occupied': '5'});
+  await tap('Save');
+  await see(/look swapped/);
+  await see('Occupied cannot exceed total');
+
+  await fill({Latitude: '26.9124° N, 75.7873° E', 'General: total': '20'});
+  await seeNo(/look swapped|Occupied cannot/);
+  expect([await valueOf('Latitude'), await valueOf('Longitude')]).toEqual([
+    '26.9124° N',
+    '75.7873° E',
+  ]);
+  const typed = '26.5, 75.125';
+  for (let end = 1; end <= typed.length; end++) await fill({Latitude: typed.slice(0, end)});
+  await tap('Save');
+  await see(/Free beds: General\s15/);
+  expect(await officer.items('/facilities?type=ccc')).toMatchObject([
+    {lat: 26.5, lng: 75.125, phone: '', hours: ''},
+  ]);
 });
 
 test('deactivating a centre says how many are waiting, and leads to them', async () => {
