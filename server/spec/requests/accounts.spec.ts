@@ -73,6 +73,13 @@ describe('officers', () => {
     expect(await here.admin.items('/officers')).toEqual([]);
   });
 
+  test("a transferred one's held poll is answered", async () => {
+    const {answer} = await server.holdPoll(here.officer);
+    const {id: districtId} = await here.admin.create('/districts', {name: 'Far', code: 'FAR'});
+    await here.admin.change(`/officers/${here.officer.user.id}`, {districtId});
+    expect(await outcomeOf(answer)).toBe(200);
+  });
+
   test("a removed one's held poll ends, and the phone stays signed out when the number is appointed again", async () => {
     const {answer} = await server.holdPoll(here.officer);
     await here.admin.delete(`/officers/${here.officer.user.id}`);

@@ -89,6 +89,14 @@ export function saveAccounts(
   );
 }
 
+/** Gives the account's next or held poll something to answer. */
+export async function raiseAccountVersion(tx: Db, id: string): Promise<void> {
+  await tx
+    .update(users)
+    .set({version: sql`${users.version} + 1`})
+    .where(eq(users.id, id));
+}
+
 export async function startEpoch(tx: Db, epoch: number): Promise<void> {
   await tx.update(users).set({epoch, epochVersion: users.version});
 }

@@ -4,7 +4,14 @@ import {unknownDistrictErrors} from './districts';
 import {reviseList, type Resource} from './resource';
 import type {Db} from '../../db/database';
 import {HttpError} from '../../httpError';
-import {findUser, findUserByMobile, listOfficers, updateUser, upsertUser} from '../../models/users';
+import {
+  findUser,
+  findUserByMobile,
+  listOfficers,
+  raiseAccountVersion,
+  updateUser,
+  upsertUser,
+} from '../../models/users';
 import type {Store} from '../../store';
 import {errorIf, requireValid} from '../forms';
 import {byName, listingOf} from '../listings';
@@ -66,6 +73,7 @@ export const officerResource: Resource<User, OfficerInput> = {
         await officerErrors(tx, form.values, officer),
       );
       const officerDistrictId = districtId ?? officer.officerDistrictId;
+      if (officerDistrictId !== officer.officerDistrictId) await raiseAccountVersion(tx, id);
       if (!mobile || mobile === officer.mobile)
         return updateUser(tx, id, {name, officerDistrictId, confirmed});
       // An account's mobile never changes, or its new holder would inherit health records.
