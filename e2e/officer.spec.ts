@@ -2,7 +2,7 @@ import {addDays} from '@covid-health/domain';
 import {expect} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 
-import {button, choose, desk, option, press, test, text} from './support/app';
+import {button, choose, desk, option, phone, press, test, text} from './support/app';
 import {fillQueue, mobiles} from './support/state';
 
 test('schedules 2,000 registrations in five clicks from the dashboard', async ({
@@ -46,6 +46,37 @@ test('a double click marks one person sampled, not the next one too', async ({
   await expect(option(page, 'Sampled · 1')).toBeVisible();
   await page.reload();
   await expect(option(page, 'Scheduled · 1')).toBeVisible();
+});
+
+test('on a phone a queue shows every status and five rows, and keeps its place and filters', async ({
+  openApp,
+  server,
+  state,
+}) => {
+  await fillQueue(server, state, 400);
+  const page = await openApp(server.url, phone, mobiles.officer);
+  await press(page, /^Test registrations/);
+  await choose(page, 'All open');
+  for (const status of await page.getByRole('radio').all())
+    await expect(status).toBeInViewport({ratio: 1});
+  const rows = page.getByRole('button', {name: /Namuna, 30/});
+  await expect(rows.nth(4)).toBeInViewport({ratio: 1});
+
+  const {items} = await state.admin('GET', '/test-registrations?limit=140');
+  const row = rows.filter({hasText: items.at(-1).ref});
+  await rows.first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(row).toBeAttached({timeout: 100});
+  }).toPass({intervals: [0]});
+  await row.hover();
+  const place = await row.boundingBox();
+  await row.click();
+  await expect(text(page, 'Reply to the resident')).toBeVisible();
+  await button(page, 'Back').last().click();
+
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+  await expect(option(page, 'All open')).toBeChecked();
 });
 
 test('the day list downloads as a file that Excel reads as UTF-8', async ({

@@ -22,7 +22,10 @@ const commaList = typedText().transform(list => list.split(',').map(item => item
 /** As many as fit in an address. */
 export const maxIdsPerQuery = 100;
 
-const searchFilter = {q: blankable(typedText().max(200, withCode('too_long')))};
+const searchFilter = {
+  q: blankable(typedText().max(200, withCode('too_long'))),
+  ids: blankable(commaList.pipe(listOf(idField, maxIdsPerQuery))),
+};
 
 export const queueFilters = {
   test: placeFilters.extend({
@@ -30,7 +33,6 @@ export const queueFilters = {
     preferredDate: blankable(dayField),
     slotDate: blankable(dayField),
     overdue: flagField,
-    ids: blankable(commaList.pipe(listOf(idField, maxIdsPerQuery))),
   }),
   declaration: districtFilter.extend(searchFilter),
   ticket: placeFilters.extend(searchFilter),

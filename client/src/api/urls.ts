@@ -19,6 +19,7 @@ export const urls = {
   request,
   replies: (kind: RequestKind, id: string): string => `${request(kind, id)}/replies`,
   ticketPhoto: (id: string): string => `${request('ticket', id)}/photo`,
+  testSelection: `${requestPaths.test}/selection`,
   dueTests: `${requestPaths.test}/due`,
   dayList: `${requestPaths.test}/day-list.csv`,
 

@@ -5,6 +5,7 @@ import {networkChanged, selectOnline} from '../api/connectionSlice';
 import {refreshAccount} from '../features/account/accountApi';
 import {syncClock} from '../features/clock/syncClock';
 import {sync} from '../features/offlineLists/sync';
+import {myRequestsReceived} from '../features/requests/myRequestsSlice';
 import {requestsApi} from '../features/requests/requestsApi';
 import {selectUser} from '../features/session/sessionSlice';
 import type {AppDispatch, RootState} from '../utils/redux';
@@ -43,8 +44,10 @@ listeners.startListening({
   },
 });
 
-// The administrator may have moved or removed this officer.
+// The administrator may have moved or removed this officer, which also wakes their held poll.
 listeners.startListening({
-  predicate: ({payload}) => (payload as {code?: string} | undefined)?.code === 'forbidden',
+  predicate: (action, state) =>
+    (action.payload as {code?: string} | undefined)?.code === 'forbidden' ||
+    (myRequestsReceived.match(action) && selectUser(state)?.role === 'officer'),
   effect: (_action, {dispatch}) => dispatch(refreshAccount()).catch(() => undefined),
 });

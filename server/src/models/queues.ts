@@ -44,7 +44,7 @@ function matches(match: QueueMatch, status: Status): SQL | undefined {
   );
   return and(
     ...equalities,
-    match.ids ? anyOf(registrations.id, match.ids) : undefined,
+    match.ids ? anyOf(requestTables[kind].id, match.ids) : undefined,
     overdue ? isOverdue(status, today) : undefined,
     search === undefined ? undefined : matchesSearch(kind, search),
   );

@@ -17,10 +17,12 @@ interface ChipProps extends Omit<Option<unknown>, 'value'> {
   role: 'radio' | 'checkbox';
   checked: boolean;
   onPress: () => void;
+  dense?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({role, label, detail, checked, onPress, style}: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const {role, label, detail, checked, onPress, style, dense = detail !== undefined} = props;
   const {colors} = useAppTheme();
   const foreground = checked ? colors.onPrimary : colors.onSurface;
   const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline';
@@ -39,11 +41,11 @@ export function Chip({role, label, detail, checked, onPress, style}: ChipProps):
           : {backgroundColor: colors.surface, borderColor: colors.outline},
         style,
       ]}>
-      <View style={[styles.content, detail !== undefined && styles.twoLines]}>
+      <View style={[styles.content, dense && styles.dense]}>
         {role === 'checkbox' && <Icon name={box} size={20} color={foreground} />}
         <View style={layout.shrink}>
           <Text
-            variant={detail === undefined ? 'labelLarge' : 'labelMedium'}
+            variant={dense ? 'labelMedium' : 'labelLarge'}
             style={[{color: foreground}, role === 'radio' && layout.centred]}>
             {label}
           </Text>
@@ -67,13 +69,18 @@ interface RadioGroupProps<Value> {
   onChange: (value: Value) => void;
   /** Equal columns, for a run of days. */
   grid?: boolean;
+  /** Three to a line with smaller text, to leave a phone's screen to the list below. */
+  dense?: boolean;
 }
 
 export function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
-  const {label, options, value, onChange, grid} = props;
+  const {label, options, value, onChange, grid, dense} = props;
   const cell = useTextWidth() >= fourColumnWidth ? styles.quarter : styles.half;
   return (
-    <View role="radiogroup" aria-label={label} style={[layout.wrap, styles.group]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[layout.wrap, styles.group, dense && layout.tight]}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -82,7 +89,8 @@ export function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
           detail={option.detail}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={grid && cell}
+          dense={dense}
+          style={[grid && cell, dense && styles.third]}
         />
       ))}
     </View>
@@ -93,6 +101,7 @@ const styles = StyleSheet.create({
   group: {alignItems: 'stretch'},
   chip: {borderRadius: radius, borderWidth: 1, maxWidth: '100%', justifyContent: 'center'},
   quarter: {flexGrow: 1, flexBasis: '21%'},
+  third: {flexGrow: 1, flexBasis: '30%'},
   half: {flexGrow: 1, flexBasis: '45%'},
   content: {
     minHeight: touchTarget - 2,
@@ -104,5 +113,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 6,
   },
-  twoLines: {minWidth: 0, paddingHorizontal: 0},
+  dense: {minWidth: 0, paddingHorizontal: 0},
 });

@@ -16,7 +16,8 @@ import {useAppSelector} from '../../utils/redux';
 import {ConfirmOfficers} from '../admin/ConfirmOfficers';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {selectDistrictName} from '../offlineLists/offlineListsSlice';
-import {countsRefreshMs} from '../queues/queueCountsApi';
+import {RefreshError} from '../queues/RefreshError';
+import {queueRefreshMs} from '../queues/queueCountsApi';
 import type {Resource} from '../resources/resourcesApi';
 import {selectUser} from '../session/sessionSlice';
 
@@ -61,7 +62,7 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
   const setup = useSetupStep(isAdmin);
   const [skipped, setSkipped] = useState(false);
   const counts = useDashboardQuery(undefined, {
-    pollingInterval: useIsFocused() ? countsRefreshMs : 0,
+    pollingInterval: useIsFocused() ? queueRefreshMs : 0,
   });
 
   const hasWork = Object.values(counts.data ?? {}).some(count => count > 0);
@@ -76,7 +77,12 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
       ? navigation.navigate('Facilities')
       : navigation.navigate('AdminList', {resource});
   return (
-    <Screen wide>
+    <Screen
+      wide
+      footer={
+        counts.data &&
+        counts.error && <RefreshError error={counts.error} onRetry={counts.refetch} />
+      }>
       <Heading variant="titleLarge">
         {isAdmin ? t('dashboard.statewide') : (district ?? t('dashboard.yourDistrict'))}
       </Heading>

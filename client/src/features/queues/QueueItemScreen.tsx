@@ -1,11 +1,16 @@
 import {tagRequest, takesAdditions} from '@covid-health/domain';
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {RefreshError} from './RefreshError';
 import {RowBadges} from './RowBadges';
 import {TransitionButtons} from './TransitionButtons';
-import {SingleTransitionSheet, type PendingTransition} from './TransitionSheet';
+import type {PendingTransition} from './TransitionForm';
+import {TransitionSheet} from './TransitionSheet';
+import {queueRefreshMs} from './queueCountsApi';
+import {selectionOf} from './selection';
 import {transitionsFrom} from './transitions';
 import {toApiError, isClientError} from '../../api/ApiError';
 import {CallButton} from '../../components/ui/CallButton';
@@ -24,7 +29,8 @@ export function QueueItemScreen({route}: ScreenProps<'QueueItem'>): ReactElement
   const {kind, id} = route.params;
   const {t} = useTranslation();
   const today = useToday();
-  const {currentData: record, error, refetch} = useGetRequestQuery({kind, id});
+  const pollingInterval = useIsFocused() ? queueRefreshMs : 0;
+  const {currentData: record, error, refetch} = useGetRequestQuery({kind, id}, {pollingInterval});
   const [pending, setPending] = useState<PendingTransition | null>(null);
   if (!record || (error && isClientError(toApiError(error))))
     return <QueryFallback error={error} refetch={refetch} />;
@@ -32,12 +38,12 @@ export function QueueItemScreen({route}: ScreenProps<'QueueItem'>): ReactElement
   const request = tagRequest(kind, record);
   const transitions = transitionsFrom(kind, [record.status]);
   return (
-    <Screen>
+    <Screen footer={error && <RefreshError error={error} onRetry={refetch} />}>
       <RequestHeadline request={request} badges={<RowBadges request={request} today={today} />}>
         <View style={layout.wrap}>
           <TransitionButtons
             transitions={transitions}
-            onTransition={transition => setPending({row: record, transition})}
+            onTransition={transition => setPending({transition, selected: selectionOf(record)})}
           />
           <CallButton phone={record.mobile} />
         </View>
@@ -47,9 +53,7 @@ export function QueueItemScreen({route}: ScreenProps<'QueueItem'>): ReactElement
       {takesAdditions(kind, record.status) && (
         <ReplyBox kind={kind} id={id} label={t('queue.reply')} />
       )}
-      {pending && (
-        <SingleTransitionSheet kind={kind} {...pending} onClose={() => setPending(null)} />
-      )}
+      <TransitionSheet kind={kind} pending={pending} onClose={() => setPending(null)} />
     </Screen>
   );
 }

@@ -1,146 +1,134 @@
 import type {QueueRow} from '@covid-health/domain';
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Text} from 'react-native-paper';
 
-import {BulkTransitionSheet, type PendingBulkTransition} from './BulkTransitionSheet';
-import {DayListSheet} from './DayListSheet';
-import {QueueFilters} from './QueueFilters';
-import {QueueRowCard} from './QueueRowCard';
-import {TransitionButtons} from './TransitionButtons';
-import {SingleTransitionSheet, type PendingTransition} from './TransitionSheet';
-import {transitionsFrom, type StaffTransition} from './transitions';
+import {QueueControls} from './QueueControls';
+import {QueueRowItem} from './QueueRowItem';
+import {RefreshError} from './RefreshError';
+import {SelectionBar} from './SelectionBar';
+import type {PendingTransition} from './TransitionForm';
+import {TransitionSheet} from './TransitionSheet';
+import type {QueueEntry} from './listing';
+import {queueRefreshMs, useQueueCountsQuery} from './queueCountsApi';
+import {selectionOf} from './selection';
+import type {StaffTransition} from './transitions';
 import {useQueue} from './useQueue';
 import {useQueueFilter} from './useQueueFilter';
-import {isSelected, useSelection} from './useSelection';
-import {Button} from '../../components/ui/Button';
-import {IconButton} from '../../components/ui/IconButton';
-import {List} from '../../components/ui/List';
+import {useSelection} from './useSelection';
+import {ErrorNotice} from '../../components/ui/ErrorNotice';
+import {List, type ListRef} from '../../components/ui/List';
 import {ScreenContainer} from '../../components/ui/Screen';
-import {EmptyState, QueryFallback} from '../../components/ui/States';
-import {layout, useIsDesk} from '../../components/ui/layout';
+import {EmptyState, Loading, QueryFallback} from '../../components/ui/States';
+import {useIsDesk} from '../../components/ui/layout';
+import {KeepsScroll} from '../../device/system/KeepsScroll';
 import {useDates} from '../clock/useDates';
 import type {ScreenProps} from '../navigation/routes';
 import {useRequestTransition} from '../requests/useRequestTransition';
 
-const doubleTapMs = 600;
+const nothingInView = {startIndex: 0, endIndex: -1};
 
 export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactElement {
   const {kind} = route.params;
   const {t} = useTranslation();
   const dates = useDates();
   const desk = useIsDesk();
+  const focused = useIsFocused();
   const filterState = useQueueFilter(route.params);
   const {filter, statuses} = filterState;
-  const queue = useQueue(filterState);
-  const {data: rows = [], total = 0, counts} = queue;
-  const {selection, toggle, selectAll, clear} = useSelection(JSON.stringify(filter));
-  const {applyTransition} = useRequestTransition(kind);
+  const list = useRef<ListRef<QueueEntry>>(null);
+  const queue = useQueue(filter, () => list.current?.computeVisibleIndices() ?? nothingInView);
+  const {entries, update} = queue;
+  const {currentData: counts, refetch: recount} = useQueueCountsQuery(
+    {...filter, status: undefined},
+    {pollingInterval: focused ? queueRefreshMs : 0, skip: filter.q !== undefined},
+  );
+  const selection = useSelection(filter);
+  const {selected, deselect} = selection;
   const [pending, setPending] = useState<PendingTransition | null>(null);
-  const [bulk, setBulk] = useState<PendingBulkTransition | null>(null);
-  const [dayListOpen, setDayListOpen] = useState(false);
 
+  const showStep = useCallback(
+    (now: QueueRow) => {
+      update([now]);
+      deselect(now.id);
+    },
+    [update, deselect],
+  );
+  const {applyTransition} = useRequestTransition(kind, showStep);
+  const startTransition = useCallback(
+    (row: QueueRow, transition: StaffTransition) =>
+      transition === 'sampled'
+        ? void applyTransition(row, {status: transition})
+        : setPending({transition, selected: selectionOf(row)}),
+    [applyTransition],
+  );
   const open = useCallback(
     (row: QueueRow) => navigation.navigate('QueueItem', {kind, id: row.id}),
     [navigation, kind],
   );
-  const lastSampledAt = useRef(-Infinity);
-  const startTransition = useCallback(
-    (row: QueueRow, transition: StaffTransition) => {
-      if (transition !== 'sampled') return setPending({row, transition});
-      // The row leaves the list at once, and a double tap would mark the next person too.
-      if (performance.now() - lastSampledAt.current < doubleTapMs) return;
-      lastSampledAt.current = performance.now();
-      void applyTransition(row, {status: transition});
-    },
-    [applyTransition],
-  );
+  const reload = (): void => {
+    void queue.reload();
+    if (counts) void recount();
+  };
 
-  const selected = selection.all ? total - selection.marked.size : selection.marked.size;
-  const selectedStatuses = selection.all
-    ? statuses.filter(status => counts?.[status])
-    : [...selection.marked.values()].map(({status}) => status);
-  const selectionBar = selected > 0 && (
-    <View style={[layout.wrap, layout.spread]}>
-      <View style={layout.wrap}>
-        <IconButton icon="close" label={t('queue.clearSelection')} onPress={clear} />
-        <Text variant="titleSmall">{t('queue.selected', {selected})}</Text>
-      </View>
-      <View style={[layout.wrap, layout.shrink]}>
-        <TransitionButtons
-          transitions={transitionsFrom(kind, selectedStatuses)}
-          onTransition={transition =>
-            setBulk({transition, filter, selection, shown: rows, total: selected})
-          }
+  const isStale = entries !== undefined && queue.error !== undefined;
+  const footer = (isStale || selection.error !== undefined || selected.size > 0) && (
+    <>
+      {isStale && <RefreshError error={queue.error} onRetry={queue.refresh} />}
+      {!isStale && <ErrorNotice error={selection.error} />}
+      {selected.size > 0 && (
+        <SelectionBar
+          selection={selection}
+          statuses={statuses.filter(status => statuses.length === 1 || counts?.[status])}
+          onTransition={transition => setPending({transition, selected, filter})}
         />
-      </View>
-    </View>
+      )}
+    </>
   );
 
   return (
-    <ScreenContainer wide footer={selectionBar}>
-      <List
-        wide
-        items={rows}
-        onEndReached={queue.loadMore}
-        header={
-          <>
-            <QueueFilters {...filterState} counts={counts} />
-            {kind === 'test' && (
-              <View style={layout.wrap}>
-                {total > 0 && (
-                  <Button
-                    variant="text"
-                    icon="check-all"
-                    label={t('queue.selectAll', {total})}
-                    onPress={selectAll}
-                  />
-                )}
-                <View style={layout.fill} />
-                <Button
-                  variant="text"
-                  icon="download"
-                  label={t('queue.dayList')}
-                  onPress={() => setDayListOpen(true)}
-                />
-              </View>
-            )}
-          </>
-        }
-        renderItem={row => (
-          <QueueRowCard
-            {...{kind, row, dates, desk}}
-            selected={isSelected(selection, row.id)}
-            onToggle={toggle}
-            onOpen={open}
-            onTransition={startTransition}
-          />
-        )}
-        empty={
-          queue.data && (
-            <EmptyState
-              icon={filter.q ? 'magnify' : 'check-all'}
-              title={t(filter.q ? 'common.noMatches' : 'queue.empty')}
-              hint={t(filter.q ? 'queue.searchHint' : 'queue.emptyHint')}
+    <ScreenContainer wide footer={footer}>
+      <KeepsScroll covered={!focused}>
+        <List
+          wide
+          flush
+          ref={list}
+          items={entries ?? []}
+          onEndReached={queue.loadMore}
+          header={<QueueControls {...{filterState, counts, selection}} onReload={reload} />}
+          renderItem={({id, row, listedStatus}) => (
+            <QueueRowItem
+              {...{kind, row, listedStatus, dates, desk}}
+              selected={selected.has(id)}
+              onToggle={kind === 'test' ? selection.toggle : undefined}
+              onOpen={open}
+              onTransition={startTransition}
             />
-          )
-        }
-        end={(queue.loading || queue.error !== undefined) && <QueryFallback {...queue} />}
-      />
-      {pending && (
-        <SingleTransitionSheet kind={kind} {...pending} onClose={() => setPending(null)} />
-      )}
-      {bulk && (
-        <BulkTransitionSheet
-          pending={bulk}
-          onClose={ran => {
-            setBulk(null);
-            if (ran) clear();
-          }}
+          )}
+          empty={
+            entries ? (
+              <EmptyState
+                icon={filter.q ? 'magnify' : 'check-all'}
+                title={t(filter.q ? 'common.noMatches' : 'queue.empty')}
+                hint={t(filter.q ? 'queue.searchHint' : 'queue.emptyHint')}
+              />
+            ) : (
+              <QueryFallback error={queue.error} refetch={reload} />
+            )
+          }
+          end={queue.hasMore && !isStale && <Loading />}
         />
-      )}
-      {dayListOpen && <DayListSheet filter={filter} onClose={() => setDayListOpen(false)} />}
+      </KeepsScroll>
+      <TransitionSheet
+        {...{kind, pending}}
+        onRead={showStep}
+        onBulkDone={() => {
+          selection.clear();
+          list.current?.scrollToOffset({offset: 0, animated: false});
+          void queue.reload();
+        }}
+        onClose={() => setPending(null)}
+      />
     </ScreenContainer>
   );
 }

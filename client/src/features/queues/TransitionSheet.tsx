@@ -1,123 +1,92 @@
-import {
-  blankable,
-  dayField,
-  defaultSlot,
-  noteField,
-  withCode,
-  tagRequest,
-  type Day,
-  type QueueRow,
-} from '@covid-health/domain';
-import type {ReactElement} from 'react';
-import {FormProvider} from 'react-hook-form';
+import type {RequestDetail, RequestKind} from '@covid-health/domain';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as z from 'zod';
 
-import {eachPreferred, SlotField, type Centres} from './SlotField';
-import {needsDay, type StaffTransition} from './transitions';
-import {TextField} from '../../components/form/TextField';
-import {useSchemaForm} from '../../components/form/useSchemaForm';
-import {Button} from '../../components/ui/Button';
-import {SheetModal, SheetContent} from '../../components/ui/Sheet';
-import {Body} from '../../components/ui/Text';
-import {useToday} from '../clock/useClock';
-import {titleOf} from '../requests/requestLabels';
-import type {TransitionInput, RequestKey} from '../requests/requestsApi';
+import {BulkOutcomeSheet} from './BulkOutcomeSheet';
+import {TransitionForm, type PendingTransition} from './TransitionForm';
+import {onlyRowOf, versionsOf} from './selection';
+import {transitionMany, type BulkOutcome} from './transitionMany';
+import {SheetModal} from '../../components/ui/Sheet';
+import {useToast} from '../../components/ui/Toast';
+import {useAppDispatch} from '../../utils/redux';
+import type {TransitionInput} from '../requests/requestsApi';
 import {useRequestTransition} from '../requests/useRequestTransition';
-
-function transitionSchema(
-  transition: StaffTransition,
-  today: Day,
-): z.ZodType<TransitionInput, Record<string, unknown>> {
-  const slotDate = z.preprocess(
-    choice => (choice === eachPreferred || !needsDay(transition) ? undefined : choice),
-    dayField.refine(day => day >= today, withCode('day_past')).optional(),
-  );
-  return z
-    .object({slotDate, note: transition === 'cancelled' ? noteField : blankable(noteField)})
-    .transform(input => (transition === 'move' ? input : {...input, status: transition}));
-}
+import {useSendTransition, type Sent} from '../requests/useSendTransition';
 
 interface Props {
-  transition: StaffTransition;
-  /** Who or how many the transition is for. */
-  subject: string;
-  centres: Centres;
-  startSlot: Day | typeof eachPreferred | null;
-  loading?: boolean;
-  onConfirm: (input: TransitionInput) => unknown;
+  kind: RequestKind;
+  pending: PendingTransition | null;
+  /** One request as it stands after a step on it, done or refused. */
+  onRead?: (now: RequestDetail) => void;
+  onBulkDone?: () => void;
   onClose: () => void;
 }
 
-export function TransitionSheet({
-  transition,
-  subject,
-  centres,
-  startSlot,
-  loading,
-  onConfirm,
-  onClose,
-}: Props): ReactElement {
+interface Shown {
+  pending: PendingTransition;
+  sending?: boolean;
+  refusal?: string;
+  bulk?: Sent<BulkOutcome>;
+}
+
+/**
+ * Takes a step on one request or many. It stays mounted while it is closed, and so keeps the key
+ * of a try whose reply was lost, and a note that was not delivered.
+ */
+export function TransitionSheet(props: Props): ReactElement | null {
+  const {kind, pending, onRead, onBulkDone, onClose} = props;
   const {t} = useTranslation();
-  const form = useSchemaForm(transitionSchema(transition, useToday()), {
-    slotDate: startSlot,
-    note: '',
-  });
-  const cancelling = transition === 'cancelled';
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const {sendTransition} = useRequestTransition(kind, onRead);
+  const send = useSendTransition();
+  const [undelivered, setUndelivered] = useState({note: '', ids: new Set<string>()});
+  const [shown, setShown] = useState<Shown | null>(null);
+  if (!pending) return null;
+
+  const {sending, refusal, bulk} = shown?.pending === pending ? shown : ({} as Partial<Shown>);
+  const {transition, selected} = pending;
+  const ids = [...selected.keys()];
+
+  const deliver = async (input: TransitionInput): Promise<Omit<Shown, 'pending'>> => {
+    const keepNoteFor = (owed: string[]): void =>
+      setUndelivered({note: input.note ?? '', ids: new Set(owed)});
+    keepNoteFor(ids);
+    const row = onlyRowOf(selected);
+    if (row) {
+      const {done, message} = await sendTransition(row, input);
+      if (done) keepNoteFor([]);
+      else if (input.note) return {refusal: message};
+      toast.show(message);
+      onClose();
+      return {};
+    }
+    const versions = versionsOf(selected);
+    const outcome = await send(versions, input, (tried, key) =>
+      dispatch(transitionMany(versions, tried, key)),
+    );
+    if (!outcome.earlier) keepNoteFor(outcome.refused.map(({id}) => id));
+    onBulkDone?.();
+    return {bulk: outcome};
+  };
+  const confirm = async (input: TransitionInput): Promise<void> => {
+    setShown({pending, sending: true});
+    const outcome = await deliver(input).finally(() => setShown(null));
+    setShown({pending, ...outcome});
+  };
+
+  const title = t(`transition.${transition}`);
   return (
-    <FormProvider {...form}>
-      <SheetContent
-        title={t(`transition.${transition}`)}
-        onClose={onClose}
-        actions={
-          <Button
-            variant={cancelling ? 'danger' : 'primary'}
-            label={t('common.confirm')}
-            loading={loading}
-            onPress={form.handleSubmit(onConfirm)}
-          />
-        }>
-        <Body>{subject}</Body>
-        {needsDay(transition) && (
-          <SlotField centres={centres} offerPreferred={startSlot === eachPreferred} />
-        )}
-        <TextField
-          name="note"
-          label={t(cancelling ? 'queue.reason' : 'queue.note')}
-          hint={t('queue.noteHint')}
+    <SheetModal title={title} onClose={sending ? () => undefined : onClose}>
+      {bulk ? (
+        <BulkOutcomeSheet title={title} outcome={bulk} onClose={onClose} />
+      ) : (
+        <TransitionForm
+          {...{kind, pending, refusal, onClose}}
+          startNote={ids.every(id => undelivered.ids.has(id)) ? undelivered.note : ''}
+          onConfirm={confirm}
         />
-      </SheetContent>
-    </FormProvider>
-  );
-}
-
-export interface PendingTransition {
-  transition: StaffTransition;
-  /** As it was shown when the officer chose the transition. */
-  row: QueueRow;
-}
-
-interface SingleProps extends PendingTransition, Pick<RequestKey, 'kind'> {
-  onClose: () => void;
-}
-
-export function SingleTransitionSheet({kind, transition, row, onClose}: SingleProps): ReactElement {
-  const {t} = useTranslation();
-  const today = useToday();
-  const {applyTransition, loading} = useRequestTransition(kind);
-  const request = tagRequest(kind, row);
-  const test = request.kind === 'test' ? request.record : null;
-  return (
-    <SheetModal title={t(`transition.${transition}`)} onClose={onClose}>
-      <TransitionSheet
-        transition={transition}
-        subject={`${titleOf(request, t)} · ${row.ref}`}
-        centres={{facilityIds: test ? [test.facilityId] : []}}
-        startSlot={test && transition === 'scheduled' ? defaultSlot(test, today) : null}
-        loading={loading}
-        onConfirm={input => applyTransition(row, input).then(onClose)}
-        onClose={onClose}
-      />
+      )}
     </SheetModal>
   );
 }

@@ -14,7 +14,7 @@ export interface QueueFilter {
   q?: string;
 }
 
-export const countsRefreshMs = 10_000;
+export const queueRefreshMs = 10_000;
 
 export const {useQueueCountsQuery} = api.injectEndpoints({
   endpoints: build => ({

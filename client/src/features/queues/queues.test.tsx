@@ -30,7 +30,7 @@ test('someone at the gate is found by reference and marked sampled in two taps',
   expect((await officer.read(test.path)).status).toBe('sampled');
 });
 
-test('a bulk run shows who is due, resumes after a failure, and names the item that was refused', async () => {
+test('a bulk run shows who is due, can be tried again, and names the item that was refused', async () => {
   const {officer, citizen, aCitizen, submit, move} = await aTown();
   await move(await submit('test', {}, await aCitizen()), 'scheduled');
   const tests = [await submit('test'), await submit('test', {preferredDate: '2021-05-13'})];
@@ -46,7 +46,9 @@ test('a bulk run shows who is due, resumes after a failure, and names the item t
   const dialog = screen.UNSAFE_getByType(Modal);
   await citizen.change(withdrawn.path, {status: 'cancelled'});
   network.answer502(/PATCH/);
-  await tap('Confirm', 'Carry on with the rest');
+  await tap('Confirm');
+  await see(/Could not reach the server/);
+  await tap('Confirm');
   await see('2 of 3 changed');
   await see(withdrawn.ref);
   // iOS cannot present one modal while it dismisses another.
@@ -112,10 +114,10 @@ test('an officer who is moved sees nothing more of the old district', async () =
   await openApp(officer);
   await tap('Test registrations');
   await see(ref);
-  await admin.change(`/officers/${officer.user.id}`, {districtId: other.district.id});
   network.answer502(/GET \/facilities\?all/, Infinity);
-  await tap(ref);
+  await admin.change(`/officers/${officer.user.id}`, {districtId: other.district.id});
   await see(other.district.name);
+  expect(shows(ref)).toBe(false);
   await tap('Facilities');
   await see(/Could not reach the server/);
   expect(shows(centre.name)).toBe(false);

@@ -1,53 +1,118 @@
-import {openStatuses, type QueueCounts, type QueueRow, type Status} from '@covid-health/domain';
-import {useEffect, useMemo, useRef} from 'react';
+import type {QueueRow} from '@covid-health/domain';
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 
-import {countsRefreshMs, useQueueCountsQuery} from './queueCountsApi';
-import {useQueueInfiniteQuery} from './queuesApi';
-import type {QueueFilterState} from './useQueueFilter';
-import type {QueryResult} from '../resources/resourcesApi';
+import {
+  emptyListing,
+  nearView,
+  without,
+  withPage,
+  withRows,
+  type Cursor,
+  type Listing,
+  type QueueEntry,
+} from './listing';
+import {queueRefreshMs, type QueueFilter} from './queueCountsApi';
+import {fetchPage, fetchRows} from './queuesApi';
+import {selectOnline} from '../../api/connectionSlice';
+import type {VisibleRange} from '../../components/ui/List';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
 
-export interface Queue extends QueryResult<QueueRow[]> {
-  counts?: QueueCounts;
-  /** How many rows match, known when the list holds only open statuses. */
-  total?: number;
-  loading: boolean;
+export interface Queue {
+  /** Undefined until the first page has come. */
+  entries?: QueueEntry[];
+  hasMore: boolean;
+  /** Why the rows could not be brought up to date. */
+  error?: unknown;
   loadMore: () => void;
+  /** Reads the rows near the view again, and moves none. */
+  refresh: () => Promise<void>;
+  /** Starts again from the top, without the rows that have left. */
+  reload: () => Promise<void>;
+  update: (rows: readonly QueueRow[]) => void;
 }
 
-export function useQueue({filter, statuses}: QueueFilterState): Queue {
-  const {currentData, error, refetch, hasNextPage, fetchNextPage, isFetching, isFetchingNextPage} =
-    useQueueInfiniteQuery(filter);
-  const {currentData: counts} = useQueueCountsQuery(
-    {...filter, status: undefined},
-    {pollingInterval: countsRefreshMs, skip: filter.q !== undefined},
+interface State {
+  filter: QueueFilter;
+  listing?: Listing;
+  error?: unknown;
+}
+
+/** A queue's rows, kept current near the view for as long as its screen is in front. */
+export function useQueue(filter: QueueFilter, visibleRange: () => VisibleRange): Queue {
+  const dispatch = useAppDispatch();
+  const [state, setState] = useState<State>({filter});
+  if (state.filter !== filter) setState({filter});
+  const {listing, error} = state.filter === filter ? state : ({} as Partial<State>);
+
+  const change = useCallback(
+    (changeOf: (before: State) => Partial<State>) =>
+      setState(before => (before.filter === filter ? {...before, ...changeOf(before)} : before)),
+    [filter],
   );
-  const rows = useMemo(() => currentData?.pages.flatMap(({items}) => items), [currentData]);
-  const open: readonly Status[] = openStatuses[filter.kind];
-  const counted = counts && statuses.length > 0 && statuses.every(status => open.includes(status));
-  const total = counted
-    ? statuses.reduce((sum, status) => sum + (counts[status] ?? 0), 0)
-    : undefined;
+  const update = useCallback(
+    (rows: readonly QueueRow[]) =>
+      change(before => ({listing: before.listing && withRows(before.listing, rows)})),
+    [change],
+  );
+  const attempt = (work: Promise<unknown>): Promise<void> =>
+    work.then(
+      () => change(() => ({error: undefined})),
+      thrown => change(() => ({error: thrown})),
+    );
 
-  // Arrivals are fetched unasked, since they join at the end. Departures are not: rows would
-  // shift under the officer's finger.
-  const arrivals = rows && !hasNextPage && !isFetching && (total ?? 0) > rows.length;
-  const fetchedFor = useRef(counts);
-  useEffect(() => {
-    if (!arrivals || fetchedFor.current === counts) return;
-    fetchedFor.current = counts;
-    void refetch();
-  }, [arrivals, counts, refetch]);
-
-  const loadMore = (): void => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
+  const readPage = async (cursor: Cursor, afresh = false): Promise<QueueRow[]> => {
+    const page = await dispatch(fetchPage({...filter, cursor}));
+    const range = visibleRange();
+    change(before => ({
+      listing: withPage((!afresh && before.listing) || emptyListing, cursor, page, range),
+    }));
+    return page.items;
   };
+
+  const readNearView = async (): Promise<void> => {
+    const {entries, cursors} = nearView(listing ?? emptyListing, visibleRange());
+    const pages = await Promise.all(cursors.map(cursor => readPage(cursor)));
+    const matching = new Set(pages.flat().map(({id}) => id));
+    const leaving = entries.filter(
+      ({id, row}) => !matching.has(id) && filter.status?.split(',').includes(row.status),
+    );
+    const ids = leaving.map(({id}) => id);
+    const rows = await dispatch(fetchRows(filter.kind, ids));
+    // These are no longer this officer's to see.
+    const withheld = ids.filter(id => !rows.some(row => row.id === id));
+    change(before => ({
+      listing: before.listing && without(withRows(before.listing, rows), withheld),
+    }));
+  };
+  const refresh = (): Promise<void> => attempt(readNearView());
+
+  const focused = useIsFocused();
+  const online = useAppSelector(selectOnline);
+  const onTick = useEffectEvent(() => void refresh());
+  useEffect(() => {
+    if (!focused) return;
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- It sets state only once a reply has come.
+    onTick();
+    const timer = setInterval(() => onTick(), queueRefreshMs);
+    return () => clearInterval(timer);
+  }, [filter, focused, online]);
+
+  const next = listing?.next ?? null;
+  const loadingMore = useRef(false);
+  const loadMore = (): void => {
+    if (next === null || loadingMore.current) return;
+    loadingMore.current = true;
+    void attempt(readPage(next)).finally(() => (loadingMore.current = false));
+  };
+
   return {
-    data: rows,
+    entries: listing?.entries,
+    hasMore: next !== null,
     error,
-    refetch,
-    counts,
-    total,
-    loading: !rows || isFetchingNextPage,
     loadMore,
+    refresh,
+    reload: () => attempt(readPage(null, true)),
+    update,
   };
 }

@@ -26,3 +26,10 @@ export function subjectOf({kind, record}: TaggedRequest): string {
   if (kind === 'test') return record.facility.name;
   return kind === 'ticket' ? record.text : record.addressText;
 }
+
+/** Its status, with the day if it is a scheduled test. */
+export function standingOf(request: TaggedRequest, t: TFunction, dates: DateFormats): string {
+  const {status} = request.record;
+  const label = t(`status.${status}`);
+  return status === 'scheduled' ? `${label}, ${whenOf(request, t, dates)}` : label;
+}

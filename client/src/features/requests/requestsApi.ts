@@ -32,9 +32,14 @@ export const requestsApi = api.injectEndpoints({
     // A refused transition refetches too, so that a stale screen shows the colleague's transition.
     transitionRequest: build.mutation<
       RequestDetail,
-      RequestKey & TransitionInput & {ifVersion: number}
+      RequestKey & TransitionInput & {key: string; ifVersion: number}
     >({
-      query: ({kind, id, ...body}) => ({path: urls.request(kind, id), method: 'PATCH', body}),
+      query: ({kind, id, key, ...body}) => ({
+        path: urls.request(kind, id),
+        method: 'PATCH',
+        key,
+        body,
+      }),
       invalidatesTags: ['Request', 'Queue'],
     }),
     replyToRequest: build.mutation<RequestDetail, RequestKey & {key: string; text: string}>({
