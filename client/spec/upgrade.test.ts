@@ -9,6 +9,7 @@ import {
   device,
   fill,
   inView,
+  network,
   openApp,
   see,
   tap,
@@ -91,14 +92,30 @@ test('online, timelines and photos show, nothing rings again, and a draft goes w
   );
 });
 
+async function submitDraft() {
+  await tap('Register for test', 'Submit');
+  await see(/^Registered\. We will tell you/);
+}
+
+test('an edit to an unsettled send goes under its old key, so no second test is made', async () => {
+  network.answer502(/GET \/sends/, Infinity);
+  const mine = await openOn(phones.withLostReply);
+  await tap('Register for test');
+  await fill({'Age in years': '43'});
+  await tap('Submit');
+  await see(/^Your earlier send did arrive/);
+  expect(network.calls(/^POST/).map(({body}) => JSON.parse(body).age)).toEqual([43]);
+  expect((await mine()).tests).toMatchObject([{age: 34}]);
+});
+
 test.each([
-  ['had arrived', phones.withLostReply, 1],
-  ['had not arrived', phones.withLostSend, 0],
-])('a send of unknown outcome that %s ends as one registration', async (_, phone, before) => {
+  ['had arrived', phones.withLostReply, 1, () => see(/^What you submitted earlier did arrive/)],
+  ['had not arrived', phones.withLostSend, 0, submitDraft],
+])('a send of unknown outcome that %s ends as one registration', async (_, phone, before, end) => {
   const mine = await openOn(phone);
   expect((await mine()).tests).toHaveLength(before);
-  await tap('Register for test', 'Send again');
-  await see(/^Registered\. We will tell you/);
+  expect(network.calls(/^POST/)).toEqual([]);
+  await end();
   const {tests} = await mine();
   expect(tests).toMatchObject([{personName: 'Lio D’Mello', preferredDate: '2021-05-10'}]);
   await see(new RegExp(tests[0].ref));

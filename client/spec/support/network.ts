@@ -40,6 +40,17 @@ export const network = {
       await reachServer();
       throw new TypeError('Network request failed');
     }),
+  dropCall: (pattern: RegExp) =>
+    plan(pattern, () => Promise.reject(new TypeError('Network request failed'))),
+  /** The app hears of a failure at once, and the call reaches the server on `arrive`. */
+  strayCall(pattern: RegExp) {
+    const call = {arrive: null};
+    plan(pattern, async reachServer => {
+      call.arrive = reachServer;
+      throw new TypeError('Network request failed');
+    });
+    return call;
+  },
   answer502: (pattern: RegExp, times?: number) =>
     plan(pattern, async () => new Response('<h1>Bad gateway</h1>', {status: 502}), times),
   neverAnswer: (pattern: RegExp) =>

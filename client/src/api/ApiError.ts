@@ -1,7 +1,18 @@
 import type {Problem} from '@covid-health/domain';
 
+import {reportCrash} from '../device/crashReports/crashReports';
+
 /** `superseded` is a reply that came after its account signed out, and is dropped unseen. */
-type NoReplyError = {code: 'offline' | 'unreachable' | 'timeout' | 'superseded' | 'photoGone'};
+const noReplyCodes = [
+  'offline',
+  'unreachable',
+  'timeout',
+  'superseded',
+  'photoGone',
+  'bug',
+] as const;
+
+type NoReplyError = {code: (typeof noReplyCodes)[number]};
 
 export type ApiError = Problem | NoReplyError;
 
@@ -9,10 +20,19 @@ export function createApiError(code: NoReplyError['code']): Error {
   return Object.assign(new Error(code), {code});
 }
 
-/** Anything else that a call throws means that no usable reply came. */
+/** Every failure of the network or the server has a code, so anything else is a bug of ours. */
 export function toApiError(thrown: unknown): ApiError {
-  const hasCode = typeof thrown === 'object' && thrown !== null && 'code' in thrown;
-  return hasCode ? (thrown as ApiError) : {code: 'unreachable'};
+  const {code, status, name} = Object(thrown) as Record<string, unknown>;
+  if (code && (status || noReplyCodes.some(known => known === code))) return thrown as ApiError;
+  // RTK Query aborts its calls when the account changes.
+  return {code: name === 'AbortError' ? 'superseded' : 'bug'};
+}
+
+/** For a `catch`: as `toApiError`, and a bug goes to the crash reports. */
+export function caught(thrown: unknown): ApiError {
+  const error = toApiError(thrown);
+  if (error.code === 'bug' && error !== thrown) reportCrash(thrown);
+  return error;
 }
 
 /** The server said no. After any other error, the call may or may not have taken effect. */

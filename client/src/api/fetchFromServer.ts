@@ -34,14 +34,17 @@ export async function fetchFromServer(
   token: string | null,
   signal?: AbortSignal,
 ): Promise<{data: unknown} | {error: ApiError}> {
+  // Outside the `try`, where a bug would pass for a failure of the network.
+  const url = urlOf(path, query);
+  const isJson = body !== undefined && !(body instanceof FormData);
+  const content = isJson ? JSON.stringify(body) : (body as FormData | undefined);
   // React Native's HTTP has no timeout of its own.
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   const timer = setTimeout(abort, timeoutMs + extraMs);
   signal?.addEventListener('abort', abort);
-  const isJson = body !== undefined && !(body instanceof FormData);
   try {
-    const response = await fetch(urlOf(path, query), {
+    const response = await fetch(url, {
       method,
       headers: {
         ...(token && {Authorization: `Bearer ${token}`}),
@@ -49,7 +52,7 @@ export async function fetchFromServer(
         ...(key && {'Idempotency-Key': key}),
         ...headers,
       },
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+      body: content,
       signal: controller.signal,
     });
     if (response.status < 400) return {data: await read(response)};

@@ -10,6 +10,7 @@ export const urls = {
   verifyCode: '/auth/verify',
   signOut: '/auth/sign-out',
   account: '/me',
+  send: (key: string): string => `/sends/${encodeURIComponent(key)}`,
   dashboard: '/dashboard',
 
   myRequests: '/requests/mine',

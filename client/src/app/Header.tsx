@@ -10,6 +10,7 @@ import {selectOnline} from '../api/connectionSlice';
 import {IconButton} from '../components/ui/IconButton';
 import {layout} from '../components/ui/layout';
 import {Icon} from '../device/icons/Icon';
+import {ArrivalBanner} from '../features/drafts/ArrivalBanner';
 import {PushBanners} from '../features/push/PushBanners';
 import {useAppTheme} from '../utils/appTheme';
 import {useAppSelector} from '../utils/redux';
@@ -70,6 +71,7 @@ export function Header({navigation, route, options, back}: NativeStackHeaderProp
           />
         )}
       </View>
+      {inView && <ArrivalBanner />}
       {inView && !online && <OfflineBanner />}
       {inView && <PushBanners />}
     </View>

@@ -16,6 +16,7 @@ import {ArticlesScreen} from '../features/articles/ArticlesScreen';
 import {ContactsScreen} from '../features/contacts/ContactsScreen';
 import {DashboardScreen} from '../features/dashboard/DashboardScreen';
 import {DeclareScreen} from '../features/declaration/DeclareScreen';
+import {useUnfinishedSends} from '../features/drafts/useUnfinishedSends';
 import {BedsScreen} from '../features/facilities/BedsScreen';
 import {FacilitiesScreen} from '../features/facilities/FacilitiesScreen';
 import {FacilityFormScreen} from '../features/facilities/FacilityFormScreen';
@@ -130,6 +131,7 @@ export default function SignedInApp({user}: {user: User}): ReactElement {
   const dispatch = useAppDispatch();
   const gateway = useMemo(() => pollingGateway(dispatch), [dispatch]);
   usePush(gateway);
+  useUnfinishedSends();
   useMyRequestsSync(gateway.deliver);
   if (user.role === 'citizen' && user.name === null) {
     return (

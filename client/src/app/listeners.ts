@@ -4,6 +4,7 @@ import {api} from '../api/api';
 import {networkChanged, selectOnline} from '../api/connectionSlice';
 import {refreshAccount} from '../features/account/accountApi';
 import {syncClock} from '../features/clock/syncClock';
+import {sendArrived} from '../features/drafts/draftsSlice';
 import {sync} from '../features/offlineLists/sync';
 import {myRequestsReceived} from '../features/requests/myRequestsSlice';
 import {requestsApi} from '../features/requests/requestsApi';
@@ -28,6 +29,14 @@ listeners.startListening({
   actionCreator: networkChanged,
   effect: ({payload: online}, {dispatch, getOriginalState}) => {
     if (online && !selectOnline(getOriginalState())) dispatch(api.internalActions.onOnline());
+  },
+});
+
+// No reply brought the record, so what is on the screen may lack it.
+listeners.startListening({
+  actionCreator: sendArrived,
+  effect: ({payload}, {dispatch}) => {
+    if (!payload.values) dispatch(api.util.invalidateTags(['Request', 'Queue', 'Resource']));
   },
 });
 

@@ -1,14 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
-import {persistReducer, type Storage} from 'redux-persist';
+import {createMigrate, persistReducer, type MigrationManifest, type Storage} from 'redux-persist';
 
 import {api} from '../api/api';
 import {connectionSlice} from '../api/connectionSlice';
 import {storageInParts} from '../device/storage/storageInParts';
 import {storageKeys} from '../device/storage/storageKeys';
 import {draftsSlice} from '../features/drafts/draftsSlice';
+import {draftMigrations} from '../features/drafts/migrations';
 import {facilitiesSlice} from '../features/facilities/facilitiesSlice';
 import {offlineListsSlice} from '../features/offlineLists/offlineListsSlice';
+import {photoErrorsSlice} from '../features/photos/photoErrorsSlice';
 import {pushSlice} from '../features/push/pushSlice';
 import {myRequestsSlice} from '../features/requests/myRequestsSlice';
 import {sessionSlice} from '../features/session/sessionSlice';
@@ -17,7 +19,9 @@ import {settingsSlice} from '../features/settings/settingsSlice';
 import type {RootState} from '../utils/redux';
 
 /** Raise it, and add a migration, when the shape of anything stored changes. */
-const storedVersion = 1;
+const storedVersion = 2;
+
+const migrations: Record<string, MigrationManifest> = {[storageKeys.drafts]: draftMigrations};
 
 function stored<State>(
   key: string,
@@ -30,6 +34,7 @@ function stored<State>(
     keyPrefix: '',
     storage,
     version: storedVersion,
+    migrate: createMigrate(migrations[key] ?? {}),
     blacklist: unstored,
     // By default a slow read is given up after five seconds, and what was stored is overwritten.
     timeout: 0,
@@ -49,6 +54,7 @@ declare module '../utils/redux' {
     reference: StateOf<typeof offlineListsSlice>;
     facilities: StateOf<typeof facilitiesSlice>;
     connection: StateOf<typeof connectionSlice>;
+    photoErrors: StateOf<typeof photoErrorsSlice>;
     push: StateOf<typeof pushSlice>;
   }
 }
@@ -70,6 +76,7 @@ export function makeRootReducer(): Reducer<RootState & {api: ReturnType<typeof a
     facilities: facilitiesSlice.reducer,
     connection: connectionSlice.reducer,
     push: pushSlice.reducer,
+    photoErrors: photoErrorsSlice.reducer,
     api: api.reducer,
   }) as Reducer;
 }

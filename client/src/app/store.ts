@@ -8,6 +8,7 @@ import {reportCrash} from '../device/crashReports/crashReports';
 import {eraseUnusedPhotos} from '../device/media/photoPicker';
 import {readToken} from '../device/storage/tokenStore';
 import {selectDrafts} from '../features/drafts/draftsSlice';
+import {shareDrafts} from '../features/drafts/shareDrafts';
 import {loadStoredFacilities} from '../features/facilities/syncFacilities';
 import {
   selectTokenStore,
@@ -47,7 +48,7 @@ export function makeStore(): AppStore {
       // Both checks would walk every cached facility on each keystroke.
       defaults({thunk: {extraArgument: extra}, serializableCheck: false, immutableCheck: false})
         .prepend(listeners.middleware)
-        .concat(api.middleware),
+        .concat(api.middleware, shareDrafts),
     devTools: false,
   });
   const persistor = persistStore(store);

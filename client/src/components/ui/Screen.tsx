@@ -1,6 +1,8 @@
 import {
   createContext,
+  use,
   useCallback,
+  useEffect,
   useRef,
   useState,
   type ReactElement,
@@ -20,6 +22,18 @@ import {useAppTheme} from '../../utils/appTheme';
 
 /** Scrolls a view inside the screen into sight. */
 export const ScrollIntoViewContext = createContext<(view: View | null) => void>(() => undefined);
+
+/** Scrolls into sight when it appears. */
+export function Reveal({children}: {children: ReactNode}): ReactElement {
+  const scrollIntoView = use(ScrollIntoViewContext);
+  const frame = useRef<View>(null);
+  useEffect(() => scrollIntoView(frame.current), [scrollIntoView]);
+  return (
+    <View ref={frame} collapsable={false}>
+      {children}
+    </View>
+  );
+}
 
 interface Props {
   children: ReactNode;

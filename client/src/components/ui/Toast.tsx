@@ -12,7 +12,7 @@ import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
 import {touchTarget} from './layout';
-import {toApiError, isClientError} from '../../api/ApiError';
+import {caught, isClientError} from '../../api/ApiError';
 import {describeError} from '../../api/describeError';
 
 interface Toast {
@@ -25,6 +25,8 @@ interface ToastControls {
   /** Offers `retry` unless the server refused, which trying again would not change. */
   showError: (thrown: unknown, retry: () => unknown) => void;
   hide: () => void;
+  /** Hides the toast if it offers this retry, whose form is gone or has been cleared. */
+  withdraw: (retry: () => unknown) => void;
 }
 
 const ToastContext = createContext<ToastControls | null>(null);
@@ -37,12 +39,17 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const {t} = useTranslation();
   const [toast, setToast] = useState<Toast | null>(null);
   const hide = useCallback(() => setToast(null), []);
+  const withdraw = useCallback(
+    (retry: () => unknown) => setToast(shown => (shown?.retry === retry ? null : shown)),
+    [],
+  );
   const controls = useMemo<ToastControls>(
     () => ({
       hide,
+      withdraw,
       show: text => setToast({text}),
       showError: (thrown, retry) => {
-        const error = toApiError(thrown);
+        const error = caught(thrown);
         if (error.code === 'superseded') return;
         setToast({
           text: describeError(error, t),
@@ -50,7 +57,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
         });
       },
     }),
-    [t, hide],
+    [t, hide, withdraw],
   );
   const retry = toast?.retry;
   return (

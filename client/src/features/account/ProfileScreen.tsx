@@ -2,19 +2,24 @@ import type {ReactElement} from 'react';
 
 import {ProfileFields, profileOf, useProfileSchema} from './ProfileFields';
 import {updateAccount} from './accountApi';
-import {EditForm} from '../../components/form/EditForm';
 import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {EditForm} from '../drafts/EditForm';
 import {selectUser} from '../session/sessionSlice';
 
-export function ProfileScreen(): ReactElement {
+export function ProfileScreen(): ReactElement | null {
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
+  const schema = useProfileSchema();
   return (
-    <EditForm
-      schema={useProfileSchema()}
-      defaultValues={profileOf(user)}
-      save={body => dispatch(updateAccount(body))}>
-      <ProfileFields />
-    </EditForm>
+    user && (
+      <EditForm
+        name="profile"
+        schema={schema}
+        record={user}
+        valuesOf={profileOf}
+        save={body => dispatch(updateAccount(body))}>
+        <ProfileFields />
+      </EditForm>
+    )
   );
 }

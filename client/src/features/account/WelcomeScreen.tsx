@@ -4,22 +4,26 @@ import {useTranslation} from 'react-i18next';
 
 import {ProfileFields, profileOf, useProfileSchema} from './ProfileFields';
 import {updateAccount} from './accountApi';
-import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {useSubmit} from '../../components/form/useSubmit';
 import {Button} from '../../components/ui/Button';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
 import {Screen} from '../../components/ui/Screen';
 import {Body} from '../../components/ui/Text';
 import {useAppDispatch} from '../../utils/redux';
+import {useStoredForm} from '../drafts/useStoredForm';
 import {SignOutButton} from '../session/SignOutButton';
 
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const form = useSchemaForm(useProfileSchema(), profileOf(null));
+  const {form, startOver} = useStoredForm({
+    name: 'welcome',
+    schema: useProfileSchema(),
+    emptyValues: profileOf(null),
+  });
   const {submit, loading, error} = useSubmit(
     form,
-    form.handleSubmit(body => dispatch(updateAccount(body))),
+    form.handleSubmit(body => dispatch(updateAccount(body)).then(startOver)),
   );
   return (
     <FormProvider {...form}>

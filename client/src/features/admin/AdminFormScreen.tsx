@@ -3,50 +3,68 @@ import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {DeleteButton} from './DeleteButton';
+import {createArticle} from './createArticle';
 import {resources} from './resources';
 import {urls} from '../../api/urls';
-import {EditForm} from '../../components/form/EditForm';
 import {useAppDispatch} from '../../utils/redux';
+import {EditForm} from '../drafts/EditForm';
 import type {AdminResource, ScreenProps} from '../navigation/routes';
 import {useSync} from '../offlineLists/useSync';
 import {uploadImage} from '../photos/imagesApi';
+import {NewResourceForm} from '../resources/NewResourceForm';
 import {ResourceLoader} from '../resources/ResourceLoader';
-import {useSaveResourceMutation, type ResourceRecords} from '../resources/resourcesApi';
+import {formValuesOf} from '../resources/formValuesOf';
+import {reloadResource, saveResource, type ResourceRecords} from '../resources/resourcesApi';
 
-function AdminForm<Name extends AdminResource>({
+function NewForm({resource}: {resource: AdminResource}): ReactElement {
+  const {schema, emptyValues, fields} = resources[resource];
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <NewResourceForm
+      {...{resource, schema, emptyValues}}
+      deliver={
+        resource === 'articles'
+          ? (body, key, {image}) => dispatch(createArticle(body, key, image))
+          : undefined
+      }>
+      {fields(t)}
+    </NewResourceForm>
+  );
+}
+
+function RecordForm<Name extends AdminResource>({
   resource,
   record,
 }: {
   resource: Name;
-  record?: ResourceRecords[Name];
+  record: ResourceRecords[Name];
 }): ReactElement {
   const {schema, emptyValues, valuesOf, summarise, fields} = resources[resource];
+  const {id} = record;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const [saveResource] = useSaveResourceMutation();
-  // Kept from the first save, so that retrying a failed image makes no second article.
-  const [id, setId] = useState(record?.id);
   const [deleted, setDeleted] = useState(false);
-  const save = async (body: FieldValues, {image}: FieldValues): Promise<void> => {
-    const saved = await saveResource({resource, id, body}).unwrap();
-    setId(saved.id);
-    if (image) await dispatch(uploadImage(urls.articleImage(saved.id), 'image', image));
+  const replaceImage = async ({image}: FieldValues): Promise<void> => {
+    if (image) await dispatch(uploadImage(urls.articleImage(id), 'image', image));
   };
   return (
     <EditForm
+      name={`${resource}:${id}`}
       schema={schema}
-      defaultValues={{...emptyValues, ...(record && (valuesOf?.(record) ?? record))}}
-      save={save}
-      done={deleted}>
+      record={record}
+      valuesOf={item => formValuesOf(valuesOf?.(item) ?? item, emptyValues)}
+      prepare={replaceImage}
+      save={(body, key) => dispatch(saveResource({resource, id, body, key}))}
+      reload={resource === 'officers' ? undefined : () => dispatch(reloadResource(resource, id))}
+      deleted={deleted}>
       {fields(t, record)}
-      {record && (
-        <DeleteButton
-          resource={resource}
-          id={record.id}
-          name={summarise(record, t).title}
-          onDeleted={() => setDeleted(true)}
-        />
-      )}
+      <DeleteButton
+        resource={resource}
+        id={id}
+        name={summarise(record, t).title}
+        onDeleted={() => setDeleted(true)}
+      />
     </EditForm>
   );
 }
@@ -56,9 +74,9 @@ export function AdminFormScreen({route}: ScreenProps<'AdminForm'>): ReactElement
   useSync('districts');
   return id ? (
     <ResourceLoader resource={resource} id={id}>
-      {record => <AdminForm resource={resource} record={record} />}
+      {record => <RecordForm resource={resource} record={record} />}
     </ResourceLoader>
   ) : (
-    <AdminForm resource={resource} />
+    <NewForm resource={resource} />
   );
 }

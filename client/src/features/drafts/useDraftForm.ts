@@ -1,80 +1,86 @@
-import {useLayoutEffect, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useStore} from 'react-redux';
-import type {z} from 'zod';
 
-import {
-  draftDiscarded,
-  draftEdited,
-  selectDraft,
-  selectUnsettledSend,
-  type DraftName,
-} from './draftsSlice';
-import {sendDraft, settleEarlierSend, type Deliver, type Delivered} from './sendDraft';
-import {useSchemaForm, type SchemaForm} from '../../components/form/useSchemaForm';
+import {checkSends} from './checkSends';
+import {keyRetired, selectDraftSend, selectSend, sendForgotten, type Send} from './draftsSlice';
+import {sendDraft} from './sendDraft';
+import {copyOf, useStoredForm, type StoredForm, type StoredFormOptions} from './useStoredForm';
+import type {Arrival} from '../../api/findArrival';
 import {useSubmit, type Submission} from '../../components/form/useSubmit';
+import {isSame} from '../../utils/isSame';
 import {useAppDispatch, useAppSelector, type RootState} from '../../utils/redux';
 
-interface Options<Values, Body, Result> {
-  name: DraftName;
-  schema: z.ZodType<Body, FieldValues>;
-  emptyValues: Values;
-  deliver: Deliver<Result>;
-  onDelivered: (delivered: Delivered<Result>) => unknown;
+export interface DraftFormOptions<Values, Body> extends StoredFormOptions<Values, Body> {
+  deliver: (body: Body, key: string, values: Values) => Promise<Arrival | void>;
+  /** What is on the screen has arrived, as told by a reply or by asking later. */
+  onSent?: (arrival: Arrival) => void;
 }
 
-export interface DraftForm<Values extends FieldValues, Body> extends Submission {
-  form: SchemaForm<Values, Body>;
+export interface DraftForm<Values extends FieldValues, Body>
+  extends StoredForm<Values, Body>, Submission {
   /** An earlier send may or may not have reached the server. */
   unsettled: boolean;
-  /** The form opened on answers that were given before. */
-  resumed: boolean;
-  startOver: () => void;
+  /** An earlier send that did arrive, while the form holds later edits. */
+  earlier: Send | undefined;
+  /** Makes the next Submit a separate record, whatever became of earlier ones. */
+  takeNewKey: () => void;
 }
 
-// The store freezes what it is given, and the form changes its values in place.
-function copyOf(values: object): object {
-  return JSON.parse(JSON.stringify(values));
-}
-
-/** A form that saves each change on the phone, and can be sent any number of times to one effect. */
-export function useDraftForm<Values extends FieldValues, Body extends FieldValues, Result>(
-  options: Options<Values, Body, Result>,
+/** A stored form that can be submitted any number of times to one effect. */
+export function useDraftForm<Values extends FieldValues, Body extends FieldValues>(
+  options: DraftFormOptions<Values, Body>,
 ): DraftForm<Values, Body> {
-  const {name, schema, emptyValues, deliver, onDelivered} = options;
+  const {name, deliver, onSent} = options;
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
-  const [saved, setSaved] = useState(() => selectDraft(store.getState(), name));
-  const form = useSchemaForm(schema, {...emptyValues, ...saved});
-  const unsettled = useAppSelector(state => selectUnsettledSend(state, name) !== undefined);
+  const navigation = useNavigation();
+  const {form, resumed, startOver} = useStoredForm(options);
+  const send = useAppSelector(state => selectDraftSend(state, name));
 
-  // Ahead of the fields' own effects, which may fill in answers.
-  useLayoutEffect(() => {
-    let last = JSON.stringify(form.getValues());
-    const watching = form.watch(values => {
-      const now = JSON.stringify(values);
-      if (now !== last) dispatch(draftEdited({name, values: copyOf(values)}));
-      last = now;
-    });
-    return watching.unsubscribe;
-  }, [form, dispatch, name]);
+  const submission = useSubmit(form, () =>
+    form.handleSubmit(body => {
+      const values = copyOf(form.getValues());
+      return dispatch(sendDraft(name, values, key => deliver(body, key, values)));
+    })(),
+  );
 
-  const submission = useSubmit(form, async () => {
-    // Before validating: what was sent yesterday may be on the server, yet be invalid today.
-    const earlier = await dispatch(settleEarlierSend(name, deliver));
-    if (earlier) return onDelivered(earlier);
-    return form.handleSubmit(async body =>
-      onDelivered(
-        await dispatch(sendDraft(name, {body, values: copyOf(form.getValues())}, deliver)),
-      ),
-    )();
-  });
-
-  const startOver = (): void => {
-    form.reset(emptyValues);
-    dispatch(draftDiscarded(name));
-    setSaved(undefined);
+  const clear = (): void => {
+    submission.dismiss();
+    startOver();
   };
 
-  return {...submission, form, unsettled, resumed: saved !== undefined, startOver};
+  const finish = useEffectEvent(({key, tries, arrival}: Send) => {
+    // Another browser tab may have sent answers of its own from this form.
+    if (!arrival || !isSame(tries[0], form.getValues())) return;
+    clear();
+    if (!navigation.isFocused()) return;
+    dispatch(sendForgotten(key));
+    onSent?.(arrival);
+  });
+
+  // Straight from the store, so that the banner for untold arrivals is never drawn in between.
+  useEffect(() => {
+    let key = selectDraftSend(store.getState(), name)?.key;
+    if (key) void dispatch(checkSends());
+    return store.subscribe(() => {
+      const last = selectSend(store.getState(), key);
+      key = selectDraftSend(store.getState(), name)?.key;
+      if (last?.detached) finish(last);
+    });
+  }, [store, dispatch, name]);
+
+  return {
+    ...submission,
+    form,
+    resumed,
+    startOver: clear,
+    unsettled: send !== undefined && send.tries.length > 0 && !send.arrival,
+    earlier: send?.arrival && send,
+    takeNewKey: () => {
+      submission.dismiss();
+      dispatch(keyRetired(name));
+    },
+  };
 }

@@ -14,13 +14,15 @@ import * as z from 'zod';
 import {BedFields} from './BedFields';
 import {PositionFields} from './PositionFields';
 import {RadioGroupField} from '../../components/form/ChoiceFields';
-import {EditForm} from '../../components/form/EditForm';
 import {TextField} from '../../components/form/TextField';
-import {useAppSelector} from '../../utils/redux';
+import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {EditForm} from '../drafts/EditForm';
 import type {ScreenProps} from '../navigation/routes';
 import {DistrictField} from '../offlineLists/DistrictField';
+import {NewResourceForm} from '../resources/NewResourceForm';
 import {ResourceLoader} from '../resources/ResourceLoader';
-import {useSaveResourceMutation} from '../resources/resourcesApi';
+import {formValuesOf} from '../resources/formValuesOf';
+import {reloadResource, saveResource} from '../resources/resourcesApi';
 import {selectUser} from '../session/sessionSlice';
 
 const newInput = z.preprocess(withPastedPosition<FieldValues>, facilityInput);
@@ -30,6 +32,8 @@ const editableInput = z.preprocess(
     .omit({districtId: true, type: true, active: true, beds: true})
     .check(...positionChecks),
 );
+
+const emptyPlace = {name: '', addressText: '', phone: '', hours: '', lat: '', lng: ''};
 
 function PlaceFields(): ReactElement {
   const {t} = useTranslation();
@@ -71,34 +75,30 @@ function NewFacilityFields({askDistrict}: {askDistrict: boolean}): ReactElement 
 export function FacilityFormScreen({route}: ScreenProps<'FacilityForm'>): ReactElement {
   const id = route.params?.id;
   const districtId = useAppSelector(selectUser)?.officerDistrictId ?? null;
-  const [saveResource] = useSaveResourceMutation();
-  const save = (body: object): Promise<unknown> =>
-    saveResource({resource: 'facilities', id, body}).unwrap();
+  const dispatch = useAppDispatch();
   if (id) {
     return (
       <ResourceLoader resource="facilities" id={id}>
         {facility => (
-          <EditForm schema={editableInput} defaultValues={facility} save={save}>
+          <EditForm
+            name={`facilities:${id}`}
+            schema={editableInput}
+            record={facility}
+            valuesOf={record => formValuesOf(record, emptyPlace)}
+            reload={() => dispatch(reloadResource('facilities', id))}
+            save={(body, key) => dispatch(saveResource({resource: 'facilities', id, body, key}))}>
             <PlaceFields />
           </EditForm>
         )}
       </ResourceLoader>
     );
   }
-  const emptyValues = {
-    districtId,
-    type: 'test',
-    name: '',
-    addressText: '',
-    phone: '',
-    hours: '',
-    lat: '',
-    lng: '',
-    beds: [],
-  };
   return (
-    <EditForm schema={newInput} defaultValues={emptyValues} save={save}>
+    <NewResourceForm
+      resource="facilities"
+      schema={newInput}
+      emptyValues={{districtId, type: 'test', ...emptyPlace, beds: []}}>
       <NewFacilityFields askDistrict={!districtId} />
-    </EditForm>
+    </NewResourceForm>
   );
 }

@@ -3,8 +3,8 @@ import {urls} from '../../api/urls';
 
 export const {useSaveBedsMutation} = api.injectEndpoints({
   endpoints: build => ({
-    saveBeds: build.mutation<unknown, {id: string; body: object}>({
-      query: ({id, body}) => ({path: urls.beds(id), method: 'PUT', body}),
+    saveBeds: build.mutation<{id: string}, {id: string; key: string; body: object}>({
+      query: ({id, ...write}) => ({path: urls.beds(id), method: 'PUT', ...write}),
       invalidatesTags: ['Resource'],
     }),
   }),

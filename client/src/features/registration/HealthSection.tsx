@@ -20,7 +20,12 @@ function EmergencyNumbers(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const home = useAppSelector(selectUser)?.homeDistrictId;
-  const contacts = useAppSelector(selectContacts).filter(({districtId}) => districtId === home);
+  const listed = useAppSelector(selectContacts).filter(({districtId}) => districtId === home);
+  const national = [
+    {id: '108', label: t('register.ambulance'), phone: '108'},
+    {id: '112', label: t('register.emergency'), phone: '112'},
+  ];
+  const contacts = listed.length > 0 ? listed : national;
   return (
     <Notice tone="error" icon="ambulance" live text={t('register.breathless')}>
       {contacts.map(contact => (

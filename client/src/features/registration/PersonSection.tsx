@@ -5,72 +5,108 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {fillIn} from './fillIn';
-import {nobody, personOf, selfOf, type RegistrationValues} from './registrationValues';
-import {RadioGroupField} from '../../components/form/ChoiceFields';
+import {nobody, personOf, selfOf, type Person, type RegistrationValues} from './registrationValues';
+import {useChoosePerson} from './useChoosePerson';
+import {Field} from '../../components/form/Field';
 import {TextField} from '../../components/form/TextField';
 import {RadioGroup} from '../../components/ui/Chip';
+import {ConfirmDialog} from '../../components/ui/Sheet';
 import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import {GenderField} from '../account/GenderField';
 import {selectMyTests} from '../requests/myRequestsSlice';
-import {titleOf} from '../requests/requestLabels';
 import {selectUser} from '../session/sessionSlice';
 
-function RegisteredBefore(): ReactElement | null {
-  const {t} = useTranslation();
-  const form = useFormContext<RegistrationValues>();
-  const [name, age] = useWatch({control: form.control, name: ['personName', 'age']});
+const keyOf = ({personName, age}: Person): string => personKey(personName, age);
+
+/** Newest first. A cancelled test is left out, since it may have been a typo. */
+function useRegisteredBefore(): Person[] {
   const user = useAppSelector(selectUser);
   const tests = useAppSelector(selectMyTests);
-  const people = useMemo(() => {
-    const latest = new Map<string, Registration>();
-    for (const test of tests) {
-      const key = personKey(test.personName, test.age);
-      if (!latest.has(key)) latest.set(key, test);
+  return useMemo(() => {
+    const latest = new Map<string, Person>();
+    for (const person of tests.filter(({status}) => status !== 'cancelled').map(personOf)) {
+      if (!latest.has(keyOf(person))) latest.set(keyOf(person), person);
     }
-    latest.delete(personKey(user?.name ?? '', user?.age ?? null));
-    return latest;
+    latest.delete(keyOf(selfOf(user)));
+    return [...latest.values()];
   }, [tests, user]);
-  if (people.size === 0) return null;
+}
+
+function RegisteredBefore({
+  people,
+  onChoose,
+}: {
+  people: Person[];
+  onChoose: (person: Person) => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const [name, age] = useWatch<RegistrationValues, ['personName', 'age']>({
+    name: ['personName', 'age'],
+  });
   return (
     <View style={layout.snug}>
       <Muted>{t('register.before')}</Muted>
       <RadioGroup
         label={t('register.before')}
-        options={[...people.values()].map(test => ({
-          value: test.id,
-          label: titleOf({kind: 'test', record: test}, t),
+        options={people.map(person => ({
+          value: keyOf(person),
+          label: `${person.personName}, ${person.age}`,
         }))}
-        value={people.get(personKey(name, age))?.id}
-        onChange={id =>
-          tests.filter(test => test.id === id).forEach(test => fillIn(form, personOf(test)))
-        }
+        value={personKey(name, age)}
+        onChange={key => people.filter(person => keyOf(person) === key).forEach(onChoose)}
       />
     </View>
   );
 }
 
-export function PersonSection(): ReactElement {
+export function PersonSection({onAnotherPerson}: {onAnotherPerson: () => void}): ReactElement {
   const {t} = useTranslation();
   const form = useFormContext<RegistrationValues>();
   const self = selfOf(useAppSelector(selectUser));
-  const followRelation = (relation: Registration['relation']): void => {
-    if (relation === 'self') fillIn(form, self);
-    else if (form.getValues('personName') === self.personName) fillIn(form, nobody);
+  const people = useRegisteredBefore();
+  const {choose, question} = useChoosePerson(
+    [self, {...nobody, relation: null}, ...people],
+    onAnotherPerson,
+  );
+
+  const chooseRelation = (relation: Registration['relation']): void => {
+    const now = form.getValues();
+    if (relation === 'self') return choose(self);
+    if (now.relation !== 'self') return fillIn(form, {relation});
+    if (now.personName === self.personName) return choose({...nobody, relation});
+    // The name was typed over the account holder's, whose age and gender were only filled in.
+    const filledIn = now.age === self.age;
+    fillIn(form, {relation, ...(filledIn && {age: ''})});
+    if (filledIn && now.gender === self.gender) fillIn(form, {gender: null});
   };
+
   return (
     <>
-      <RadioGroupField
-        name="relation"
-        label={t('field.relation')}
-        options={relations.map(value => ({value, label: t(`relation.${value}`)}))}
-        onValueChange={followRelation}
-      />
-      <RegisteredBefore />
+      <Field<Person['relation']> name="relation" label={t('field.relation')}>
+        {({value}) => (
+          <RadioGroup
+            label={t('field.relation')}
+            options={relations.map(each => ({value: each, label: t(`relation.${each}`)}))}
+            value={value}
+            onChange={chooseRelation}
+          />
+        )}
+      </Field>
+      {people.length > 0 && <RegisteredBefore people={people} onChoose={choose} />}
       <TextField name="personName" label={t('field.personName')} inputType="name" />
       <TextField name="age" label={t('field.age')} inputType="number" />
       <GenderField />
+      {question && (
+        <ConfirmDialog
+          title={t('register.anotherTitle')}
+          text={t('register.anotherText')}
+          keepLabel={t('form.keepEditing')}
+          confirm={{label: t('register.another'), onPress: question.confirm}}
+          onClose={question.cancel}
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {Registration} from '@covid-health/domain';
+import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -9,10 +10,15 @@ import {useAppSelector} from '../../utils/redux';
 import {useAppNavigation, type Routes} from '../navigation/routes';
 import {selectMyTests} from '../requests/myRequestsSlice';
 
-type Props = NonNullable<Routes['Register']> & {hasDraft: boolean};
+type Props = NonNullable<Routes['Register']> & {hasDraft: boolean; onAnotherPerson: () => void};
 
 /** Applies what the form was opened with. A saved draft is not replaced without asking. */
-export function Prefill({facilityId, againId, hasDraft}: Props): ReactElement | null {
+export function Prefill({
+  facilityId,
+  againId,
+  hasDraft,
+  onAnotherPerson,
+}: Props): ReactElement | null {
   const {t} = useTranslation();
   const form = useFormContext<RegistrationValues>();
   const navigation = useAppNavigation();
@@ -20,11 +26,15 @@ export function Prefill({facilityId, againId, hasDraft}: Props): ReactElement | 
   const [agreed, setAgreed] = useState(false);
   const mayReplace = agreed || !hasDraft;
 
+  const registerAgain = useEffectEvent((test: Registration) => {
+    onAnotherPerson();
+    fillIn(form, {...emptyRegistration(null, [test]), ...personOf(test)});
+  });
+
   // Forgotten once applied, so that a reload does not undo later edits.
   useEffect(() => {
     if (facilityId) fillIn(form, {facilityId});
-    else if (earlier && mayReplace)
-      fillIn(form, {...emptyRegistration(null, [earlier]), ...personOf(earlier)});
+    else if (earlier && mayReplace) registerAgain(earlier);
     else return;
     navigation.setParams({facilityId: undefined, againId: undefined});
   }, [form, navigation, facilityId, earlier, mayReplace]);

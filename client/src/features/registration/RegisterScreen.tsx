@@ -1,5 +1,5 @@
-import {withCodeAt, registrationInputOn} from '@covid-health/domain';
-import {useMemo, type ReactElement} from 'react';
+import {isOpen, withCodeAt, registrationInputOn} from '@covid-health/domain';
+import {useEffect, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AllowanceNotice} from './AllowanceNotice';
@@ -35,7 +35,8 @@ export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
       ),
     [today, centres, centresKnown],
   );
-  const emptyValues = emptyRegistration(useAppSelector(selectUser), useAppSelector(selectMyTests));
+  const tests = useAppSelector(selectMyTests);
+  const emptyValues = emptyRegistration(useAppSelector(selectUser), tests);
   const draft = useRequestForm({
     kind: 'test',
     name: 'test',
@@ -43,13 +44,17 @@ export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
     emptyValues,
     timeSensitiveFields,
   });
+  // A new day, or a test that has ended, is what lifts a limit or clears a duplicate.
+  const ended = tests.filter(({status}) => !isOpen('test', status)).length;
+  const {clearError} = draft;
+  useEffect(clearError, [clearError, today, ended]);
   useSync('facilities');
   useSync('contacts');
   return (
     <RequestForm draft={draft}>
       <AllowanceNotice />
       <FormSection title={t('register.person')}>
-        <PersonSection />
+        <PersonSection onAnotherPerson={draft.takeNewKey} />
       </FormSection>
       <FormSection title={t('register.health')}>
         <HealthSection />
@@ -57,7 +62,7 @@ export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
       <FormSection title={t('register.visit')}>
         <VisitSection />
       </FormSection>
-      <Prefill {...route.params} hasDraft={draft.resumed} />
+      <Prefill {...route.params} hasDraft={draft.resumed} onAnotherPerson={draft.takeNewKey} />
     </RequestForm>
   );
 }

@@ -4,6 +4,7 @@ import {fireEvent} from '@testing-library/react-native';
 import {
   aTown,
   control,
+  controls,
   fill,
   network,
   openApp,
@@ -13,13 +14,18 @@ import {
   server,
   setOnline,
   settle,
+  shows,
   signInAs,
   tap,
+  textsLike,
   valueOf,
 } from '../../../spec/support/app';
+import * as crashReports from '../../device/crashReports/crashReports';
+import * as ids from '../../device/system/randomId';
 
 const registering = /POST \/test-registrations/;
 const registered = /^Registered\. We will tell you/;
+const arrived = /^What you submitted earlier did arrive, as T-/;
 let town;
 
 beforeEach(async () => {
@@ -91,6 +97,37 @@ test('a finished draft that is opened from a centre keeps that centre, and is se
   expect((await town.mine()).tests).toMatchObject([{facilityId: other.id}]);
 });
 
+test('an age corrected after a send that never arrived is the age that is filed', async () => {
+  await fill({'Age in years': '16'});
+  network.dropCall(registering);
+  await tap('Submit');
+  await control('Retry');
+  await fill({'Age in years': '61'});
+  await tap('Submit');
+  await see(registered);
+  expect((await town.mine()).tests).toMatchObject([{age: 61}]);
+});
+
+test('a person abandoned after a send that never arrived is not registered', async () => {
+  network.dropCall(registering);
+  await tap('Submit');
+  await control('Retry');
+  await tap('Start over', 'Discard', 'No', 'Test centre: Choose', town.centre.name);
+  await tap('Today, 10 May', 'Submit');
+  await see(registered);
+  expect((await town.mine()).tests).toMatchObject([{personName: 'Asha Rao'}]);
+  expect(shows(arrived)).toBe(false);
+});
+
+test("a bug of ours is called one, and not the network's failure", async () => {
+  const broken = jest.spyOn(ids, 'randomId').mockImplementationOnce(() => null.oops);
+  const report = jest.spyOn(crashReports, 'reportCrash');
+  await tap('Submit');
+  await see('Something went wrong in this app. Try again.');
+  expect(report.mock.calls).toMatchObject([[{name: 'TypeError'}]]);
+  for (const spy of [broken, report]) spy.mockRestore();
+});
+
 describe('a lost reply gives one registration', () => {
   beforeEach(submitAndLoseTheReply);
 
@@ -103,9 +140,11 @@ describe('a lost reply gives one registration', () => {
   test('after a restart past midnight', async () => {
     await server.advance(dayMs);
     await restartApp();
-    await tap('Register for test', 'Send again');
-    await see(registered);
+    await see(arrived);
     await expectOneRegistration();
+    expect(network.calls(registering)).toHaveLength(1);
+    await tap('Register for test');
+    expect(await valueOf('Full name')).toBe('Asha Rao');
   });
 
   test('after an edit, which is kept and not sent', async () => {
@@ -114,6 +153,40 @@ describe('a lost reply gives one registration', () => {
     await see(/^Your earlier send did arrive/);
     await expectOneRegistration();
     expect(await valueOf('Full name')).toBe('Leo D’Mello');
+    await see(/^Sent: Lio D’Mello\sOn this form: Leo D’Mello$/);
+    expect(textsLike(/^Sent: /)).toHaveLength(1);
+
+    await tap('Send this as well');
+    await see(registered);
+    expect((await town.mine()).tests).toMatchObject([
+      {personName: 'Leo D’Mello'},
+      {personName: 'Lio D’Mello'},
+    ]);
+  });
+
+  test('on reconnecting, with nothing sent', async () => {
+    await setOnline(false);
+    await setOnline(true);
+    await see(registered);
+    await expectOneRegistration();
+    expect(network.calls(registering)).toHaveLength(1);
+  });
+
+  test('after starting over, and says so', async () => {
+    await tap('Start over', 'Discard');
+    await see(arrived);
+    await expectOneRegistration();
+    expect(controls('Retry')).toEqual([]);
+  });
+
+  test('and choosing another person gives that person theirs', async () => {
+    await tap('Myself', 'Yes, change', 'No', 'Submit');
+    await see(registered);
+    await see(arrived);
+    expect((await town.mine()).tests).toMatchObject([
+      {personName: 'Asha Rao'},
+      {personName: 'Lio D’Mello'},
+    ]);
   });
 
   test('after an expired token', async () => {
@@ -121,8 +194,7 @@ describe('a lost reply gives one registration', () => {
     await town.citizen.post('/auth/sign-out');
     await tap('Submit');
     await signInAs(town.citizen.user.mobile);
-    await tap('Register for test', 'Send again');
-    await see(registered);
+    await see(arrived);
     await town.citizen.signIn();
     await expectOneRegistration();
   });

@@ -17,6 +17,8 @@ export type RegistrationValues = Person & {
 
 export const nobody = {personName: '', age: '', gender: null};
 
+export const noHealthAnswers = {symptoms: [], onsetDate: null, contactWithPositive: null};
+
 export function selfOf(user: User | null): Person {
   return {
     relation: 'self',
@@ -37,9 +39,7 @@ export function emptyRegistration(
 ): RegistrationValues {
   return {
     ...selfOf(user),
-    symptoms: [],
-    onsetDate: null,
-    contactWithPositive: null,
+    ...noHealthAnswers,
     facilityId: tests[0]?.facility.active ? tests[0].facilityId : null,
     preferredDate: null,
   };

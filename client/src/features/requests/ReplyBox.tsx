@@ -8,26 +8,39 @@ import {useReplyToRequestMutation, type RequestKey} from './requestsApi';
 import {TextField} from '../../components/form/TextField';
 import {Button} from '../../components/ui/Button';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
+import {Notice} from '../../components/ui/Notice';
+import {Reveal} from '../../components/ui/Screen';
 import {layout} from '../../components/ui/layout';
+import {EarlierSend} from '../drafts/EarlierSend';
 import {useDraftForm} from '../drafts/useDraftForm';
 
 export function ReplyBox({label, kind, id}: RequestKey & {label: string}): ReactElement {
   const {t} = useTranslation();
   const [reply] = useReplyToRequestMutation();
-  const {form, submit, loading, error, startOver} = useDraftForm({
+  const draft = useDraftForm({
     name: `reply:${id}`,
     schema: replyInput,
     emptyValues: {text: ''},
-    deliver: ({key, body}) => reply({kind, id, key, ...replyInput.parse(body)}).unwrap(),
-    onDelivered: ({edited}): void => {
-      if (!edited) startOver();
-    },
+    deliver: ({text}, key) => reply({kind, id, key, text}).unwrap(),
   });
+  const {form, submit, loading, error, earlier} = draft;
   return (
     <FormProvider {...form}>
       <View style={layout.snug}>
         <TextField name="text" label={label} inputType="paragraph" />
-        <ErrorNotice error={error} />
+        {draft.unsettled && !loading && <Notice tone="warning" text={t('form.unsettled')} />}
+        {earlier && !loading && (
+          <EarlierSend
+            draft={draft}
+            text={t('form.repliedEarlier')}
+            record={earlier.tries.length === 1 ? earlier.tries[0] : undefined}
+          />
+        )}
+        {error && (
+          <Reveal>
+            <ErrorNotice error={error} />
+          </Reveal>
+        )}
         <Button icon="send" label={t('request.sendReply')} loading={loading} onPress={submit} />
       </View>
     </FormProvider>

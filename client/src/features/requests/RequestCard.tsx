@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {StatusChip} from './StatusChip';
+import {UnsentPhotoBadge} from './UnsentPhoto';
 import {selectUnseenIds} from './myRequestsSlice';
 import {subjectOf, titleOf, whenOf} from './requestLabels';
 import {Badge} from '../../components/ui/Badge';
@@ -32,6 +33,7 @@ export function RequestCard({request}: {request: TaggedRequest}): ReactElement {
         <StatusChip status={record.status} />
         {warning && <Badge tone="warning" icon="alert" label={t(`myRequests.${warning}`)} />}
         {unseen && <Badge tone="info" icon="bell" label={t('myRequests.unseen')} />}
+        <UnsentPhotoBadge ticketId={record.id} />
         <Muted>{record.ref}</Muted>
       </View>
     </LinkCard>

@@ -1,19 +1,20 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {FormProvider, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useGetRequestQuery, type RequestKey} from './requestsApi';
 import type {RequestDraft} from './useRequestForm';
 import {isClientError} from '../../api/ApiError';
 import {selectOnline} from '../../api/connectionSlice';
 import {Button} from '../../components/ui/Button';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
 import {Notice} from '../../components/ui/Notice';
-import {Screen} from '../../components/ui/Screen';
-import {ConfirmDialog} from '../../components/ui/Sheet';
-import {Muted} from '../../components/ui/Text';
+import {Reveal, Screen} from '../../components/ui/Screen';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
+import {EarlierSend} from '../drafts/EarlierSend';
+import {StartOver} from '../drafts/StartOver';
 import {useAppNavigation} from '../navigation/routes';
 
 interface Props<Values extends FieldValues, Body> {
@@ -21,23 +22,26 @@ interface Props<Values extends FieldValues, Body> {
   children: ReactNode;
 }
 
-function StartOver({onConfirm}: {onConfirm: () => void}): ReactElement {
+function OpenButton(request: RequestKey): ReactElement {
   const {t} = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const {navigate} = useAppNavigation();
+  return <Button label={t('form.openExisting')} onPress={() => navigate('Request', request)} />;
+}
+
+function EarlierRequest<Values extends FieldValues, Body>({
+  draft,
+  id,
+}: Pick<Props<Values, Body>, 'draft'> & {id: string}): ReactElement {
+  const {kind, earlier} = draft;
+  const {t} = useTranslation();
+  const {currentData: record} = useGetRequestQuery({kind, id});
   return (
-    <View style={layout.row}>
-      <Muted style={layout.fill}>{t('form.resumed')}</Muted>
-      <Button variant="text" label={t('form.startOver')} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmDialog
-          title={t('form.discardTitle')}
-          text={t('form.discardText')}
-          keepLabel={t('form.keepEditing')}
-          confirm={{label: t('form.discard'), onPress: onConfirm}}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </View>
+    <EarlierSend
+      draft={draft}
+      text={t('form.madeEarlier', {ref: earlier?.arrival?.ref})}
+      record={record}>
+      <OpenButton kind={kind} id={id} />
+    </EarlierSend>
   );
 }
 
@@ -46,35 +50,25 @@ export function RequestForm<Values extends FieldValues, Body>({
   draft,
   children,
 }: Props<Values, Body>): ReactElement {
-  const {form, kind, loading, error, unsettled, madeEarlier} = draft;
+  const {form, kind, loading, error, unsettled} = draft;
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const online = useAppSelector(selectOnline);
-  const openButton = (id: string): ReactElement => (
-    <Button
-      label={t('form.openExisting')}
-      onPress={() => navigation.navigate('Request', {kind, id})}
-    />
-  );
+  const earlierId = draft.earlier?.arrival?.id;
   return (
     <FormProvider {...form}>
       <Screen>
-        {draft.resumed && !unsettled && <StartOver onConfirm={draft.startOver} />}
-        {unsettled && !loading && (
-          <Notice tone="warning" text={t('form.unsettled')}>
-            <Button label={t('form.checkNow')} onPress={draft.submit} />
-          </Notice>
-        )}
+        <StartOver resumed={draft.resumed} onConfirm={draft.startOver} />
         {children}
         <View style={layout.snug}>
-          {madeEarlier && (
-            <Notice tone="warning" live text={t('form.madeEarlier', {ref: madeEarlier.ref})}>
-              {openButton(madeEarlier.id)}
-            </Notice>
+          {unsettled && !loading && <Notice tone="warning" text={t('form.unsettled')} />}
+          {earlierId && !loading && <EarlierRequest draft={draft} id={earlierId} />}
+          {error && (
+            <Reveal>
+              <ErrorNotice error={error}>
+                {isClientError(error) && error.id && <OpenButton kind={kind} id={error.id} />}
+              </ErrorNotice>
+            </Reveal>
           )}
-          <ErrorNotice error={error}>
-            {error && isClientError(error) && error.id && openButton(error.id)}
-          </ErrorNotice>
           {!online && <Notice tone="neutral" icon="cloud-off-outline" text={t('form.offline')} />}
           <Button
             variant="primary"

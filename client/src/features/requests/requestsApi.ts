@@ -25,7 +25,7 @@ export const requestsApi = api.injectEndpoints({
       query: ({kind, key, body}) => ({
         path: urls.requests(kind),
         method: 'POST',
-        headers: {'Idempotency-Key': key},
+        key,
         body,
       }),
     }),
@@ -46,7 +46,7 @@ export const requestsApi = api.injectEndpoints({
       query: ({kind, id, key, text}) => ({
         path: urls.replies(kind, id),
         method: 'POST',
-        headers: {'Idempotency-Key': key},
+        key,
         body: {text},
       }),
       invalidatesTags: ['Request', 'Queue'],

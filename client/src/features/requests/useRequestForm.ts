@@ -1,5 +1,5 @@
-import type {RequestKind, RequestRecord} from '@covid-health/domain';
-import {useEffect, useState} from 'react';
+import type {RequestKind} from '@covid-health/domain';
+import {useEffect} from 'react';
 import type {FieldValues, Path} from 'react-hook-form';
 import type {z} from 'zod';
 
@@ -16,34 +16,27 @@ interface Options<Values, Body> {
   schema: z.ZodType<Body, FieldValues>;
   emptyValues: Values;
   timeSensitiveFields?: readonly Path<Values>[];
-  onCreated?: (record: RequestRecord, values: Values) => void;
 }
 
 export interface RequestDraft<Values extends FieldValues, Body> extends DraftForm<Values, Body> {
   kind: RequestKind;
-  /** What an earlier send turned out to have made, while the form holds later edits. */
-  madeEarlier: RequestRecord | null;
 }
 
 export function useRequestForm<Values extends FieldValues, Body extends FieldValues>(
   options: Options<Values, Body>,
 ): RequestDraft<Values, Body> {
-  const {kind, schema, timeSensitiveFields, onCreated} = options;
+  const {kind, schema, timeSensitiveFields} = options;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const [madeEarlier, setMadeEarlier] = useState<RequestRecord | null>(null);
   const draft = useDraftForm({
     ...options,
-    deliver: ({key, body}) =>
+    deliver: (body, key) =>
       dispatch(
         requestsApi.endpoints.createRequest.initiate({kind, key, body}, {track: false}),
       ).unwrap(),
-    onDelivered: ({result, send, edited}) => {
-      onCreated?.(result, send.values as Values);
-      if (edited) return setMadeEarlier(result);
-      if (!navigation.isFocused()) return;
+    onSent: ({id}) => {
       const home = navigation.getState().routes.slice(0, 1);
-      const sent = {name: 'MyRequests' as const, params: {kind, sentId: result.id}};
+      const sent = {name: 'MyRequests' as const, params: {kind, sentId: id ?? undefined}};
       navigation.reset({index: 1, routes: [...home.map(({name, key}) => ({name, key})), sent]});
     },
   });
@@ -59,5 +52,5 @@ export function useRequestForm<Values extends FieldValues, Body extends FieldVal
     ).unsubscribe;
   }, [form, schema, timeSensitiveFields]);
 
-  return {...draft, kind, madeEarlier};
+  return {...draft, kind};
 }

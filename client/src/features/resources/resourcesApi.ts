@@ -1,7 +1,16 @@
-import type {Article, Contact, District, Facility, Faq, User} from '@covid-health/domain';
+import {
+  problemKinds,
+  type Article,
+  type Contact,
+  type District,
+  type Facility,
+  type Faq,
+  type User,
+} from '@covid-health/domain';
 
 import {api} from '../../api/api';
 import {urls} from '../../api/urls';
+import type {AppThunk} from '../../utils/redux';
 
 /** The records that staff keep, as the server has them now: inactive and unpublished ones too. */
 export interface ResourceRecords {
@@ -14,6 +23,13 @@ export interface ResourceRecords {
 }
 export type Resource = keyof ResourceRecords;
 
+interface Save {
+  resource: Resource;
+  id?: string;
+  body: object;
+  key?: string;
+}
+
 const resourcesApi = api.injectEndpoints({
   endpoints: build => ({
     resourceList: build.query<ResourceRecords[Resource][], Resource>({
@@ -21,11 +37,11 @@ const resourcesApi = api.injectEndpoints({
       transformResponse: ({items}: {items: ResourceRecords[Resource][]}) => items,
       providesTags: ['Resource'],
     }),
-    saveResource: build.mutation<{id: string}, {resource: Resource; id?: string; body: object}>({
-      query: ({resource, id, body}) =>
+    saveResource: build.mutation<{id: string}, Save>({
+      query: ({resource, id, ...write}) =>
         id
-          ? {path: urls.resource(resource, id), method: 'PATCH', body}
-          : {path: urls.resourceList(resource), method: 'POST', body},
+          ? {path: urls.resource(resource, id), method: 'PATCH', ...write}
+          : {path: urls.resourceList(resource), method: 'POST', ...write},
       invalidatesTags: saved => (saved ? ['Resource'] : []),
     }),
     deleteResource: build.mutation<null, {resource: Resource; id: string}>({
@@ -36,6 +52,33 @@ const resourcesApi = api.injectEndpoints({
 });
 
 export const {useSaveResourceMutation, useDeleteResourceMutation} = resourcesApi;
+
+export function saveResource(save: Save): AppThunk<Promise<{id: string}>> {
+  return dispatch =>
+    dispatch(resourcesApi.endpoints.saveResource.initiate(save, {track: false})).unwrap();
+}
+
+export function deleteResource(record: {resource: Resource; id: string}): AppThunk<Promise<null>> {
+  return dispatch =>
+    dispatch(resourcesApi.endpoints.deleteResource.initiate(record, {track: false})).unwrap();
+}
+
+export function reloadResource<Name extends Resource>(
+  resource: Name,
+  id: string,
+): AppThunk<Promise<ResourceRecords[Name]>> {
+  return async dispatch => {
+    const records = await dispatch(
+      resourcesApi.endpoints.resourceList.initiate(resource, {
+        subscribe: false,
+        forceRefetch: true,
+      }),
+    ).unwrap();
+    const record = records.find(each => each.id === id);
+    if (!record) throw Object.assign(new Error(), {code: 'not_found'}, problemKinds.not_found);
+    return record as ResourceRecords[Name];
+  };
+}
 
 export interface QueryResult<Data> {
   data?: Data;

@@ -8,8 +8,7 @@ import {PhotoField} from '../../components/form/PhotoField';
 import {PickerField} from '../../components/form/PickerField';
 import {TextField} from '../../components/form/TextField';
 import type {PickedPhoto} from '../../device/media/photoPicker';
-import {useAppDispatch, useAppSelector} from '../../utils/redux';
-import {photoQueued} from '../drafts/draftsSlice';
+import {useAppSelector} from '../../utils/redux';
 import {selectFacilities} from '../facilities/facilitiesSlice';
 import type {ScreenProps} from '../navigation/routes';
 import {DistrictField} from '../offlineLists/DistrictField';
@@ -38,7 +37,6 @@ function FacilityField(): ReactElement {
 export function TicketScreen({route}: ScreenProps<'Ticket'>): ReactElement {
   const {kind} = route.params;
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const draft = useRequestForm({
     kind: 'ticket',
     name: kind,
@@ -50,9 +48,6 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>): ReactElement {
       districtId: useAppSelector(selectUser)?.homeDistrictId ?? null,
       facilityId: '',
       photo: null as PickedPhoto | null,
-    },
-    onCreated: ({id}, {photo}) => {
-      if (photo) dispatch(photoQueued({ticketId: id, photo}));
     },
   });
   return (

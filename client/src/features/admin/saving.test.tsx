@@ -1,0 +1,111 @@
+import {readFileSync} from 'node:fs';
+
+import {
+  aTown,
+  control,
+  controls,
+  device,
+  districtForm,
+  fill,
+  network,
+  openApp,
+  see,
+  settle,
+  tap,
+  until,
+} from '../../../spec/support/app';
+
+const image = readFileSync(`${__dirname}/../../../assets/favicon.png`);
+let admin, officer;
+const all = resource => admin.items(`/${resource}?all=true`);
+
+beforeEach(async () => {
+  ({admin, officer} = await aTown());
+  await openApp(admin);
+});
+
+async function pickImage(bytes) {
+  device.setPhotoToPick(bytes);
+  await tap('Add a photo');
+  await see('Remove the photo');
+}
+
+async function writeArticle(bytes) {
+  await tap('Articles', 'Add an article');
+  await fill({Title: 'Masks', Text: 'Wear a mask.'});
+  await pickImage(bytes);
+}
+
+test('an article is public only with its image, and is one article however often that fails', async () => {
+  await writeArticle(image);
+  network.answer502(/POST .*image/, 2);
+  await tap('Save', 'Retry');
+  await until(() => expect(network.calls(/POST .*image/)).toHaveLength(2));
+  await control('Retry');
+  expect(await all('articles')).toMatchObject([{published: false}]);
+  await fill({Title: 'Masks help'});
+  await tap('Save');
+  await see('Saved');
+  const [article, ...others] = await all('articles');
+  expect(article).toMatchObject({
+    title: 'Masks help',
+    published: true,
+    imageKey: expect.any(String),
+  });
+  expect(others).toEqual([]);
+
+  await tap('Masks help');
+  await fill({Text: 'Cover your nose.'});
+  await pickImage(image);
+  network.loseReply(/POST .*image/);
+  await tap('Save', 'Retry');
+  await control('Add an article');
+  expect(await all('articles')).toMatchObject([{body: 'Cover your nose.'}]);
+});
+
+test('an article whose image is refused, and which is then discarded, is gone', async () => {
+  await writeArticle(Buffer.from('no picture'));
+  await tap('Save');
+  await see('That file is not a picture that can be read.');
+  await tap('Back', 'Discard');
+  await until(async () => expect(await all('articles')).toEqual([]));
+});
+
+test('a discarded FAQ takes its Retry with it', async () => {
+  await tap('FAQs', 'Add a question');
+  await fill({Category: 'Testing', Question: 'Is it free?', Answer: 'Yes.'});
+  network.dropCall(/^POST \/faqs/);
+  await tap('Save');
+  await control('Retry');
+  await tap('Back', 'Discard');
+  await control('Add a question');
+  await settle();
+  expect(controls('Retry')).toEqual([]);
+  expect(await all('faqs')).toEqual([]);
+});
+
+test("an edit shows a colleague's change and keeps both", async () => {
+  const faq = {category: 'Testing', question: 'Is it free?', answer: 'No.', published: true};
+  const {id} = await admin.create('/faqs', faq);
+  await tap('FAQs', faq.question);
+  await fill({Question: 'Is the test free?'});
+  await admin.change(`/faqs/${id}`, {answer: 'Yes.'});
+  await tap('Save');
+  await see(/^Was: No\.\sNow: Yes\.$/);
+  await tap('Save');
+  await see('Saved');
+  expect(await all('faqs')).toMatchObject([{question: 'Is the test free?', answer: 'Yes.'}]);
+});
+
+test('naming an officer does not undo their transfer', async () => {
+  const {id, mobile, name} = officer.user;
+  const elsewhere = await admin.create('/districts', districtForm());
+  await tap('Officers', name ?? mobile, 'Save');
+  await control('Add an officer');
+  await tap(name ?? mobile);
+  await fill({'Name (optional)': 'Dr Rao'});
+  await admin.change(`/officers/${id}`, {districtId: elsewhere.id});
+  await tap('Save');
+  await control('Add an officer');
+  expect(await all('officers')).toMatchObject([{name: 'Dr Rao', officerDistrictId: elsewhere.id}]);
+});

@@ -1,0 +1,112 @@
+import {useEffect, useEffectEvent, useState, type ReactElement, type ReactNode} from 'react';
+import {useWatch, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
+
+import {Differences, useDifferences, type Difference} from './Differences';
+import {SaveForm, useSaveForm} from './SaveForm';
+import type {DraftName, Send} from './draftsSlice';
+import {hasUnseenChange, isTyped, mergeFields, type Merge} from './merge';
+import {toApiError} from '../../api/ApiError';
+import type {Arrival} from '../../api/findArrival';
+import {Notice} from '../../components/ui/Notice';
+import {Reveal} from '../../components/ui/Screen';
+
+/** Among the form's values, so that it is stored with them. The schema leaves it out of the body. */
+interface Seen {
+  version?: number;
+  values: FieldValues[];
+}
+
+interface Props<Item> {
+  name: DraftName;
+  schema: z.ZodType<FieldValues, FieldValues>;
+  record: Item;
+  valuesOf: (record: Item) => FieldValues;
+  save: (body: FieldValues, key: string) => Promise<Arrival | void>;
+  /** Fetches the record as it now stands. Without it, a save sends only the changed fields. */
+  reload?: () => Promise<Item>;
+  merge?: Merge<FieldValues>;
+  /** Work that must succeed for the save to go ahead. */
+  prepare?: (values: FieldValues) => Promise<unknown>;
+  deleted?: boolean;
+  children: ReactNode;
+}
+
+const versionOf = (record: object): number | undefined => (record as {version?: number}).version;
+
+/** Edits a record, and never overwrites what its author has not seen. */
+export function EditForm<Item extends object>(props: Props<Item>): ReactElement {
+  const {record, valuesOf, save, reload, merge = mergeFields} = props;
+  const {t} = useTranslation();
+  const differencesOf = useDifferences();
+  const [clash, setClash] = useState<Difference[] | null>(null);
+  const seenOf = (item: Item): Seen => ({version: versionOf(item), values: [valuesOf(item)]});
+
+  async function deliver(
+    body: FieldValues,
+    key: string,
+    values: FieldValues,
+  ): Promise<Arrival | void> {
+    const seen: Seen = values.seen;
+    setClash(null);
+    await props.prepare?.(values);
+    if (!reload) {
+      const typed = Object.entries(body).filter(([field]) => isTyped(field, seen.values, values));
+      return save(Object.fromEntries(typed), key);
+    }
+    try {
+      return await save({...body, ifVersion: seen.version}, key);
+    } catch (thrown) {
+      if (toApiError(thrown).code !== 'wrong_state') throw thrown;
+      const latest = await reload();
+      const theirs = valuesOf(latest);
+      // The version also rises with what this form does not hold, such as a facility's beds.
+      if (!hasUnseenChange(seen.values, theirs))
+        return save({...body, ifVersion: versionOf(latest)}, key);
+      const {seen: _seen, ...mine} = draft.form.getValues();
+      draft.form.reset({...merge(seen.values, mine, theirs), seen: seenOf(latest)});
+      setClash(differencesOf(seen.values[0] ?? {}, theirs));
+      throw thrown;
+    }
+  }
+
+  const draft = useSaveForm<FieldValues, FieldValues>({
+    ...props,
+    emptyValues: {...valuesOf(record), seen: seenOf(record)},
+    deliver,
+  });
+
+  // The author's own earlier save is no clash, and their later edits are a new save.
+  const buildOn = useEffectEvent(({tries}: Send) => {
+    const seen: Seen = draft.form.getValues('seen');
+    const saved = tries.map(({seen: _seen, ...values}: FieldValues) => values);
+    draft.form.setValue('seen', {...seen, values: [...seen.values, ...saved]});
+    draft.takeNewKey();
+  });
+  useEffect(() => {
+    if (draft.earlier) buildOn(draft.earlier);
+  }, [draft.earlier]);
+  const seen: Seen = useWatch({control: draft.form.control, name: 'seen'});
+  const savedEarlier = seen.values.length > 1;
+
+  const startOver = (): void => {
+    setClash(null);
+    draft.startOver();
+  };
+  return (
+    <SaveForm
+      draft={{...draft, startOver, error: clash ? null : draft.error}}
+      outcome={
+        (clash || savedEarlier) && (
+          <Reveal>
+            <Notice tone="warning" live text={t(clash ? 'form.clash' : 'form.savedEarlier')}>
+              <Differences wording="changed" differences={clash ?? []} />
+            </Notice>
+          </Reveal>
+        )
+      }>
+      {props.children}
+    </SaveForm>
+  );
+}

@@ -1,0 +1,121 @@
+import {
+  aTown,
+  control,
+  fill,
+  network,
+  openApp,
+  restartApp,
+  see,
+  settle,
+  signInAs,
+  tap,
+  valueOf,
+} from '../../../spec/support/app';
+
+const place = {
+  Name: 'Amber Clinic',
+  Address: '1 Station Road',
+  'Phone number': '0141-2000000',
+  'Opening hours': 'Always',
+  Latitude: '26.9',
+  Longitude: '75.8',
+};
+
+describe('Add a facility', () => {
+  let town;
+  const added = async () =>
+    (await town.admin.items('/facilities?all=true')).filter(({name}) => /^Amber/.test(name));
+
+  beforeEach(async () => {
+    town = await aTown();
+    await openApp(town.officer);
+    await tap('Facilities', 'Add a facility');
+    await fill(place);
+  });
+
+  test('survives a restart and an expired sign-in, and a lost reply and Retry make one', async () => {
+    await restartApp();
+    await tap('Facilities', 'Add a facility');
+    await settle();
+    await town.officer.post('/auth/sign-out');
+    await tap('Save');
+    await signInAs(town.officer.user.mobile);
+    await tap('Facilities', 'Add a facility');
+    expect(await valueOf('Name')).toBe(place.Name);
+    await settle();
+    network.loseReply(/^POST \/facilities/);
+    await tap('Save', 'Retry');
+    await see('Saved');
+    expect(await added()).toHaveLength(1);
+    await tap('Add a facility');
+    expect(await valueOf('Name')).toBe('');
+  });
+
+  test('edited after a lost reply, shows what was saved and makes no second', async () => {
+    network.loseReply(/^POST \/facilities/);
+    await tap('Save');
+    await control('Retry');
+    await fill({'Opening hours': 'Mornings'});
+    await tap('Save');
+    await see(/^Sent: Always\sOn this form: Mornings$/);
+    expect(await added()).toMatchObject([{hours: 'Always'}]);
+  });
+});
+
+describe("a hospital's", () => {
+  const beds = (general, oxygen) => [
+    {bedType: 'general', total: 50, occupied: general},
+    {bedType: 'oxygen', total: 40, occupied: oxygen},
+  ];
+  let town, path;
+  const fillOxygen = async () =>
+    expect((await town.admin.put(`${path}/beds`, {beds: beds(0, 40)})).status).toBe(200);
+  const stored = async () =>
+    (await town.admin.items('/facilities?all=true')).find(({id}) => path.endsWith(id));
+
+  beforeEach(async () => {
+    town = await aTown();
+    const {id} = await town.aFacility({name: 'City Hospital', type: 'dchc', beds: beds(0, 0)});
+    path = `/facilities/${id}`;
+    await openApp(town.officer);
+    await tap('Facilities');
+  });
+
+  test('oxygen stays full when a colleague changed only general, through a restart too', async () => {
+    await tap('Update beds: City Hospital');
+    await fill({'General: occupied': '7'});
+    await fillOxygen();
+    await restartApp();
+    await tap('Facilities', 'Update beds: City Hospital', 'Save');
+    await see(/^Not saved: somebody else changed this/);
+    await see(/^Was: 0\sNow: 40$/);
+    expect((await stored()).beds).toMatchObject(beds(0, 40));
+    expect(await valueOf('Oxygen: occupied')).toBe('40');
+    await tap('Save');
+    await see('Saved');
+    expect((await stored()).beds).toMatchObject(beds(7, 40));
+  });
+
+  test("beds can be put back after one's own save whose reply was lost", async () => {
+    await tap('Update beds: City Hospital');
+    await fill({'General: occupied': '7'});
+    network.loseReply(/^PUT/);
+    await tap('Save');
+    await control('Retry');
+    await fill({'General: occupied': '0'});
+    await tap('Save');
+    await see(/^Your earlier save did arrive/);
+    await tap('Save');
+    await see('Saved');
+    expect((await stored()).beds).toMatchObject(beds(0, 0));
+  });
+
+  test('details are saved although its beds changed meanwhile', async () => {
+    await tap('Edit: City Hospital');
+    await fill({'Opening hours': 'Mornings'});
+    await fillOxygen();
+    await tap('Save');
+    await see('Saved');
+    expect(await stored()).toMatchObject({hours: 'Mornings', beds: beds(0, 40)});
+  });
+});
