@@ -6,7 +6,8 @@ import {
   isOverdue,
   actorRolesOf,
   nextStatuses,
-  planTestTransition,
+  decideTestAction,
+  type TestState,
   checkTransition,
   requestKinds,
   statuses,
@@ -53,36 +54,44 @@ test('staff are the administrator and the officers of that district', () => {
   expect(actorRolesOf({id: 'c', role: 'citizen', officerDistrictId: 'here'}, request)).toEqual([]);
 });
 
-test('whatever is asked, a test never goes back, and gets a day only from staff, from today on, at an open centre', () => {
+test('whatever is asked, a test never goes back, and gets a day or a centre only from staff, from today on', () => {
   const today = '2021-05-10';
+  const anyDay = fc.constantFrom(null, '2021-05-09', today, '2021-05-11', '2072-01-20');
   const ask = fc.record({
     status: fc.constantFrom(null, 'scheduled', ...statuses.test),
-    slotDate: fc.constantFrom(null, '2021-05-09', today, '2021-05-11'),
+    slotDate: anyDay,
+    facilityId: fc.constantFrom(null, 'here', 'there'),
+    replan: fc.boolean(),
     actorRole: fc.constantFrom<ActorRole>('owner', 'staff', 'staff'),
-    centreActive: fc.boolean(),
+    wanted: fc.option(fc.record({preferredDate: anyDay})),
   });
   holds(
     fc.property(fc.array(ask, {minLength: 20}), asks => {
-      let current: Parameters<typeof isOverdue>[0] = {
+      const test: TestState = {
         status: 'submitted',
         preferredDate: today,
         slotDate: null,
+        facilityId: 'here',
+        changeRequest: null,
       };
-      for (const {actorRole, centreActive, ...change} of asks) {
-        const plan = planTestTransition({...current, centreActive}, change, [actorRole], today);
-        if (plan.outcome === 'refused' || plan.outcome === 'unchanged') continue;
-        const steps = statuses.test.indexOf(plan.status) - statuses.test.indexOf(current.status);
-        if (plan.status === 'cancelled')
-          expect(['submitted', 'scheduled']).toContain(current.status);
-        else expect(steps).toBe(plan.outcome === 'moved' ? 0 : 1);
-        if (plan.slotDate !== current.slotDate) {
-          expect([actorRole, centreActive, (plan.slotDate ?? '') >= today]).toEqual([
-            'staff',
-            true,
-            true,
-          ]);
+      for (const {actorRole, wanted, ...asked} of asks) {
+        test.changeRequest = test.status === 'scheduled' ? wanted : null;
+        const action = decideTestAction(test, asked, [actorRole], today);
+        if (action.type === 'refuse' || action.type === 'keep') continue;
+        if (action.type === 'setStatus') {
+          const steps = statuses.test.indexOf(action.status) - statuses.test.indexOf(test.status);
+          if (action.status === 'cancelled')
+            expect(['submitted', 'scheduled']).toContain(test.status);
+          else expect(steps).toBe(1);
+          test.status = action.status;
+          continue;
         }
-        current = {...current, status: plan.status, slotDate: plan.slotDate};
+        expect(actorRole).toBe('staff');
+        expect(['submitted', 'scheduled']).toContain(test.status);
+        test.facilityId = action.facilityId;
+        if (action.type === 'changeCentre') continue;
+        expect([today, '2021-05-11']).toContain(action.day);
+        Object.assign(test, {status: 'scheduled', slotDate: action.day});
       }
     }),
   );

@@ -17,7 +17,7 @@ export function managesDistrict(actor: Actor, districtId: string): boolean {
 /** Empty for someone who may not even see the request. */
 export function actorRolesOf(
   actor: Actor,
-  request: {userId: string; districtId: string},
+  request: {userId: string | null; districtId: string},
 ): ActorRole[] {
   const actorRoles: ActorRole[] = request.userId === actor.id ? ['owner'] : [];
   return managesDistrict(actor, request.districtId) ? [...actorRoles, 'staff'] : actorRoles;

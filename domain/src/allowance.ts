@@ -28,7 +28,7 @@ interface Booking extends Person {
   preferredDate: Day;
 }
 
-/** A cancelled registration frees its place, since cancelling is the only way to mend a typo. */
+/** A cancelled registration frees its place. */
 export function allowanceOf(registrations: readonly Counted[], today: Day): Allowance {
   const open = registrations.filter(({status}) => isOpen('test', status));
   const openToday = open.filter(({createdOn}) => createdOn === today);
@@ -57,18 +57,27 @@ export function isSamePerson(one: Person, other: Person): boolean {
 export type RegistrationError<Earlier> =
   {code: 'duplicate'; earlier: Earlier} | {code: 'open_limit' | 'daily_limit'};
 
+type Booked = Booking & Pick<Counted, 'status'> & {slotDate?: Day | null};
+
 /** `earlier` are the same account's registrations: two accounts never collide. */
-export function checkRegistration<Earlier extends Counted & Booking>(
+export function findDuplicate<Earlier extends Booked>(
+  booking: Booking,
+  earlier: readonly Earlier[],
+): Earlier | undefined {
+  const isOnThatDay = ({status, preferredDate, slotDate}: Earlier): boolean =>
+    preferredDate === booking.preferredDate ||
+    (status === 'scheduled' && slotDate === booking.preferredDate);
+  return earlier.find(
+    other => other.status !== 'cancelled' && isOnThatDay(other) && isSamePerson(other, booking),
+  );
+}
+
+export function checkRegistration<Earlier extends Counted & Booked>(
   booking: Booking,
   earlier: readonly Earlier[],
   today: Day,
 ): RegistrationError<Earlier> | null {
-  const twin = earlier.find(
-    other =>
-      other.status !== 'cancelled' &&
-      other.preferredDate === booking.preferredDate &&
-      isSamePerson(other, booking),
-  );
+  const twin = findDuplicate(booking, earlier);
   if (twin) return {code: 'duplicate', earlier: twin};
   const limit = limitReached(allowanceOf(earlier, today));
   return limit && {code: limit};

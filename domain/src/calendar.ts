@@ -15,7 +15,18 @@ export const dayField = z.iso
 
 /** The calendar day at an instant, in a place that many minutes ahead of UTC. */
 export function dayAt(instantMs: number, utcOffsetMinutes: number): Day {
-  return new Date(instantMs + utcOffsetMinutes * minuteMs).toISOString().slice(0, 10);
+  return localTimeAt(instantMs, utcOffsetMinutes).today;
+}
+
+export interface LocalTime {
+  today: Day;
+  /** `HH:MM`, which compares correctly as a string. */
+  time: string;
+}
+
+export function localTimeAt(instantMs: number, utcOffsetMinutes: number): LocalTime {
+  const iso = new Date(instantMs + utcOffsetMinutes * minuteMs).toISOString();
+  return {today: iso.slice(0, 10), time: iso.slice(11, 16)};
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {bedCountSchema, bedListField} from './beds';
+import {calendarFields, calendarSchema} from './centreCalendar';
 import {phoneField} from './dialling';
 import type {Point} from './distance';
 import {withCodeAt, type FieldErrorCode} from './fieldErrors';
@@ -26,6 +27,7 @@ export const facilityFields = z.object({
   hours: emptiable(titleField),
   active: yesNoField.optional(),
   beds: bedListField.nullish(),
+  ...calendarFields,
 });
 export type FacilityInput = z.output<typeof facilityFields>;
 
@@ -43,7 +45,7 @@ export const facilityInput = facilityFields.check(
   ),
 );
 
-/** What a registration shows of its centre, even once that is deactivated. */
+/** What a registration shows of its centre. In a deactivated district, it is not `active`. */
 export const centreSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -53,6 +55,7 @@ export const centreSchema = z.object({
   phone: z.string(),
   hours: z.string(),
   active: z.boolean(),
+  ...calendarSchema.shape,
 });
 export type Centre = z.infer<typeof centreSchema>;
 

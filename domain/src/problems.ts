@@ -9,8 +9,13 @@ export const problemKinds = {
   wrong_code: {status: 401, detail: 'That code is wrong or has expired.'},
   forbidden: {status: 403, detail: 'You are not allowed to see or change this.'},
   not_found: {status: 404, detail: 'This could not be found.'},
-  duplicate: {status: 409, detail: 'This person is already registered for that day.'},
+  duplicate: {
+    status: 409,
+    detail:
+      'This person is already registered for that day. For twins, add something to each name that tells them apart, such as Twin 1 and Twin 2.',
+  },
   wrong_state: {status: 409, detail: 'This has changed, and that step is no longer possible.'},
+  day_full: {status: 409, detail: 'That day is full at this centre.'},
   in_use: {status: 409, detail: 'This is still in use, so it cannot be deleted.'},
   too_large: {status: 413, detail: 'This is too large to accept.'},
   not_an_image: {status: 415, detail: 'That file is not a picture that can be read.'},

@@ -1,11 +1,8 @@
 import * as z from 'zod';
 
-import {dayField} from './calendar';
+import {dayField, type Day} from './calendar';
 import {withCode} from './fieldErrors';
 import {blankable, idField, listOf, oneOf, someOf, typedText, wholeNumber} from './fields';
-import {readingKey} from './names';
-import {readMobile} from './phones';
-import {parseRef} from './refs';
 import {statuses, type RequestKind, type Status} from './transitions';
 import {maxPageSize} from './views';
 
@@ -33,6 +30,8 @@ export const queueFilters = {
     preferredDate: blankable(dayField),
     slotDate: blankable(dayField),
     overdue: flagField,
+    changeRequested: flagField,
+    untold: flagField,
   }),
   declaration: districtFilter.extend(searchFilter),
   ticket: placeFilters.extend(searchFilter),
@@ -40,7 +39,7 @@ export const queueFilters = {
 export type QueueFilters = z.output<typeof queueFilters.test>;
 
 export interface QueueQuery extends QueueFilters {
-  status?: Status[] | null;
+  status?: readonly Status[] | null;
   cursor?: string | null;
   limit?: number | null;
 }
@@ -66,17 +65,12 @@ export const selectionQuery = queueFilters.test.extend({status: statusFilterOf('
 
 export const dayListQuery = z.object({facilityId: idField, slotDate: dayField});
 
-export interface Search {
-  by: 'ref' | 'mobile' | 'nameStart';
-  value: string;
-}
-
-/** Null when the text holds nothing that a reference, a mobile or a name could match. */
-export function readSearch(kind: RequestKind, typed: string): Search | null {
-  const ref = parseRef(kind, typed);
-  if (ref) return {by: 'ref', value: ref};
-  const mobile = readMobile(typed);
-  if (mobile) return {by: 'mobile', value: mobile};
-  const nameStart = readingKey(typed);
-  return nameStart ? {by: 'nameStart', value: nameStart} : null;
+/** What a file system might refuse in the centre's name becomes a hyphen. */
+export function dayListFileName(centreName: string, day: Day): string {
+  const words =
+    [...centreName]
+      .slice(0, 50)
+      .join('')
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${['day-list', ...words, day].join('-')}.csv`;
 }

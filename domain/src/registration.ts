@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import {genders} from './account';
-import {addDays, dayField, daysFrom, type Day} from './calendar';
+import {addDays, dayField, daysFrom, type Day, type LocalTime} from './calendar';
+import {isOpenOn, type CentreCalendar} from './centreCalendar';
 import {centreSchema} from './facility';
-import {withCodeAt} from './fieldErrors';
+import {fieldError, withCodeAt, type FieldError} from './fieldErrors';
 import {ageField, blankable, idField, oneOf, someOf, yesNoField} from './fields';
 import {withDayRules, type DayRule} from './forms';
 import {personNameField} from './names';
@@ -40,9 +41,16 @@ export function earliestOnset(today: Day): Day {
   return addDays(today, -365);
 }
 
+export function withOnsetRule<Schema extends z.ZodObject>(schema: Schema): Schema {
+  return schema.refine(
+    form => !form.onsetDate || (form.symptoms as Symptom[]).length > 0,
+    withCodeAt('onsetDate', 'onset_needs_symptom', ['symptoms']),
+  );
+}
+
 /** The rules that hold on any day, which is what a retried send is compared by. */
-export const registrationFields = z
-  .object({
+export const registrationFields = withOnsetRule(
+  z.object({
     personName: personNameField,
     age: ageField,
     gender: oneOf(genders),
@@ -52,12 +60,14 @@ export const registrationFields = z
     contactWithPositive: yesNoField,
     facilityId: idField,
     preferredDate: dayField,
-  })
-  .refine(
-    form => !form.onsetDate || form.symptoms.length > 0,
-    withCodeAt('onsetDate', 'onset_needs_symptom', ['symptoms']),
-  );
+  }),
+);
 export type RegistrationInput = z.output<typeof registrationFields>;
+
+export const onsetDayRules: DayRule<'onsetDate'>[] = [
+  {field: 'onsetDate', code: 'day_future', allows: (day, today) => day <= today},
+  {field: 'onsetDate', code: 'onset_too_old', allows: (day, today) => day >= earliestOnset(today)},
+];
 
 export const registrationDayRules: DayRule<'preferredDate' | 'onsetDate'>[] = [
   {field: 'preferredDate', code: 'day_past', allows: (day, today) => day >= today},
@@ -66,15 +76,26 @@ export const registrationDayRules: DayRule<'preferredDate' | 'onsetDate'>[] = [
     code: 'preferred_too_far',
     allows: (day, today) => day <= lastBookableDay(today),
   },
-  {field: 'onsetDate', code: 'day_future', allows: (day, today) => day <= today},
-  {field: 'onsetDate', code: 'onset_too_old', allows: (day, today) => day >= earliestOnset(today)},
+  ...onsetDayRules,
 ];
+
+/** A full day may be preferred, since the officer decides. A closed one may not. */
+export function closedDayErrors(
+  centre: Partial<CentreCalendar> | undefined,
+  preferredDate: Day | null | undefined,
+  now: LocalTime,
+): FieldError[] {
+  const isClosed = centre && preferredDate && !isOpenOn(centre, preferredDate, now);
+  return isClosed ? [fieldError('preferredDate', 'centre_closed')] : [];
+}
 
 export function registrationInputOn(today: Day): typeof registrationFields {
   return withDayRules(registrationFields, registrationDayRules, today);
 }
 
 export const registrationSchema = requestSchema.extend({
+  /** Null for a walk-in. */
+  userId: z.string().nullable(),
   personName: z.string(),
   age: z.number(),
   gender: z.enum(genders),
@@ -87,5 +108,8 @@ export const registrationSchema = requestSchema.extend({
   slotDate: z.string().nullable(),
   status: z.enum(statuses.test),
   facility: centreSchema,
+  /** Until staff answer it. Its null day means that the test is no longer needed. */
+  changeRequest: z.object({preferredDate: z.string().nullable()}).nullable(),
+  sampledAt: z.string().nullable(),
 });
 export type Registration = z.infer<typeof registrationSchema>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {roles} from './account';
+import {centreChanges} from './centreChanges';
 import {blankable, line, noteField, ifVersionField} from './fields';
 import {requestKinds} from './transitions';
 
@@ -21,15 +22,22 @@ export const transitionFields = z.object({
 
 export const replyInput = z.object({text: noteField});
 
-/** A test moved to another day is a `status` entry from `scheduled` to `scheduled`. */
+/**
+ * A test moved to another day or centre is a `status` entry whose `from` and `to` are the same. A
+ * `change_request` has the day asked for in `slotDate`.
+ */
 export const timelineEntrySchema = z.object({
-  kind: z.enum(['status', 'reply']),
+  kind: z.enum(['status', 'reply', 'correction', 'change_request']),
   from: z.string().nullable(),
   to: z.string().nullable(),
   note: z.string().nullable(),
   slotDate: z.string().nullable(),
   /** Null for a transition made by the clock. */
   byRole: z.enum(roles).nullable(),
+  /** The officer, shown only to staff. */
+  byName: z.string().optional(),
+  /** The centre that the test went to, if this changed it. */
+  centreName: z.string().optional(),
   at: z.string(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
@@ -37,7 +45,9 @@ export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 /** Names no person or symptom: phones are shared and lock screens are public. */
 export const pushSchema = z.object({
   id: z.string(),
-  kind: z.enum(['status', 'moved', 'reply']),
+  kind: z.enum(['status', 'moved', 'reply', 'centre']),
+  /** With the kind `centre`, and as `closed` on a day that is given in a deactivated district. */
+  centreChange: z.enum(centreChanges).optional(),
   entityType: z.enum(requestKinds),
   entityId: z.string(),
   ref: z.string(),

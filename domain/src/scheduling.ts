@@ -1,34 +1,72 @@
 import * as z from 'zod';
 
-import {dayField, type Day} from './calendar';
-import {fieldError, withCode, withCodeAt, type FieldError} from './fieldErrors';
-import {blankable, idField, listOf, oneOf, versionField} from './fields';
+import {dayField, minuteMs, type Day} from './calendar';
+import {withCode, withCodeAt} from './fieldErrors';
+import {blankable, idField, listOf, oneOf, versionField, yesNoField} from './fields';
+import type {DayRule} from './forms';
+import {lastSlotDay} from './planner';
 import {transitionFields} from './request';
-import {
-  checkTransition,
-  statuses,
-  type TransitionErrorCode,
-  type ActorRole,
-  type Status,
-} from './transitions';
+import {statuses, type Status} from './transitions';
 
 export const bulkLimit = 10_000;
 
-export const testTransitionInput = transitionFields
-  .extend({status: oneOf(statuses.test).nullish(), slotDate: blankable(dayField)})
-  .refine(({status, slotDate}) => status ?? slotDate, withCodeAt('status', 'choose', ['slotDate']))
+const testTransitionFields = transitionFields
+  .extend({
+    status: oneOf(statuses.test).nullish(),
+    slotDate: blankable(dayField),
+    /** Another centre of the same district. */
+    facilityId: blankable(idField),
+    /** Gives a scheduled test the day that its resident asks for, or else its first with room. */
+    replan: yesNoField.nullish(),
+    /** Answers a request for a change. Granting "no longer needed" cancels; declining is a reply. */
+    changeRequest: oneOf(['grant', 'decline']).nullish(),
+    overbook: yesNoField.nullish(),
+    dryRun: yesNoField.nullish(),
+  })
+  .refine(
+    asked =>
+      asked.status || asked.slotDate || asked.facilityId || asked.replan || asked.changeRequest,
+    withCodeAt('status', 'choose', ['slotDate', 'facilityId', 'replan', 'changeRequest']),
+  )
   .refine(
     ({status, slotDate}) => !slotDate || !status || status === 'scheduled',
     withCodeAt('slotDate', 'slot_unwanted', ['status']),
+  )
+  .refine(
+    ({status, facilityId}) => !facilityId || !status || status === 'scheduled',
+    withCodeAt('facilityId', 'not_together', ['status']),
+  )
+  .refine(
+    ({replan, status, slotDate}) => !replan || !(slotDate || (status && status !== 'scheduled')),
+    withCodeAt('replan', 'not_together', ['status', 'slotDate']),
+  )
+  .refine(
+    asked =>
+      !asked.changeRequest || !(asked.status || asked.slotDate || asked.facilityId || asked.replan),
+    withCodeAt('changeRequest', 'not_together'),
+  )
+  .refine(
+    ({changeRequest, note}) => changeRequest !== 'decline' || note,
+    withCodeAt('note', 'required', ['changeRequest']),
   );
-export type TestTransition = z.output<typeof testTransitionInput>;
+export type TestTransition = z.output<typeof testTransitionFields>;
+
+export const testTransitionInput = testTransitionFields.refine(
+  ({dryRun}) => !dryRun,
+  withCodeAt('dryRun', 'invalid'),
+);
+
+export const slotDayRules: DayRule<'slotDate'>[] = [
+  {field: 'slotDate', code: 'day_past', allows: (day, today) => day >= today},
+  {field: 'slotDate', code: 'slot_too_far', allows: (day, today) => day <= lastSlotDay(today)},
+];
 
 export function bulkIdsOf(bulk: {ids?: string[] | null; ifVersions?: object | null}): string[] {
   return [...new Set(bulk.ids ?? Object.keys(bulk.ifVersions ?? {}))];
 }
 
 /** The tests are those in `ids`, or without it the keys of `ifVersions`. */
-export const bulkTransitionInput = testTransitionInput
+export const bulkTransitionInput = testTransitionFields
   .safeExtend({
     ids: listOf(idField, bulkLimit).nullish(),
     ifVersions: z
@@ -39,9 +77,17 @@ export const bulkTransitionInput = testTransitionInput
   .refine(bulk => bulkIdsOf(bulk).length > 0, withCodeAt('ids', 'required', ['ifVersions']));
 export type BulkTransition = z.output<typeof bulkTransitionInput>;
 
+const slotSchema = z.object({facilityId: z.string(), slotDate: z.string()});
+
 export const bulkResultSchema = z.object({
   changed: z.array(z.string()),
   refused: z.array(z.object({id: z.string(), code: z.string()})),
+  /** Where the changed tests were placed. */
+  days: z.array(slotSchema.extend({count: z.number()})),
+  /** The same days in the same order, each with its whole load afterwards and its places. */
+  loads: z.array(slotSchema.extend({load: z.number(), capacity: z.number().nullable()})),
+  /** How many were given a later day than they asked for or had. */
+  delayed: z.number(),
 });
 export type BulkResult = z.infer<typeof bulkResultSchema>;
 
@@ -52,15 +98,33 @@ export const selectionSchema = z.object({
 });
 export type Selection = z.infer<typeof selectionSchema>;
 
-interface Scheduled {
+/** Waiting tests that their centre can no longer take as planned. */
+export const displacedSchema = z.object({
+  items: z.array(
+    z.object({
+      facilityId: z.string(),
+      /** Null for `inactive`, which is about every day and submitted tests too. */
+      slotDate: z.string().nullable(),
+      reason: z.enum(['inactive', 'closed', 'overbooked']),
+      /** For `overbooked`, those beyond the day's places. */
+      count: z.number(),
+      /** Everyone concerned: replanning an overbooked day keeps the oldest on it. */
+      versions: selectionSchema.shape.versions,
+    }),
+  ),
+});
+export type Displaced = z.infer<typeof displacedSchema>['items'][number];
+
+export interface Scheduled {
   status: Status<'test'>;
   preferredDate: Day;
   slotDate: Day | null;
 }
 
-/** The day that bulk scheduling gives a test when staff name none. */
-export function defaultSlot({preferredDate}: Pick<Scheduled, 'preferredDate'>, today: Day): Day {
-  return preferredDate < today ? today : preferredDate;
+/** The day that planning starts from when staff name none. */
+export function defaultSlot(test: Pick<Scheduled, 'preferredDate' | 'slotDate'>, today: Day): Day {
+  const day = test.slotDate ?? test.preferredDate;
+  return day < today ? today : day;
 }
 
 /** The day that a waiting test is late after. */
@@ -77,42 +141,16 @@ export function isOverdue(test: Scheduled, today: Day): boolean {
   return field !== undefined && (test[field] ?? today) < today;
 }
 
-export type TestTransitionPlan =
-  | {outcome: 'status' | 'moved'; status: Status<'test'>; slotDate: Day | null}
-  | {outcome: 'unchanged'}
-  | {outcome: 'refused'; code: TransitionErrorCode}
-  | {outcome: 'refused'; code: 'invalid'; error: FieldError};
-
 export function isMovable(status: Status): boolean {
   return status === 'scheduled';
 }
 
-function checkMove(test: Scheduled, actorRoles: readonly ActorRole[]): TransitionErrorCode | null {
-  if (!actorRoles.includes('staff')) return 'forbidden';
-  return isMovable(test.status) ? null : 'wrong_state';
-}
+export const undoWindowMs = 15 * minuteMs;
 
-/** A day with no status moves a scheduled test; it stays scheduled. */
-export function planTestTransition(
-  test: Scheduled & {centreActive: boolean},
-  {status, slotDate}: Pick<TestTransition, 'status' | 'slotDate'>,
-  actorRoles: readonly ActorRole[],
-  today: Day,
-): TestTransitionPlan {
-  const code = status
-    ? checkTransition('test', test.status, status, actorRoles)
-    : checkMove(test, actorRoles);
-  if (code) return {outcome: 'refused', code};
-  if (status && status !== 'scheduled') return {outcome: 'status', status, slotDate: test.slotDate};
-
-  const invalid = (error: FieldError): TestTransitionPlan => ({
-    outcome: 'refused',
-    code: 'invalid',
-    error,
-  });
-  if (!slotDate) return invalid(fieldError('slotDate', 'choose'));
-  if (slotDate < today) return invalid(fieldError('slotDate', 'day_past'));
-  if (!status && slotDate === test.slotDate) return {outcome: 'unchanged'};
-  if (!test.centreActive) return invalid(fieldError('facilityId', 'centre_unavailable'));
-  return {outcome: status ? 'status' : 'moved', status: 'scheduled', slotDate};
+export function canUndoSampling(
+  test: {status: Status; sampledAt?: string | null},
+  nowMs: number,
+): boolean {
+  const {status, sampledAt} = test;
+  return status === 'sampled' && sampledAt != null && nowMs - Date.parse(sampledAt) <= undoWindowMs;
 }

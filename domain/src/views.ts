@@ -36,23 +36,31 @@ export const requestPaths: Record<RequestKind, string> = {
 /** The kind's field in `GET /requests/mine` and `GET /dashboard`. */
 export const listNames = {test: 'tests', declaration: 'declarations', ticket: 'tickets'} as const;
 
-/** A queue row adds the account's mobile. */
-export const queueRowFields = {mobile: z.string()};
-export type QueueRow<Kind extends RequestKind = RequestKind> = RequestRecord<Kind> & {
-  mobile: string;
-};
-
 export const recordSchemas = {
   test: registrationSchema,
   declaration: declarationSchema,
   ticket: ticketSchema,
 };
 
-const detailFields = {...queueRowFields, timeline: z.array(timelineEntrySchema)};
+/** The account's, or a walk-in's own, which may be empty. */
+const mobile = z.string();
+
+export const queueRowSchemas = {
+  /** `told` is false while staff's latest change has not reached the resident. */
+  test: registrationSchema.extend({mobile, told: z.boolean()}),
+  declaration: declarationSchema.extend({mobile}),
+  ticket: ticketSchema.extend({mobile}),
+};
+export type QueueRow<Kind extends RequestKind = RequestKind> = z.infer<
+  (typeof queueRowSchemas)[Kind]
+> &
+  RequestRecord<Kind>;
+
+const timeline = z.array(timelineEntrySchema);
 export const detailSchemas = {
-  test: registrationSchema.extend(detailFields),
-  declaration: declarationSchema.extend(detailFields),
-  ticket: ticketSchema.extend(detailFields),
+  test: queueRowSchemas.test.extend({timeline}),
+  declaration: queueRowSchemas.declaration.extend({timeline}),
+  ticket: queueRowSchemas.ticket.extend({timeline}),
 };
 export type RequestDetail<Kind extends RequestKind = RequestKind> = QueueRow<Kind> & {
   timeline: TimelineEntry[];

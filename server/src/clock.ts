@@ -1,9 +1,8 @@
-import {dayAt, minuteMs, type Day} from '@covid-health/domain';
+import {localTimeAt, minuteMs, type Day, type LocalTime} from '@covid-health/domain';
 
-export interface Moment {
+export interface Moment extends LocalTime {
   ms: number;
   iso: string;
-  today: Day;
   utcOffsetMinutes: number;
 }
 
@@ -21,17 +20,17 @@ export function clockIn(timeZone: string, readMs: () => number = () => Date.now(
   };
 
   // Intl is slow, and a zone's day and offset only ever change on the minute.
-  let known = {minute: NaN, today: '', utcOffsetMinutes: 0};
+  let known = {minute: NaN, today: '', time: '', utcOffsetMinutes: 0};
   return {
     now: () => {
       const ms = readMs();
       const minute = Math.floor(ms / minuteMs);
       if (minute !== known.minute) {
         const utcOffsetMinutes = offsetAt(ms);
-        known = {minute, utcOffsetMinutes, today: dayAt(ms, utcOffsetMinutes)};
+        known = {minute, utcOffsetMinutes, ...localTimeAt(ms, utcOffsetMinutes)};
       }
-      const {today, utcOffsetMinutes} = known;
-      return {ms, iso: new Date(ms).toISOString(), today, utcOffsetMinutes};
+      const {today, time, utcOffsetMinutes} = known;
+      return {ms, iso: new Date(ms).toISOString(), today, time, utcOffsetMinutes};
     },
     startOfDayMs: day => {
       const utcMidnight = Date.parse(day);

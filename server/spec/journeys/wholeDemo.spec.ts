@@ -1,4 +1,11 @@
-import {bedFreshness, facilityTypes, listNames, requestKinds, statuses} from '@covid-health/domain';
+import {
+  bedFreshness,
+  facilityTypes,
+  isFull,
+  listNames,
+  requestKinds,
+  statuses,
+} from '@covid-health/domain';
 import {expect, test} from 'vitest';
 
 import {Client, outcomeOf, pluck} from '../support/client';
@@ -20,6 +27,17 @@ test.skipIf(postgresUrl)(
       expect(new Set(pluck(mine[listNames[kind]], 'status'))).toEqual(new Set(statuses[kind]));
     }
     expect((await officer.read('/dashboard')).tests).toBeGreaterThan(200);
+
+    const districtId = officer.user.officerDistrictId;
+    const days = pluck(
+      await citizen.items(`/facilities/days?districtId=${districtId}`),
+      'days',
+    ).flat();
+    expect([days.some(isFull), days.some(({open}) => !open)]).toEqual([true, true]);
+    expect(await officer.read('/dashboard/tests')).toMatchObject({
+      changeRequested: 1,
+      displaced: 0,
+    });
 
     const facilities = await citizen.items('/facilities');
     expect(new Set(pluck(facilities, 'type'))).toEqual(new Set(facilityTypes));

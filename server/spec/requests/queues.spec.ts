@@ -100,7 +100,9 @@ describe.each(requestKinds)('a %s', kind => {
     ]) {
       expect(await search(text, queue), text).toEqual([record.id]);
     }
-    expect(await here.officer.items(`${queue}?limit=1`)).toEqual([{...record, mobile}]);
+    expect(await here.officer.items(`${queue}?limit=1`)).toEqual([
+      {...record, mobile, ...(kind === 'test' && {told: true})},
+    ]);
   });
 
   test("is denied to another district's officer and to another citizen, and nothing is shown", async () => {

@@ -1,11 +1,14 @@
 import {
   bedsInput,
   blankable,
+  centreDaySchema,
+  centreWeekSchema,
   facilityFields,
   facilityInput,
   facilityRevisionSchema,
   facilitySchema,
   facilityTypes,
+  idField,
   ifVersionField,
   oneOf,
   withPastedPosition,
@@ -20,6 +23,7 @@ import {formOf} from '../http/forms';
 import {listQuery, sendListing, shapeTagOf, viewOf} from '../http/listings';
 import {sendOf, type KeyedRequest} from '../http/sends';
 import {listingOf} from '../services/listings';
+import {readCentreDays, readDistrictWeek} from '../services/readCentreDays';
 import {
   listFacilities,
   listFacilityRevisions,
@@ -89,6 +93,37 @@ export function facilityRoutes(api: Api, {store}: Context): void {
     '/facilities/:id',
     {config, schema: {summary: 'A facility', ...oneFacility}},
     async request => readFacility(store, await viewerOf(store, request), request.params.id),
+  );
+
+  api.get(
+    '/facilities/:id/days',
+    {
+      config,
+      schema: {
+        summary: "A test centre's eight bookable days",
+        params: idParams,
+        response: {200: itemsOf(centreDaySchema)},
+      },
+    },
+    async request => ({
+      items: await readCentreDays(store, await viewerOf(store, request), request.params.id),
+    }),
+  );
+
+  api.get(
+    '/facilities/days',
+    {
+      config,
+      schema: {
+        summary: 'The same for each test centre of a district',
+        querystring: listQuery.extend({districtId: idField}),
+        response: {200: itemsOf(centreWeekSchema)},
+      },
+    },
+    async request => {
+      const {staff} = await viewOf(store, request, request.query);
+      return {items: await readDistrictWeek(store, {staff, districtId: request.query.districtId})};
+    },
   );
 
   api.post(

@@ -5,6 +5,7 @@ import {myRequestRoutes} from './myRequests';
 import {pictureRoutes} from './pictures';
 import {queueRoutes} from './queues';
 import {registrationRoutes} from './registrations';
+import {reportRoutes} from './reports';
 import {requestRoutes} from './requests';
 import {resourceRoutes} from './resources';
 import {sendRoutes} from './sends';
@@ -23,6 +24,7 @@ export const controllers: ((api: Api, context: Context) => void | Promise<void>)
   ticketRoutes,
   requestRoutes,
   queueRoutes,
+  reportRoutes,
   myRequestRoutes,
   sendRoutes,
   facilityRoutes,

@@ -1,41 +1,53 @@
 import {
   bulkResultSchema,
   bulkTransitionInput,
-  dayListQuery,
+  changeRequestInput,
+  correctionInput,
   detailSchemas,
-  dueCountSchema,
-  placeFilters,
+  ifVersionField,
   registrationFields,
   registrationSchema,
   requestPaths,
-  selectionQuery,
-  selectionSchema,
   testTransitionInput,
+  walkInFields,
+  type RequestDetail,
 } from '@covid-health/domain';
+import * as z from 'zod';
 
 import type {Context} from '../context';
-import {fileOf, idParams, itemsOf, type Api} from '../http/api';
-import {dayListCsv} from '../http/dayListCsv';
-import {sendOf} from '../http/sends';
+import {idParams, type Api} from '../http/api';
+import {formOf} from '../http/forms';
+import {sendOf, type KeyedRequest} from '../http/sends';
 import {submissionHandler} from '../http/submissions';
-import {countDueTests, listDueTests} from '../services/readDueTests';
-import {selectTests} from '../services/readQueue';
+import {correctTest} from '../services/correctTest';
+import {markTold} from '../services/markTold';
 import {readRequest} from '../services/readRequest';
 import {registerTest} from '../services/registerTest';
+import {registerWalkIn} from '../services/registerWalkIn';
+import {requestTestChange} from '../services/requestTestChange';
 import {writeOnce} from '../services/sends';
 import {transitionTest, transitionTestsOnce} from '../services/transitionTests';
+import {undoSampling} from '../services/undoSampling';
+import type {Store} from '../store';
+
+type Test = RequestDetail<'test'>;
 
 const path = requestPaths.test;
+const signedIn = {access: 'signedIn'} as const;
+const staff = {access: 'staff'} as const;
+const oneTest = {params: idParams, response: {200: detailSchemas.test}};
 
 export function registrationRoutes(api: Api, {store}: Context): void {
+  const once = (request: KeyedRequest, write: (within: Store) => Promise<Test>): Promise<Test> =>
+    writeOnce(store, sendOf(request), write, id => readRequest(store, request.caller, 'test', id));
+
   api.post(
     path,
     {
-      config: {access: 'signedIn'},
+      config: signedIn,
       attachValidation: true,
       schema: {
         summary: 'Submit a test registration',
-
         body: registrationFields,
         response: {201: registrationSchema},
       },
@@ -43,35 +55,42 @@ export function registrationRoutes(api: Api, {store}: Context): void {
     submissionHandler(store, 'test', registerTest),
   );
 
+  api.put(
+    `${path}/:id`,
+    {
+      config: signedIn,
+      attachValidation: true,
+      schema: {summary: "Correct a test's answers", body: correctionInput, ...oneTest},
+    },
+    request =>
+      once(request, within =>
+        correctTest(within, request.caller, request.params.id, formOf(request)),
+      ),
+  );
+
   api.patch(
     `${path}/:id`,
     {
-      config: {access: 'signedIn'},
+      config: signedIn,
       schema: {
-        summary: "Change a test registration's status or day",
-        params: idParams,
+        summary: "Change a test's status, day or centre",
         body: testTransitionInput,
-        response: {200: detailSchemas.test},
+        ...oneTest,
       },
     },
-    request => {
-      const {caller, params, body} = request;
-      return writeOnce(
-        store,
-        sendOf(request),
-        within => transitionTest(within, caller, params.id, body),
-        id => readRequest(store, caller, 'test', id),
-      );
-    },
+    request =>
+      once(request, within =>
+        transitionTest(within, request.caller, request.params.id, request.body),
+      ),
   );
 
   api.patch(
     path,
     {
-      config: {access: 'staff'},
+      config: staff,
       bodyLimit: 1024 * 1024,
       schema: {
-        summary: 'Change many test registrations at once',
+        summary: 'Change many tests at once, or see what that would do',
         body: bulkTransitionInput,
         response: {200: bulkResultSchema},
       },
@@ -79,48 +98,62 @@ export function registrationRoutes(api: Api, {store}: Context): void {
     request => transitionTestsOnce(store, request.caller, request.body, sendOf(request)),
   );
 
-  api.get(
-    `${path}/selection`,
+  api.post(
+    `${path}/:id/change-request`,
     {
-      config: {access: 'staff'},
+      config: signedIn,
       schema: {
-        summary: "The versions of the oldest 10,000 tests that match the queue's filters",
-        querystring: selectionQuery,
-        response: {200: selectionSchema},
+        summary: 'Ask for another day, or with a null day say that my test is no longer needed',
+        params: idParams,
+        body: changeRequestInput,
+        response: {201: detailSchemas.test},
       },
     },
-    ({caller, query}) => selectTests(store, caller, query),
+    (request, reply) => {
+      reply.code(201);
+      return once(request, within =>
+        requestTestChange(within, request.caller, request.params.id, request.body),
+      );
+    },
   );
 
-  api.get(
-    `${path}/due`,
+  api.post(
+    `${path}/walk-ins`,
     {
-      config: {access: 'staff'},
+      config: staff,
+      attachValidation: true,
       schema: {
-        summary: 'How many tests are scheduled at each centre on each of the next eight days',
-        querystring: placeFilters,
-        response: {200: itemsOf(dueCountSchema)},
+        summary: 'Register and schedule a test that belongs to no account',
+        body: walkInFields,
+        response: {201: detailSchemas.test},
       },
     },
-    async ({caller, query}) => ({items: await countDueTests(store, caller, query)}),
+    (request, reply) => {
+      reply.code(201);
+      return once(request, within => registerWalkIn(within, request.caller, formOf(request)));
+    },
   );
 
-  api.get(
-    `${path}/day-list.csv`,
+  api.post(
+    `${path}/:id/undo`,
     {
-      config: {access: 'staff'},
+      config: staff,
+      schema: {summary: 'Undo "sampled", within 15 minutes', body: z.object({}), ...oneTest},
+    },
+    request => once(request, within => undoSampling(within, request.caller, request.params.id)),
+  );
+
+  api.post(
+    `${path}/:id/told`,
+    {
+      config: staff,
       schema: {
-        summary: 'Who is due at a centre on a day',
-        querystring: dayListQuery,
-        response: {200: fileOf('text/csv')},
+        summary: 'Mark that the resident has been phoned',
+        body: z.object(ifVersionField),
+        ...oneTest,
       },
     },
-    async ({caller, query}, reply) => {
-      const csv = dayListCsv(await listDueTests(store, caller, query));
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="day-list-${query.slotDate}.csv"`)
-        .send(csv);
-    },
+    request =>
+      once(request, within => markTold(within, request.caller, request.params.id, request.body)),
   );
 }

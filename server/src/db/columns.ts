@@ -23,3 +23,6 @@ export const keyText = customType<{data: string}>({dataType: () => 'text COLLATE
 export function isOneOf(column: {name: string}, values: readonly string[]): SQL {
   return sql.raw(`"${column.name}" in (${values.map(value => `'${value}'`).join(', ')})`);
 }
+
+/** Terms with spaces between them. */
+export const tsvector = customType<{data: string}>({dataType: () => 'tsvector'});

@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import {readMigrationFiles, type MigrationMeta} from 'drizzle-orm/migrator';
 
+import {dataMigrations} from './dataMigrations';
 import type {Db} from './database';
 import {onlyRow, rowsOf} from './statements';
 import {migrationsFolder} from '../../folders';
@@ -54,7 +55,10 @@ export async function migrate(tx: Db, migrations = readMigrations()): Promise<vo
   }
   for (const {sql: statements, hash, folderMillis} of migrations) {
     if (folderMillis <= version) continue;
-    for (const statement of statements) await tx.execute(sql.raw(statement));
+    for (const statement of statements) {
+      const inCode = dataMigrations.get(statement.trim());
+      await (inCode ? inCode(tx) : tx.execute(sql.raw(statement)));
+    }
     await tx.execute(
       sql`insert into ${journal} (hash, created_at) values (${hash}, ${folderMillis})`,
     );

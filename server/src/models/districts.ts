@@ -1,4 +1,4 @@
-import {eq, sql, type SQL} from 'drizzle-orm';
+import {eq, inArray, sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 
 import type {Db} from '../db/database';
@@ -8,6 +8,7 @@ import {contacts} from '../db/schema/content';
 import {districts} from '../db/schema/districts';
 import {facilities} from '../db/schema/facilities';
 import {declarations, registrations, tickets} from '../db/schema/requests';
+import {anyOf} from '../db/statements';
 
 export type DistrictRow = typeof districts.$inferSelect;
 
@@ -28,6 +29,31 @@ export function listDistricts(db: Db, id?: string | null): Promise<DistrictRow[]
 
 export function inActiveDistrict(districtId: PgColumn): SQL {
   return sql`${districtId} in (select id from ${districts} where active)`;
+}
+
+/**
+ * Whatever gives out or takes away a district's places holds its lock, and takes it before any
+ * account's.
+ */
+async function lockDistricts(tx: Db, which: SQL): Promise<void> {
+  await tx
+    .select({id: districts.id})
+    .from(districts)
+    .where(which)
+    .orderBy(districts.id)
+    .for('no key update');
+}
+
+export function lockDistrict(tx: Db, id: string): Promise<void> {
+  return lockDistricts(tx, eq(districts.id, id));
+}
+
+export function lockDistrictsOfTests(tx: Db, testIds: string[]): Promise<void> {
+  const theirs = tx
+    .select({id: registrations.districtId})
+    .from(registrations)
+    .where(anyOf(registrations.id, testIds));
+  return lockDistricts(tx, inArray(districts.id, theirs));
 }
 
 export async function renewFacilityRevision(tx: Db, id: string): Promise<void> {

@@ -1,22 +1,36 @@
-import {and, eq, max, ne} from 'drizzle-orm';
+import {and, count, eq, gte, lt, max, ne, not, sql, type SQL} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
 import {insertRows} from '../db/rows';
+import {users} from '../db/schema/accounts';
+import {facilities} from '../db/schema/facilities';
 import {statusEvents} from '../db/schema/history';
 import {anyOf, placeholder, prepared} from '../db/statements';
 
 export type EventRow = typeof statusEvents.$inferSelect;
 export type NewEvent = typeof statusEvents.$inferInsert;
 
+export interface EventWithNames {
+  event: EventRow;
+  author: {name: string | null; mobile: string} | null;
+  centreName: string | null;
+}
+
 const readEvents = prepared('read_events', db =>
   db
-    .select()
+    .select({
+      event: statusEvents,
+      author: {mobile: users.mobile, name: users.name},
+      centreName: facilities.name,
+    })
     .from(statusEvents)
+    .leftJoin(users, eq(users.id, statusEvents.byUserId))
+    .leftJoin(facilities, eq(facilities.id, statusEvents.facilityId))
     .where(eq(statusEvents.entityId, placeholder('id')))
     .orderBy(statusEvents.version),
 );
 
-export function listEventsOf(db: Db, requestId: string): Promise<EventRow[]> {
+export function listEventsOf(db: Db, requestId: string): Promise<EventWithNames[]> {
   return readEvents(db, {id: requestId});
 }
 
@@ -33,4 +47,31 @@ export async function findLastChangeVersions(db: Db, ids: string[]): Promise<Map
     .where(and(anyOf(statusEvents.entityId, ids), ne(statusEvents.kind, 'reply')))
     .groupBy(statusEvents.entityId);
   return new Map(rows.map(({id, version}) => [id, version ?? 0]));
+}
+
+export async function markSamplingsUndone(tx: Db, testId: string): Promise<void> {
+  await tx
+    .update(statusEvents)
+    .set({undone: true})
+    .where(and(eq(statusEvents.entityId, testId), eq(statusEvents.to, 'sampled')));
+}
+
+/** What happened at each centre between two instants. */
+export function countTestEvents(
+  db: Db,
+  centreIds: string[],
+  {from, until}: {from: string; until: string},
+): Promise<{facilityId: string | null; registered: number; sampled: number; cancelled: number}[]> {
+  const {facilityId, at, to, version, undone} = statusEvents;
+  const countWhere = (condition: SQL): SQL<number> => count(sql`case when ${condition} then 1 end`);
+  return db
+    .select({
+      facilityId,
+      registered: countWhere(eq(version, 1)),
+      sampled: countWhere(eq(to, 'sampled')),
+      cancelled: countWhere(eq(to, 'cancelled')),
+    })
+    .from(statusEvents)
+    .where(and(anyOf(facilityId, centreIds), gte(at, from), lt(at, until), not(undone)))
+    .groupBy(facilityId);
 }

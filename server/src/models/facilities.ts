@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {and, eq, type SQL} from 'drizzle-orm';
 
 import {batchedLookup} from '../db/batches';
 import type {Db} from '../db/database';
@@ -14,21 +14,51 @@ export type FacilityWithListing = FacilityRow & {isListed: boolean};
 
 export const {insert: insertFacility, update: updateFacility} = recordQueries(facilities);
 
-const selectFacilities = prepared('read_facilities', db =>
-  db
-    .select({facility: facilities, isDistrictActive: districts.active})
-    .from(facilities)
-    .innerJoin(districts, eq(districts.id, facilities.districtId))
-    .where(anyOf(facilities.id, placeholder('keys'))),
-);
-
-async function readFacilities(db: Db, ids: {keys: string[]}): Promise<FacilityWithListing[]> {
-  return (await selectFacilities(db, ids)).map(({facility, isDistrictActive}) =>
+async function withListing(
+  rows: Promise<{facility: FacilityRow; isDistrictActive: boolean}[]>,
+): Promise<FacilityWithListing[]> {
+  return (await rows).map(({facility, isDistrictActive}) =>
     Object.assign(facility, {isListed: facility.active && isDistrictActive}),
   );
 }
 
-const lookUpFacility = batchedLookup(readFacilities, ({id}) => id);
+function selectFacilities(db: Db, which: SQL | undefined) {
+  return db
+    .select({facility: facilities, isDistrictActive: districts.active})
+    .from(facilities)
+    .innerJoin(districts, eq(districts.id, facilities.districtId))
+    .where(which);
+}
+
+const readByIds = prepared('read_facilities', db =>
+  selectFacilities(db, anyOf(facilities.id, placeholder('keys'))),
+);
+
+const lookUpFacility = batchedLookup(
+  (db, ids) => withListing(readByIds(db, ids)),
+  ({id}) => id,
+);
+
+export async function findFacilities(
+  db: Db,
+  ids: string[],
+): Promise<Map<string, FacilityWithListing>> {
+  const rows = ids.length > 0 ? await withListing(readByIds(db, {keys: ids})) : [];
+  return new Map(rows.map(facility => [facility.id, facility]));
+}
+
+/** Test centres, deactivated ones too. */
+export function listCentres(
+  db: Db,
+  {districtId, facilityId}: {districtId: string | null; facilityId?: string | null},
+): Promise<FacilityWithListing[]> {
+  const isChosen = and(
+    eq(facilities.type, 'test'),
+    districtId ? eq(facilities.districtId, districtId) : undefined,
+    facilityId ? eq(facilities.id, facilityId) : undefined,
+  );
+  return withListing(selectFacilities(db, isChosen).orderBy(facilities.id));
+}
 
 export async function findFacility(
   db: Db,

@@ -6,9 +6,10 @@ import {
   type Search,
   type Status,
 } from '@covid-health/domain';
-import {and, count, eq, gt, like, lt, sql, type SQL} from 'drizzle-orm';
+import {and, count, eq, gt, isNotNull, lt, sql, type SQL} from 'drizzle-orm';
 
-import {ofKind, type RequestWithMobile} from './requests';
+import {isUntold} from './alerts';
+import {mobileOf, ofKind, type RequestWithMobile} from './requests';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
 import {registrations, requestTables} from '../db/schema/requests';
@@ -17,19 +18,16 @@ import {anyOf, onlyRow} from '../db/statements';
 export interface QueueMatch extends Omit<QueueFilters, 'q'> {
   kind: RequestKind;
   today: Day;
-  /** Null for a search that nothing can match. */
-  search?: Search | null;
+  search?: Search;
 }
 
-function matchesSearch(kind: RequestKind, search: Search | null): SQL {
-  const table = requestTables[kind];
-  if (!search) return sql`false`;
-  if (search.by === 'ref') return eq(table.ref, search.value);
-  if (search.by === 'mobile') {
-    return sql`${table.userId} = (select id from ${users} where mobile = ${search.value})`;
-  }
-  // A reading key has only letters, marks and digits, so it holds no wildcard.
-  return like(table.nameKey, `${search.value}%`);
+function matchesSearch(kind: RequestKind, search: Search): SQL {
+  if (search.length === 0) return sql`false`;
+  // A term has only letters, marks and digits, so it holds nothing of this syntax.
+  const anyPrefix = (prefixes: string[]): string =>
+    `(${prefixes.map(prefix => `${prefix}:*`).join(' | ')})`;
+  const query = search.map(groups => groups.map(anyPrefix).join(' & ')).join(' | ');
+  return sql`${requestTables[kind].searchTerms} @@ ${query}::tsquery`;
 }
 
 function isOverdue(status: Status, today: Day): SQL {
@@ -45,6 +43,8 @@ function matches(match: QueueMatch, status: Status): SQL | undefined {
   return and(
     ...equalities,
     match.ids ? anyOf(requestTables[kind].id, match.ids) : undefined,
+    match.changeRequested ? isNotNull(registrations.changeRequest) : undefined,
+    match.untold ? isUntold(today) : undefined,
     overdue ? isOverdue(status, today) : undefined,
     search === undefined ? undefined : matchesSearch(kind, search),
   );
@@ -97,9 +97,9 @@ export async function listQueue<Kind extends RequestKind>(
 ): Promise<RequestWithMobile<Kind>[]> {
   const table = requestTables[match.kind as RequestKind];
   const rows = await db
-    .select({request: table, mobile: users.mobile})
+    .select({request: table, mobile: mobileOf(match.kind)})
     .from(table)
-    .innerJoin(users, eq(users.id, table.userId))
+    .leftJoin(users, eq(users.id, table.userId))
     .where(isInPage(db, match, page))
     .orderBy(table.arrival);
   return rows.map(({request, mobile}) => Object.assign(ofKind<Kind>(request), {mobile}));

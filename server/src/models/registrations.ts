@@ -1,31 +1,29 @@
-import {openStatuses, waitingStatuses, type Day, type DueCount} from '@covid-health/domain';
-import {
-  and,
-  between,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  inArray,
-  lt,
-  or,
-  sql,
-} from 'drizzle-orm';
+import {openStatuses, waitingStatuses, type Day} from '@covid-health/domain';
+import {and, desc, eq, getTableColumns, gte, inArray, lt, or, type SQL} from 'drizzle-orm';
 
-import type {RequestRow, RequestWithMobile} from './requests';
+import {mobileOf, type RequestRow, type RequestWithMobile} from './requests';
 import {accountColumns, type Account} from './users';
 import {batched} from '../db/batches';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
-import {registrations} from '../db/schema/requests';
+import {registrations, type NewRequestRow} from '../db/schema/requests';
 import {anyOf, placeholder, prepared} from '../db/statements';
 
 export type TestRow = RequestRow<'test'>;
 
 const {id, ref, userId, status, createdOn, personName, age, preferredDate} = registrations;
-const {facilityId, districtId, slotDate} = registrations;
-const bookingColumns = {id, ref, userId, status, createdOn, personName, age, preferredDate};
+const {facilityId, slotDate} = registrations;
+const bookingColumns = {
+  id,
+  ref,
+  userId,
+  status,
+  createdOn,
+  personName,
+  age,
+  preferredDate,
+  slotDate,
+};
 
 const readCurrentTests = prepared('read_current_tests', db =>
   db
@@ -34,17 +32,27 @@ const readCurrentTests = prepared('read_current_tests', db =>
     .where(
       and(
         anyOf(userId, placeholder('ownerIds')),
-        or(inArray(status, openStatuses.test), gte(preferredDate, placeholder('today'))),
+        or(inArray(status, openStatuses.test), gte(preferredDate, placeholder('from'))),
       ),
     ),
 );
 
-/** The account's tests that can still be a duplicate or count towards a limit. */
-export const listCurrentTests = batched(async (db, calls: {ownerId: string; today: Day}[]) => {
-  const [today] = calls.map(call => call.today).sort();
-  const tests = await readCurrentTests(db, {ownerIds: calls.map(call => call.ownerId), today});
+/** The account's open tests, and all that prefer a day from `from` on: those that a rule can count. */
+export const listCurrentTests = batched(async (db, calls: {ownerId: string; from: Day}[]) => {
+  const [from] = calls.map(call => call.from).sort();
+  const tests = await readCurrentTests(db, {ownerIds: calls.map(call => call.ownerId), from});
   return calls.map(({ownerId}) => tests.filter(test => test.userId === ownerId));
 });
+
+/** Resolves to its id. `make` is called again if the reference that it drew is taken. */
+export async function insertWalkIn(tx: Db, make: () => NewRequestRow<'test'>): Promise<string> {
+  const [made] = await tx
+    .insert(registrations)
+    .values(make())
+    .onConflictDoNothing({target: ref})
+    .returning({id});
+  return made?.id ?? insertWalkIn(tx, make);
+}
 
 /** Newest first. */
 export function listOpenTestsBefore(db: Db, ownerId: string, arrival: number): Promise<TestRow[]> {
@@ -61,35 +69,29 @@ export function listOpenTestsBefore(db: Db, ownerId: string, arrival: number): P
     .orderBy(desc(registrations.arrival));
 }
 
+function isWaitingAt(centreIds: string[]): SQL | undefined {
+  return and(anyOf(facilityId, centreIds), anyOf(status, waitingStatuses));
+}
+
+export async function listWaitingTests(
+  db: Db,
+  centreIds: string[],
+): Promise<Pick<TestRow, 'id' | 'version' | 'userId' | 'facilityId' | 'status' | 'slotDate'>[]> {
+  if (centreIds.length === 0) return [];
+  return db
+    .select({id, version: registrations.version, userId, facilityId, status, slotDate})
+    .from(registrations)
+    .where(isWaitingAt(centreIds));
+}
+
 /** In the order in which accounts are always locked. */
-export function lockOwnersWaitingAt(tx: Db, centreId: string): Promise<Account[]> {
-  const isWaiting = and(eq(facilityId, centreId), anyOf(status, waitingStatuses));
+export function lockOwnersWaitingAt(tx: Db, centreIds: string[]): Promise<Account[]> {
   return tx
     .select(accountColumns)
     .from(users)
-    .where(inArray(users.id, tx.select({userId}).from(registrations).where(isWaiting)))
+    .where(inArray(users.id, tx.select({userId}).from(registrations).where(isWaitingAt(centreIds))))
     .orderBy(users.id)
     .for('no key update');
-}
-
-export function countScheduledTests(
-  db: Db,
-  place: {districtId: string | null; facilityId?: string | null},
-  [first, last]: [Day, Day],
-): Promise<DueCount[]> {
-  return db
-    .select({facilityId, day: sql<Day>`${slotDate}`.mapWith(slotDate), count: count()})
-    .from(registrations)
-    .where(
-      and(
-        eq(status, 'scheduled'),
-        between(slotDate, first, last),
-        place.districtId ? eq(districtId, place.districtId) : undefined,
-        place.facilityId ? eq(facilityId, place.facilityId) : undefined,
-      ),
-    )
-    .groupBy(facilityId, slotDate)
-    .orderBy(facilityId, slotDate);
 }
 
 /** By name. */
@@ -99,9 +101,9 @@ export function listScheduledTests(
   day: Day,
 ): Promise<RequestWithMobile<'test'>[]> {
   return db
-    .select({...getTableColumns(registrations), mobile: users.mobile})
+    .select({...getTableColumns(registrations), mobile: mobileOf('test')})
     .from(registrations)
-    .innerJoin(users, eq(users.id, userId))
+    .leftJoin(users, eq(users.id, userId))
     .where(and(eq(status, 'scheduled'), eq(facilityId, centreId), eq(slotDate, day)))
     .orderBy(registrations.nameKey, registrations.arrival);
 }

@@ -1,6 +1,6 @@
 // Tests, declarations and tickets have a table each, with the same columns for what they share.
 import {forEachKind, myRequestsPageSize, type RequestKind} from '@covid-health/domain';
-import {and, desc, eq, inArray, lt, lte, sql} from 'drizzle-orm';
+import {and, desc, eq, inArray, lt, lte, sql, type SQL} from 'drizzle-orm';
 
 import {accountColumns, type Account} from './users';
 import {batchedLookup} from '../db/batches';
@@ -19,20 +19,27 @@ export function ofKind<Kind extends RequestKind>(row: object): RequestRow<Kind> 
   return row as RequestRow<Kind>;
 }
 
+/** For a query that joins `users`. */
+export function mobileOf(kind: RequestKind): SQL<string> {
+  return kind === 'test'
+    ? sql`coalesce(${users.mobile}, ${requestTables.test.walkInMobile}, '')`
+    : sql`${users.mobile}`;
+}
+
 const queries = forEachKind(kind => {
   const table = requestTables[kind];
   const isChosen = anyOf(table.id, placeholder('ids'));
   return {
     withMobiles: prepared(`read_${kind}s_with_mobiles`, db =>
       db
-        .select({request: table, mobile: users.mobile})
+        .select({request: table, mobile: mobileOf(kind)})
         .from(table)
-        .innerJoin(users, eq(users.id, table.userId))
+        .leftJoin(users, eq(users.id, table.userId))
         .where(isChosen)
         .orderBy(table.arrival),
     ),
-    byId: prepared(`read_${kind}s`, db =>
-      db.select().from(table).where(isChosen).orderBy(table.arrival),
+    lock: prepared(`lock_${kind}s`, db =>
+      db.select().from(table).where(isChosen).orderBy(table.arrival).for('no key update'),
     ),
     // One fixed order, so that two bulk changes never deadlock.
     lockOwners: prepared(`lock_${kind}_owners`, db =>
@@ -98,14 +105,14 @@ export function listRequestsBefore(
     .limit(myRequestsPageSize + 1);
 }
 
-/** A request changes only under its owner's lock, so these stay as read until `tx` ends. */
+/** Their owners are locked first. All stay as read until `tx` ends. */
 export async function lockRequests<Kind extends RequestKind>(
   tx: Db,
   kind: Kind,
   ids: string[],
 ): Promise<{requests: RequestRow<Kind>[]; owners: Account[]}> {
   const owners = await queries[kind].lockOwners(tx, {ids});
-  return {owners, requests: (await queries[kind].byId(tx, {ids})).map(ofKind<Kind>)};
+  return {owners, requests: (await queries[kind].lock(tx, {ids})).map(ofKind<Kind>)};
 }
 
 export function updateRequests<Kind extends RequestKind>(

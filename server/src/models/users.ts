@@ -11,6 +11,7 @@ export type UserRow = typeof users.$inferSelect;
 /** What the rules on requests need of their owner. */
 export const accountColumns = {
   id: users.id,
+  mobile: users.mobile,
   role: users.role,
   name: users.name,
   version: users.version,

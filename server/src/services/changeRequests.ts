@@ -2,7 +2,6 @@ import type {DailyTally, Push, RequestKind} from '@covid-health/domain';
 import {randomUUID} from 'node:crypto';
 
 import type {Db} from '../db/database';
-import {found} from '../httpError';
 import {insertEvents, type NewEvent} from '../models/events';
 import {insertPushes, type NewPush} from '../models/pushes';
 import {
@@ -21,6 +20,8 @@ export interface RequestChange<Kind extends RequestKind> {
   set?: Partial<RequestRow<Kind>>;
   event?: Omit<NewEvent, 'entityType' | 'entityId' | 'version' | 'at'>;
   push?: Push['kind'];
+  /** What the push says beyond the event. */
+  news?: Partial<NewPush>;
   ownerTally?: DailyTally;
 }
 
@@ -28,7 +29,8 @@ export interface LockedRequests<Kind extends RequestKind> {
   tx: Db;
   /** Oldest first. */
   requests: RequestRow<Kind>[];
-  ownerOf: (request: RequestRow<Kind>) => Account;
+  /** A walk-in has none. */
+  ownerOf: (request: RequestRow<Kind>) => Account | undefined;
   /** Writes the changes with their events and pushes, and resolves to the pushes. */
   save: (changes: RequestChange<Kind>[]) => Promise<NewPush[]>;
 }
@@ -41,23 +43,42 @@ async function saveChanges<Kind extends RequestKind>(
 ): Promise<NewPush[]> {
   const events: NewEvent[] = [];
   const pushes: NewPush[] = [];
-  const updates = changes.map(({request, at, set, event, push, ownerTally}) => {
-    const {id: entityId, userId, ref} = request;
+  const owners = new Set<Account>();
+  const updates = changes.map(({request, at, set, event, push, news, ownerTally}) => {
+    const {id: entityId, ref} = request;
     const version = request.version + 1;
-    const owner = ownerOf(request);
-    const accountVersion = ++owner.version;
-    owner.tally = ownerTally ?? owner.tally;
     if (event) events.push({entityType, entityId, version, at, ...event});
-    if (push) {
-      const {from, to, slotDate} = event ?? {};
-      const news = {entityType, entityId, at, kind: push, ref, from, to, slotDate};
-      const byOwner = event?.byUserId === userId;
-      pushes.push({id: randomUUID(), userId, accountVersion, byOwner, ...news});
+    const owner = ownerOf(request);
+    if (owner) {
+      owners.add(owner);
+      owner.version++;
+      owner.tally = ownerTally ?? owner.tally;
+    }
+    if (owner && push) {
+      const {from, to, slotDate, byUserId} = event ?? {};
+      const recipient = {
+        userId: owner.id,
+        accountVersion: owner.version,
+        byOwner: byUserId === owner.id,
+      };
+      pushes.push({
+        id: randomUUID(),
+        kind: push,
+        entityType,
+        entityId,
+        ref,
+        at,
+        from,
+        to,
+        slotDate,
+        ...recipient,
+        ...news,
+      });
     }
     return {id: entityId, version, ...set} as RequestUpdate<Kind>;
   });
   await updateRequests(tx, entityType, updates);
-  await saveAccounts(tx, [...new Set(changes.map(({request}) => ownerOf(request)))]);
+  await saveAccounts(tx, [...owners]);
   await insertEvents(tx, events);
   await insertPushes(tx, pushes);
   return pushes;
@@ -77,9 +98,10 @@ export async function withLockedRequests<Kind extends RequestKind, Result>(
   const result = await store.transaction(async tx => {
     const {requests, owners} = await lockRequests(tx, kind, ids);
     const ownersById = new Map(owners.map(owner => [owner.id, owner]));
-    const ownerOf = ({userId}: RequestRow<Kind>): Account => found(ownersById.get(userId));
+    const ownerOf = ({userId}: RequestRow<Kind>): Account | undefined =>
+      userId ? ownersById.get(userId) : undefined;
     const save = (changes: RequestChange<Kind>[]): Promise<NewPush[]> => {
-      for (const {request} of changes) changedOwnerIds.add(request.userId);
+      for (const {request} of changes) if (request.userId) changedOwnerIds.add(request.userId);
       return saveChanges(tx, kind, changes, ownerOf);
     };
     return work({tx, requests, ownerOf, save});

@@ -1,4 +1,10 @@
-import {addDays, tallyAfter, type CappedAction, type DailyTally} from '@covid-health/domain';
+import {
+  addDays,
+  tallyAfter,
+  type ActorRole,
+  type CappedAction,
+  type DailyTally,
+} from '@covid-health/domain';
 
 import {tryAgainIn} from '../httpError';
 import type {Account} from '../models/users';
@@ -10,4 +16,13 @@ export function countAction({clock}: Store, account: Account, action: CappedActi
   const tally = tallyAfter(action, account, today);
   if (!tally) throw tryAgainIn('slow_down', clock.startOfDayMs(addDays(today, 1)) - ms);
   return tally;
+}
+
+/** What an owner adds to their own request counts as one of the day's replies. Staff have no cap. */
+export function countOwnerAction(
+  store: Store,
+  owner: Account | undefined,
+  actorRoles: ActorRole[],
+): DailyTally | undefined {
+  return owner && !actorRoles.includes('staff') ? countAction(store, owner, 'replies') : undefined;
 }

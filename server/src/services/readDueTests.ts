@@ -1,11 +1,16 @@
 import {lastBookableDay, type Actor, type Day, type DueCount} from '@covid-health/domain';
 
 import {districtInScope, type Place} from './permissions';
-import {countScheduledTests, listScheduledTests} from '../models/registrations';
+import {countLoads} from '../models/centreLoads';
+import {findFacility, listCentres} from '../models/facilities';
+import {listScheduledTests} from '../models/registrations';
 import type {RequestWithMobile} from '../models/requests';
 import type {Store} from '../store';
 
-export type DueTest = RequestWithMobile<'test'>;
+export interface DayList {
+  centreName: string;
+  tests: RequestWithMobile<'test'>[];
+}
 
 export async function countDueTests(
   {db, clock}: Store,
@@ -13,15 +18,29 @@ export async function countDueTests(
   place: Place,
 ): Promise<DueCount[]> {
   const {today} = clock.now();
-  const districtId = await districtInScope(db, actor, place);
-  return countScheduledTests(db, {...place, districtId}, [today, lastBookableDay(today)]);
+  const centres = await listCentres(db, {
+    ...place,
+    districtId: await districtInScope(db, actor, place),
+  });
+  const loads = await countLoads(
+    db,
+    centres.map(({id}) => id),
+    [today, lastBookableDay(today)],
+  );
+  return loads.flatMap(({facilityId, slotDate: day, scheduled: count}) =>
+    count > 0 ? [{facilityId, day, count}] : [],
+  );
 }
 
-export async function listDueTests(
+export async function readDayList(
   {db}: Store,
   actor: Actor,
   {facilityId, slotDate}: {facilityId: string; slotDate: Day},
-): Promise<DueTest[]> {
+): Promise<DayList> {
   await districtInScope(db, actor, {facilityId});
-  return listScheduledTests(db, facilityId, slotDate);
+  const centre = await findFacility(db, facilityId);
+  return {
+    centreName: centre?.name ?? '',
+    tests: await listScheduledTests(db, facilityId, slotDate),
+  };
 }

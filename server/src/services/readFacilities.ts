@@ -13,7 +13,12 @@ import {districtInScope, requireDistrict} from './permissions';
 import type {Db} from '../db/database';
 import {HttpError, found} from '../httpError';
 import {listDistricts, type DistrictRow} from '../models/districts';
-import {findFacility, listFacilitiesIn, type FacilityRow} from '../models/facilities';
+import {
+  findFacility,
+  listFacilitiesIn,
+  type FacilityRow,
+  type FacilityWithListing,
+} from '../models/facilities';
 import type {Store} from '../store';
 
 /** By district. An entry is used only when the database has just given its revision again. */
@@ -23,15 +28,23 @@ export function withFreeBeds(facility: FacilityRow): Facility {
   return {...facility, beds: inBedOrder(facility.beds).map(bed => ({...bed, free: freeBeds(bed)}))};
 }
 
-export async function readFacility(
+export async function findVisibleFacility(
   {db}: Store,
   viewer: Actor | null,
   id: string,
-): Promise<Facility> {
+): Promise<FacilityWithListing> {
   const facility = found(await findFacility(db, id));
   const isManager = viewer && managesDistrict(viewer, facility.districtId);
   if (!facility.isListed && !isManager) throw new HttpError('not_found');
-  return withFreeBeds(facility);
+  return facility;
+}
+
+export async function readFacility(
+  store: Store,
+  viewer: Actor | null,
+  id: string,
+): Promise<Facility> {
+  return withFreeBeds(await findVisibleFacility(store, viewer, id));
 }
 
 export async function readManagedFacility(

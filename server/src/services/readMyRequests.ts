@@ -10,13 +10,12 @@ import {
 } from '@covid-health/domain';
 
 import {applyAllTimedTransitions, hasTimedTransitionDue} from './applyTimedTransitions';
-import {toRecords} from './readRequest';
-import type {Db} from '../db/database';
+import {toRecords} from './requestViews';
 import {found} from '../httpError';
+import {deleteReceivedAlerts, listAlertsOfAccount} from '../models/alerts';
 import {listPushes} from '../models/pushes';
 import {listOpenTestsBefore} from '../models/registrations';
 import {listNewestRequests, listRequestsBefore, type RequestRow} from '../models/requests';
-import {deleteReceivedAlerts} from '../models/smsAlerts';
 import {findUser, type Account} from '../models/users';
 import type {Store} from '../store';
 
@@ -44,11 +43,13 @@ function versionSeen(owner: Account, since: Cursor): number {
   return since.epoch === owner.epoch ? since.version : Math.min(since.version, owner.epochVersion);
 }
 
-/** A poll's cursor shows which pushes a device has, and those need no text. */
+/** A poll's cursor shows which pushes a device has, so its holder has been told of those. */
 export async function noteReceived(store: Store, owner: Account, since: Cursor): Promise<void> {
   const version = versionSeen(owner, since);
   // A cursor from ahead of the account proves nothing about its pushes.
-  if (store.smsAlerts && version <= owner.version) {
+  if (version > owner.version) return;
+  const alerts = await listAlertsOfAccount(store.db, owner.id);
+  if (alerts.some(({accountVersion}) => accountVersion <= version)) {
     await deleteReceivedAlerts(store.db, owner.id, version);
   }
 }
@@ -66,12 +67,13 @@ function pageOf<Row extends RequestRow>(rows: Row[]): {items: Row[]; next: strin
 }
 
 async function newestTests(
-  db: Db,
+  store: Store,
   owner: Account,
 ): Promise<{items: (Registration & RequestRow<'test'>)[]; next: string | null}> {
+  const {db} = store;
   const {items, next} = pageOf(await listNewestRequests(db, 'test', owner.id));
   const olderOpen = next ? await listOpenTestsBefore(db, owner.id, Number(next)) : [];
-  return {items: await toRecords(db, 'test', [...items, ...olderOpen]), next};
+  return {items: await toRecords(store, 'test', [...items, ...olderOpen]), next};
 }
 
 /** The owner was read first, so the lists are never behind the cursor, and no push is skipped. */
@@ -83,7 +85,7 @@ export async function readMyRequests(
   const {db} = store;
   const {today} = store.clock.now();
   const [tests, declarations, tickets, pushes, isTransitionDue] = await Promise.all([
-    newestTests(db, owner),
+    newestTests(store, owner),
     listNewestRequests(db, 'declaration', owner.id).then(pageOf),
     listNewestRequests(db, 'ticket', owner.id).then(pageOf),
     since ? listPushes(db, owner.id, {after: versionSeen(owner, since), upTo: owner.version}) : [],
@@ -99,7 +101,7 @@ export async function readMyRequests(
     tickets: tickets.items,
     older: {test: tests.next, declaration: declarations.next, ticket: tickets.next},
     allowance: allowanceOf(tests.items, today),
-    pushes,
+    pushes: pushes.map(push => ({...push, centreChange: push.centreChange ?? undefined})),
     cursor: formatCursor(owner, today),
   };
 }
@@ -113,5 +115,5 @@ export async function readOlderRequests(
   await applyAllTimedTransitions(store, {userId: owner.id});
   const {items, next} = pageOf(await listRequestsBefore(store.db, kind, owner.id, Number(cursor)));
   const finished = items.filter(({status}) => kind !== 'test' || !isOpen(kind, status));
-  return {items: await toRecords(store.db, kind, finished), next};
+  return {items: await toRecords(store, kind, finished), next};
 }

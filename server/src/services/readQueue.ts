@@ -2,10 +2,9 @@ import {
   bulkLimit,
   defaultPageSize,
   openStatuses,
-  readSearch,
+  parseSearch,
   statuses,
   type Actor,
-  type Dashboard,
   type QueueCounts,
   type QueueFilters,
   type QueuePage,
@@ -15,8 +14,8 @@ import {
 } from '@covid-health/domain';
 
 import {applyTimedTransitions} from './applyTimedTransitions';
-import {districtInScope, type Place} from './permissions';
-import {toRecords} from './readRequest';
+import {districtInScope} from './permissions';
+import {toQueueRows} from './requestViews';
 import {countQueue, listQueue, listQueueVersions, type QueueMatch} from '../models/queues';
 import type {Store} from '../store';
 
@@ -32,7 +31,7 @@ async function matchFor<Kind extends RequestKind>(
     kind,
     today: clock.now().today,
     districtId: await districtInScope(db, actor, filters),
-    search: q ? readSearch(kind, q) : undefined,
+    search: q ? parseSearch(kind, q) : undefined,
   };
 }
 
@@ -50,8 +49,8 @@ export async function readQueue<Kind extends RequestKind>(
     afterArrival: Number(query.cursor ?? 0),
     limit: limit + 1,
   });
-  const items = await toRecords(store.db, kind, rows.slice(0, limit));
-  return {items, next: rows.length > limit ? String(items.at(-1)?.arrival) : null};
+  const items = await toQueueRows(store, kind, rows.slice(0, limit));
+  return {items, next: rows.length > limit ? String(rows[limit - 1]?.arrival) : null};
 }
 
 export async function selectTests(
@@ -68,28 +67,16 @@ export async function selectTests(
   return {versions: Object.fromEntries(versions), more: rows.length > bulkLimit};
 }
 
-export async function countOpenRequests(
+/** How many match in each status; by default, in each open one. */
+export async function countRequests(
   store: Store,
   actor: Actor,
   kind: RequestKind,
-  filters: QueueFilters,
+  query: QueueQuery,
 ): Promise<QueueCounts> {
-  const match = await matchFor(store, actor, kind, filters);
-  const counts = openStatuses[kind].map(
+  const match = await matchFor(store, actor, kind, query);
+  const counts = (query.status ?? openStatuses[kind]).map(
     async status => [status, await countQueue(store.db, match, status)] as const,
   );
   return Object.fromEntries(await Promise.all(counts));
-}
-
-export async function readDashboard(store: Store, actor: Actor, place: Place): Promise<Dashboard> {
-  const totalOf = async (kind: RequestKind): Promise<number> => {
-    const counts = Object.values(await countOpenRequests(store, actor, kind, place));
-    return counts.reduce((sum, count) => sum + count, 0);
-  };
-  const [tests, declarations, tickets] = await Promise.all([
-    totalOf('test'),
-    totalOf('declaration'),
-    totalOf('ticket'),
-  ]);
-  return {tests, declarations, tickets};
 }

@@ -1,12 +1,14 @@
 import {
+  centreErrors,
   checkRegistration,
+  closedDayErrors,
   dayErrors,
   registrationDayRules,
   type Registration,
   type RegistrationInput,
 } from '@covid-health/domain';
 
-import {errorIf, requireValid} from './forms';
+import {requireValid} from './forms';
 import {newRequest, saveRequest, withFreshOwner, type Submission} from './submitRequest';
 import {HttpError, found} from '../httpError';
 import {findFacility} from '../models/facilities';
@@ -18,15 +20,17 @@ export async function registerTest(
   submission: Submission<RegistrationInput>,
 ): Promise<Registration> {
   const {owner, form} = submission;
-  const {today} = store.clock.now();
+  const now = store.clock.now();
+  const {today} = now;
   const [centre, earlier] = await Promise.all([
     findFacility(store.db, form.values.facilityId),
-    listCurrentTests(store.db, {ownerId: owner.id, today}),
+    listCurrentTests(store.db, {ownerId: owner.id, from: today}),
   ]);
 
   const input = requireValid(form, [
     ...dayErrors(registrationDayRules, form.values, today),
-    ...errorIf(!centre?.isListed || centre.type !== 'test', 'facilityId', 'centre_unavailable'),
+    ...centreErrors(centre),
+    ...closedDayErrors(centre, form.values.preferredDate, now),
   ]);
   const error = checkRegistration(input, earlier, today);
   if (error?.code === 'duplicate') {
@@ -39,8 +43,10 @@ export async function registerTest(
     districtId: facility.districtId,
     onsetDate: input.onsetDate ?? null,
     slotDate: null,
+    changeRequest: null,
+    sampledAt: null,
   });
-  return (await saveRequest(store, 'test', test, submission))
+  return (await saveRequest(store, 'test', test, submission, {facilityId: facility.id}))
     ? Object.assign(test, {facility})
     : registerTest(store, await withFreshOwner(store, submission));
 }

@@ -8,7 +8,7 @@ import {
 
 import {applyTimedTransitions} from './applyTimedTransitions';
 import {withLockedRequests} from './changeRequests';
-import {countAction} from './dailyCaps';
+import {countOwnerAction} from './dailyCaps';
 import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
 import {HttpError, found} from '../httpError';
@@ -32,9 +32,11 @@ export async function replyToRequest(
       {
         request,
         at: store.clock.now().iso,
+        // Staff's reply answers a resident's request for a change.
+        set: kind === 'test' ? {changeRequest: null} : undefined,
         event: {kind: 'reply', note: text, ...authorOf(actor, actorRoles)},
         push: isStaff ? 'reply' : undefined,
-        ownerTally: isStaff ? undefined : countAction(store, ownerOf(request), 'replies'),
+        ownerTally: countOwnerAction(store, ownerOf(request), actorRoles),
       },
     ]);
   });

@@ -1,20 +1,24 @@
 import {
   bedListError,
+  calendarFieldNames,
   fieldError,
   positionError,
+  isCalendarValueSet,
   type Actor,
   type Facility,
   type FacilityInput,
+  type FacilityType,
   type FieldError,
   type Form,
 } from '@covid-health/domain';
 
 import {errorIf, requireValid} from './forms';
-import {notifyCentreChange} from './notifyCentreChange';
+import {notifyCentreChanges} from './notifyCentreChanges';
 import {requireDistrict} from './permissions';
 import {withFreeBeds} from './readFacilities';
 import {withNextVersion, type Change} from './versions';
 import {found} from '../httpError';
+import {toCentre} from './requestViews';
 import {unknownDistrictErrors} from './resources/districts';
 import {renewFacilityRevision} from '../models/districts';
 import {findFacility, insertFacility, updateFacility, type FacilityRow} from '../models/facilities';
@@ -28,6 +32,16 @@ function stamped(
   return beds.map(bed => ({...bed, updatedAt: at, updatedBy: by.id}));
 }
 
+function calendarErrors(
+  type: FacilityType | undefined,
+  values: Partial<FacilityInput>,
+): FieldError[] {
+  if (!type || type === 'test') return [];
+  return calendarFieldNames.flatMap(field =>
+    errorIf(isCalendarValueSet(values[field]), field, 'calendar_unwanted'),
+  );
+}
+
 export async function addFacility(
   store: Store,
   actor: Actor,
@@ -35,7 +49,10 @@ export async function addFacility(
 ): Promise<Facility> {
   const {districtId} = form.values;
   if (districtId) requireDistrict(actor, districtId);
-  const input = requireValid(form, await unknownDistrictErrors(store.db, districtId));
+  const input = requireValid(form, [
+    ...(await unknownDistrictErrors(store.db, districtId)),
+    ...calendarErrors(form.values.type, form.values),
+  ]);
   const updatedAt = store.clock.now().iso;
   const beds = stamped(input.beds ?? [], actor, updatedAt);
   return store.transaction(async tx => {
@@ -62,6 +79,7 @@ function changeErrors(facility: FacilityRow, change: Partial<FacilityInput>): Fi
     ...(['districtId', 'type'] as const).flatMap(field =>
       errorIf(change[field] && change[field] !== facility[field], field, 'unchangeable'),
     ),
+    ...calendarErrors(facility.type, change),
     ...(bedError ? [fieldError('beds', bedError)] : []),
   ];
 }
@@ -75,15 +93,17 @@ export async function editFacility(
 ): Promise<Facility> {
   const {districtId} = found(await findFacility(store.db, id));
   requireDistrict(actor, districtId);
-  return inOneTransaction(store, async ({db: tx, afterChange}) => {
+  return inOneTransaction(store, async within => {
+    const tx = within.db;
     // It locks the district, so that its facilities change one at a time.
     await renewFacilityRevision(tx, districtId);
     const before = found(await findFacility(tx, id));
     const change = withNextVersion(before, requireValid(form, changeErrors(before, form.values)));
     const updatedAt = store.clock.now().iso;
     const beds = change.beds ? stamped(change.beds, actor, updatedAt) : undefined;
-    const after = await updateFacility(tx, id, {...change, beds, updatedAt});
-    afterChange(await notifyCentreChange(tx, before, after));
+    await updateFacility(tx, id, {...change, beds, updatedAt});
+    const after = found(await findFacility(tx, id));
+    await notifyCentreChanges(within, [{before: toCentre(before), after: toCentre(after)}]);
     return withFreeBeds(after);
   });
 }

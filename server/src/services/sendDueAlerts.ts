@@ -1,13 +1,13 @@
 import type {Context} from '../context';
 import {alertText} from '../gateways/texts';
-import {claimDueAlerts, deleteSentAlert} from '../models/smsAlerts';
+import {claimDueAlerts, deleteSentAlert} from '../models/alerts';
 
 const textsAtOnce = 20;
 
 export async function sendDueAlerts(context: Context, stopping?: AbortSignal): Promise<void> {
   const {store, sendText} = context;
   if (!store.smsAlerts || !sendText || stopping?.aborted) return;
-  const alerts = await claimDueAlerts(store.db, store.clock.now().iso, textsAtOnce);
+  const alerts = await claimDueAlerts(store.db, store.clock.now(), textsAtOnce);
   const accepted = await Promise.all(
     alerts.map(async alert => {
       const isAccepted = (await sendText(alert.mobile, alertText(alert))) === 'accepted';

@@ -2,10 +2,12 @@ import {
   formatRef,
   readingKey,
   refCount,
+  searchTermsOf,
   statuses,
   type Actor,
   type Form,
   type RequestKind,
+  type Status,
 } from '@covid-health/domain';
 import {randomInt} from 'node:crypto';
 import {v7 as timeOrderedId} from 'uuid';
@@ -14,6 +16,7 @@ import {countAction} from './dailyCaps';
 import type {Send} from './sends';
 import type {NewRequestRow} from '../db/schema/requests';
 import {found} from '../httpError';
+import type {NewEvent} from '../models/events';
 import {insertRequest} from '../models/newRequests';
 import {findUser, type Account} from '../models/users';
 import type {Store} from '../store';
@@ -26,29 +29,37 @@ export interface Submission<Input> {
   send?: Send;
 }
 
-type Assigned<Kind extends RequestKind> = Pick<
-  NewRequestRow<Kind>,
-  'id' | 'ref' | 'userId' | 'status' | 'version' | 'nameKey' | 'createdAt' | 'createdOn'
->;
+type SearchColumns = Pick<NewRequestRow, 'nameKey' | 'searchTerms'>;
+
+export function searchColumnsOf(request: Parameters<typeof searchTermsOf>[0]): SearchColumns {
+  return {nameKey: readingKey(request.name), searchTerms: searchTermsOf(request).join(' ')};
+}
+
+type Assigned<Kind extends RequestKind, OwnerId> = SearchColumns &
+  Pick<NewRequestRow, 'id' | 'ref' | 'version' | 'createdAt' | 'createdOn'> & {
+    userId: OwnerId;
+    status: Status<Kind>;
+  };
 
 /** The columns that every new request starts with. `name` is what a search finds it by. */
-export function newRequest<Kind extends RequestKind>(
+export function newRequest<Kind extends RequestKind, OwnerId extends string | null>(
   {clock}: Store,
   kind: Kind,
-  {owner, name}: {owner: Account; name: string},
-): Assigned<Kind> {
+  {owner, name}: {owner: {id: OwnerId; mobile: string | null}; name: string},
+): Assigned<Kind, OwnerId> {
   const now = clock.now();
+  const ref = formatRef(kind, randomInt(refCount));
   return {
     // Ids that follow the clock fill their indexes at one end.
     id: timeOrderedId({msecs: now.ms}),
-    ref: formatRef(kind, randomInt(refCount)),
+    ref,
     userId: owner.id,
     status: statuses[kind][0],
     version: 1,
-    nameKey: readingKey(name),
     createdAt: now.iso,
     createdOn: now.today,
-  } as Assigned<Kind>;
+    ...searchColumnsOf({name, ref, mobile: owner.mobile}),
+  };
 }
 
 /**
@@ -60,6 +71,7 @@ export async function saveRequest<Kind extends RequestKind>(
   kind: Kind,
   row: NewRequestRow<Kind>,
   {actor, owner, send}: Submission<unknown>,
+  event?: Partial<NewEvent>,
 ): Promise<boolean> {
   const isSaved = await insertRequest(store, {
     kind,
@@ -74,6 +86,7 @@ export async function saveRequest<Kind extends RequestKind>(
       at: row.createdAt,
       byUserId: actor.id,
       byRole: actor.id === owner.id ? 'citizen' : actor.role,
+      ...event,
     },
     send: send && {recordId: row.id, ref: row.ref, ...send},
   });

@@ -30,7 +30,7 @@ export async function attachPhoto(
   await withLockedRequests(store, 'ticket', [id], async ({tx, requests, ownerOf, save}) => {
     const request = found(requests[0]);
     requireRoomForPhoto(actor, request);
-    const ownerTally = countAction(store, ownerOf(request), 'replies');
+    const ownerTally = countAction(store, found(ownerOf(request)), 'replies');
     const photoKey = await insertImage(tx, jpeg);
     await save([{request, at: store.clock.now().iso, set: {photoKey}, ownerTally}]);
     await deleteImage(tx, request.photoKey);

@@ -1,145 +1,159 @@
 import {
   actorRolesOf,
   bulkIdsOf,
-  defaultSlot,
-  planTestTransition,
+  dayErrors,
+  fieldError,
+  slotDayRules,
   type Actor,
   type BulkResult,
   type BulkTransition,
-  type FieldError,
-  type ProblemCode,
   type RequestDetail,
+  type TestAction,
   type TestTransition,
 } from '@covid-health/domain';
 
-import {withLockedRequests, type RequestChange} from './changeRequests';
+import {saveTestChanges, type TestChange} from './alerts';
+import {withLockedRequests} from './changeRequests';
+import type {VersionSeen} from './outdatedTests';
 import {authorOf, requireActorRoles} from './permissions';
-import {readRequest, toRecords} from './readRequest';
+import {planTests, type PlannedTest, type TestPlan} from './planTests';
+import {readRequest} from './readRequest';
 import {unlessRepeat, withSend, type Send} from './sends';
-import {toIso} from '../db/columns';
-import type {Db} from '../db/database';
-import {HttpError, found, invalid, invalidAt} from '../httpError';
-import {findLastChangeVersions} from '../models/events';
-import type {TestRow} from '../models/registrations';
+import {HttpError, found, invalid} from '../httpError';
+import {lockDistrictsOfTests} from '../models/districts';
 import {findRequests} from '../models/requests';
-import {upsertAlerts} from '../models/smsAlerts';
-import type {Store} from '../store';
+import {inOneTransaction, type Store} from '../store';
 
-/** How long phones have to receive a push before it is texted. */
-const alertAfterMs = 30_000;
+/** Anything that staff do to a test, or say about it, settles its resident's request for a change. */
+function changeFor(
+  {test, action, isCentreClosed}: PlannedTest,
+  actor: Actor,
+  {note, at}: {note?: string | null; at: string},
+): TestChange[] {
+  if (action.type === 'refuse') return [];
+  const actorRoles = actorRolesOf(actor, test);
+  const {byUserId, byRole} = authorOf(actor, actorRoles);
+  const from = test.status;
 
-type Errors = Map<string, {code: ProblemCode; error?: FieldError}>;
+  if (action.type === 'setStatus') {
+    const {status} = action;
+    const isCancelledByStaff = status === 'cancelled' && actorRoles.includes('staff');
+    const facilityId = status === 'closed' ? null : test.facilityId;
+    return [
+      {
+        request: test,
+        at,
+        set: {status, changeRequest: null, sampledAt: status === 'sampled' ? at : test.sampledAt},
+        event: {kind: 'status', from, to: status, facilityId, note, byUserId, byRole},
+        push: 'status',
+        alert: isCancelledByStaff ? 'cancelled' : 'drop',
+      },
+    ];
+  }
 
-/** Those that have changed since their author saw them. A reply alone does not count. */
-async function findOutdated(
-  tx: Db,
-  tests: TestRow[],
-  versionSeen: (test: TestRow) => number | null | undefined,
-): Promise<Set<string>> {
-  const differing = tests.filter(test => (versionSeen(test) ?? test.version) !== test.version);
-  const lastChanges = await findLastChangeVersions(
-    tx,
-    differing.map(({id}) => id),
-  );
-  const outdated = differing.filter(test => {
-    const seen = versionSeen(test) ?? test.version;
-    return seen > test.version || seen < (lastChanges.get(test.id) ?? 0);
-  });
-  return new Set(outdated.map(({id}) => id));
+  const facilityId = action.type === 'keep' ? test.facilityId : action.facilityId;
+  const slotDate = action.type === 'place' ? action.day : test.slotDate;
+  const isSameCentre = facilityId === test.facilityId;
+  if (isSameCentre && slotDate === test.slotDate) {
+    const event = {kind: 'reply' as const, note, byUserId, byRole};
+    return note ? [{request: test, at, set: {changeRequest: null}, event, push: 'reply'}] : [];
+  }
+  const status = slotDate ? 'scheduled' : from;
+  const isMove = status === from;
+  return [
+    {
+      request: test,
+      at,
+      set: {status, facilityId, slotDate, changeRequest: null},
+      event: {
+        kind: 'status',
+        from,
+        to: status,
+        slotDate,
+        facilityId: isSameCentre ? null : facilityId,
+        note,
+        byUserId,
+        byRole,
+      },
+      push: isMove ? 'moved' : 'status',
+      alert: isMove ? 'moved' : 'scheduled',
+      ...(isCentreClosed && {news: {centreChange: 'closed'}, alert: 'centre'}),
+    },
+  ];
 }
 
-/** Resolves to why each test that could not change did not. */
-function applyTransitions(
-  store: Store,
+function planAndSave(
+  outer: Store,
   actor: Actor,
   ids: string[],
-  transitionOf: (test: TestRow) => TestTransition,
-): Promise<Errors> {
-  return withLockedRequests(store, 'test', ids, async ({tx, requests, save}) => {
-    const now = store.clock.now();
-    const errors: Errors = new Map(ids.map(id => [id, {code: 'not_found'}]));
-    const changes: RequestChange<'test'>[] = [];
-    const alertedIds = new Set<string>();
-
-    const outdatedIds = await findOutdated(tx, requests, test => transitionOf(test).ifVersion);
-
-    for (const test of await toRecords(tx, 'test', requests)) {
-      const asked = transitionOf(test);
-      const actorRoles = actorRolesOf(actor, test);
-      const state = {...test, centreActive: test.facility.active};
-      const plan = planTestTransition(state, asked, actorRoles, now.today);
-      const isForbidden = plan.outcome === 'refused' && plan.code === 'forbidden';
-      const isStale = outdatedIds.has(test.id);
-      if (isStale && !isForbidden) errors.set(test.id, {code: 'wrong_state'});
-      else if (plan.outcome === 'refused') errors.set(test.id, plan);
-      else errors.delete(test.id);
-      if (isStale || plan.outcome === 'refused') continue;
-      if (plan.outcome === 'unchanged') {
-        const event = {kind: 'reply' as const, note: asked.note, ...authorOf(actor, actorRoles)};
-        if (asked.note) changes.push({request: test, at: now.iso, event, push: 'reply'});
-        continue;
-      }
-
-      const {status, slotDate} = plan;
-      const isScheduling = status === 'scheduled';
-      const transition = {from: test.status, to: status, slotDate: isScheduling ? slotDate : null};
-      changes.push({
-        request: test,
-        at: now.iso,
-        set: {status, slotDate},
-        event: {kind: 'status', ...transition, note: asked.note, ...authorOf(actor, actorRoles)},
-        push: plan.outcome,
-      });
-      if (actorRoles.includes('staff') && (isScheduling || status === 'cancelled')) {
-        alertedIds.add(test.id);
-      }
-    }
-
-    const pushes = await save(changes);
-    const dueAt = toIso(now.ms + alertAfterMs);
-    const alerts = pushes
-      .filter(({entityId}) => store.smsAlerts && alertedIds.has(entityId))
-      .map(({entityId, userId, accountVersion}) => ({
-        registrationId: entityId,
-        userId,
-        accountVersion,
-        dueAt,
-        tries: 0,
-      }));
-    await upsertAlerts(tx, alerts);
-    return errors;
+  change: {asked: TestTransition; versionSeen: VersionSeen},
+): Promise<TestPlan> {
+  const {status, note} = change.asked;
+  return inOneTransaction(outer, async store => {
+    // A district's places are given out by one officer at a time, on any number of servers.
+    if (!status || status === 'scheduled') await lockDistrictsOfTests(store.db, ids);
+    return withLockedRequests(store, 'test', ids, async locked => {
+      const plan = await planTests(store, actor, locked.requests, change);
+      const at = store.clock.now().iso;
+      await saveTestChanges(
+        store,
+        locked,
+        plan.planned.flatMap(each => changeFor(each, actor, {note, at})),
+      );
+      return plan;
+    });
   });
 }
 
-export async function transitionTest(
-  store: Store,
+export function transitionTest(
+  outer: Store,
   actor: Actor,
   id: string,
-  transition: TestTransition,
+  asked: TestTransition,
 ): Promise<RequestDetail<'test'>> {
-  const refused = (await applyTransitions(store, actor, [id], () => transition)).get(id);
-  if (refused) throw refused.error ? invalid([refused.error]) : new HttpError(refused.code);
-  return readRequest(store, actor, 'test', id);
+  return inOneTransaction(outer, async store => {
+    const {planned} = await planAndSave(store, actor, [id], {
+      asked,
+      versionSeen: () => asked.ifVersion,
+    });
+    const {action} = found(planned[0]);
+    // Only a bulk change picks days by itself. Refusing here rolls back what was saved.
+    const isDayMissing = asked.status === 'scheduled' && !asked.slotDate && !asked.replan;
+    if (isDayMissing && action.type === 'place') throw invalid([fieldError('slotDate', 'choose')]);
+    if (action.type === 'refuse')
+      throw action.error ? invalid([action.error]) : new HttpError(action.code);
+    return readRequest(store, actor, 'test', id);
+  });
 }
 
-/** A test that is already on the day asked for counts as changed, though nothing is written. */
+function refusalCodeOf(action: TestAction | undefined): string | null {
+  if (!action) return 'not_found';
+  if (action.type !== 'refuse') return null;
+  return action.error?.code === 'centre_closed' ? 'centre_closed' : action.code;
+}
+
+/** A test that is already where it is asked to be counts as changed, though nothing is written. */
 export async function transitionTests(
   store: Store,
   actor: Actor,
   bulk: BulkTransition,
 ): Promise<BulkResult> {
-  const {ifVersions, ...asked} = bulk;
+  const errors = dayErrors(slotDayRules, bulk, store.clock.now().today);
+  if (errors.length > 0) throw invalid(errors);
+
   const ids = bulkIdsOf(bulk);
-  const {today} = store.clock.now();
-  if ((asked.slotDate ?? today) < today) throw invalidAt('slotDate', 'day_past');
-  const errors = await applyTransitions(store, actor, ids, test => ({
-    ...asked,
-    slotDate: asked.slotDate ?? defaultSlot(test, today),
-    ifVersion: ifVersions?.[test.id] ?? asked.ifVersion,
-  }));
+  const versionSeen: VersionSeen = ({id}) => bulk.ifVersions?.[id] ?? bulk.ifVersion;
+  const change = {asked: bulk, versionSeen};
+  const {planned, ...summary} = bulk.dryRun
+    ? await planTests(store, actor, await findRequests(store.db, 'test', ids), change)
+    : await planAndSave(store, actor, ids, change);
+
+  const actions = new Map(planned.map(({test, action}) => [test.id, action]));
+  const outcomes = ids.map(id => ({id, code: refusalCodeOf(actions.get(id))}));
   return {
-    changed: ids.filter(id => !errors.has(id)),
-    refused: [...errors].map(([id, {code}]) => ({id, code})),
+    changed: outcomes.flatMap(({id, code}) => (code ? [] : [id])),
+    refused: outcomes.flatMap(({id, code}) => (code ? [{id, code}] : [])),
+    ...summary,
   };
 }
 
@@ -151,6 +165,7 @@ export function transitionTestsOnce(
   send?: Send,
 ): Promise<BulkResult> {
   const write = (within: Store): Promise<BulkResult> => transitionTests(within, actor, bulk);
+  if (bulk.dryRun) return write(store);
   return unlessRepeat(
     store,
     send,

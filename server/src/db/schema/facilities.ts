@@ -1,4 +1,4 @@
-import {facilityTypes, maxBeds, type BedCount} from '@covid-health/domain';
+import {facilityTypes, maxBeds, type BedCount, type Day, type Weekday} from '@covid-health/domain';
 import {sql} from 'drizzle-orm';
 import {
   boolean,
@@ -37,6 +37,10 @@ export const facilities = pgTable(
     hours: text().notNull(),
     active: boolean().notNull().default(true),
     beds: jsonb().$type<StoredBedCount[]>().notNull(),
+    dailyCapacity: integer(),
+    closedWeekdays: jsonb().$type<Weekday[]>().notNull().default([]),
+    closedDates: jsonb().$type<Day[]>().notNull().default([]),
+    closesAt: text(),
     createdBy: uuid()
       .notNull()
       .references(() => users.id),
@@ -45,6 +49,7 @@ export const facilities = pgTable(
   table => [
     index().on(table.districtId),
     check('facilities_type', isOneOf(table.type, facilityTypes)),
+    check('facilities_capacity', sql`"dailyCapacity" > 0`),
     check('facilities_beds', sql.raw(`not jsonb_path_exists(beds, '${impossibleBeds}')`)),
   ],
 );

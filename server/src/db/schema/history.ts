@@ -1,4 +1,11 @@
-import type {Push, RequestKind, Role, Status, TimelineEntry} from '@covid-health/domain';
+import type {
+  CentreChange,
+  Push,
+  RequestKind,
+  Role,
+  Status,
+  TimelineEntry,
+} from '@covid-health/domain';
 import {sql} from 'drizzle-orm';
 import {
   boolean,
@@ -13,6 +20,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import {users} from './accounts';
+import {facilities} from './facilities';
 import {registrations} from './requests';
 import {instant} from '../columns';
 
@@ -36,8 +44,17 @@ export const statusEvents = pgTable(
     note: text(),
     byUserId: uuid().references(() => users.id),
     byRole: text().$type<Role>(),
+    /** Where a test was registered, sampled or cancelled, or the centre that it went to. */
+    facilityId: uuid().references(() => facilities.id),
+    /** Set on a sampling that was undone, which the day's numbers leave out. */
+    undone: boolean().notNull().default(false),
   },
-  table => [primaryKey({columns: [table.entityId, table.version]})],
+  table => [
+    primaryKey({columns: [table.entityId, table.version]}),
+    index('events_by_centre')
+      .on(table.facilityId, table.at, table.to, table.version)
+      .where(sql`"facilityId" is not null and not undone`),
+  ],
 );
 
 export const pushes = pgTable(
@@ -51,13 +68,14 @@ export const pushes = pgTable(
     accountVersion: integer().notNull(),
     kind: text().$type<Push['kind']>().notNull(),
     ref: text().notNull(),
+    centreChange: text().$type<CentreChange>(),
     byOwner: boolean().notNull().default(false),
   },
   table => [primaryKey({columns: [table.userId, table.accountVersion]})],
 );
 
-/** A test whose latest push no phone has received yet. */
-export const smsAlerts = pgTable(
+/** Staff's latest change to a test, until its resident has been told. It may be texted. */
+export const alerts = pgTable(
   'sms_alerts',
   {
     registrationId: uuid()
@@ -67,7 +85,14 @@ export const smsAlerts = pgTable(
       .notNull()
       .references(() => users.id),
     accountVersion: integer().notNull(),
-    dueAt: instant().notNull(),
+    /** The test's version that the change made. */
+    requestVersion: integer().notNull(),
+    kind: text({enum: ['scheduled', 'moved', 'cancelled', 'centre']}).notNull(),
+    /** After this day there is nothing left to tell. */
+    lastDay: date().notNull(),
+    /** When its text is next tried; null if alerts were off. */
+    dueAt: instant(),
+    giveUpAt: instant().notNull(),
     tries: integer().notNull(),
   },
   table => [

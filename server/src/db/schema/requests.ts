@@ -14,6 +14,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
@@ -27,7 +28,7 @@ import {users} from './accounts';
 import {images} from './content';
 import {districts} from './districts';
 import {facilities} from './facilities';
-import {instant, isOneOf, keyText} from '../columns';
+import {instant, isOneOf, keyText, tsvector} from '../columns';
 
 const requestColumns = {
   id: uuid().primaryKey(),
@@ -42,7 +43,9 @@ const requestColumns = {
     .notNull()
     .references(() => districts.id),
   version: integer().notNull(),
+  /** For sorting by name. */
   nameKey: keyText().notNull(),
+  searchTerms: tsvector().notNull(),
   createdAt: instant().notNull(),
   createdOn: date().notNull(),
   /** When the clock will give the request its next status. */
@@ -53,21 +56,21 @@ type Indexed = Record<keyof typeof requestColumns | 'status', ExtraConfigColumn>
 
 /**
  * A queue page reads each status in order of arrival from one of these and stops at its limit, and
- * counts touch only open rows, so neither slows as finished rows pile up. The name and
- * `alsoFiltered` ride along so that a further filter is tested without visiting the table.
+ * counts touch only open rows, so neither slows as finished rows pile up. `alsoFiltered`
+ * ride along so that a further filter is tested without visiting the table.
  */
 function queueIndexes(
   name: string,
   table: Indexed,
   ...alsoFiltered: ExtraConfigColumn[]
 ): IndexBuilder[] {
-  const {ref, userId, districtId, status, arrival, nameKey} = table;
+  const {ref, userId, districtId, status, arrival, searchTerms} = table;
   return [
     uniqueIndex(`${name}_by_ref`).on(ref),
     index(`${name}_by_account`).on(userId, arrival),
-    index(`${name}_by_status`).on(status, arrival, nameKey),
-    index(`${name}_by_district`).on(districtId, status, arrival, nameKey, ...alsoFiltered),
-    index(`${name}_by_name`).on(status, nameKey, districtId, arrival),
+    index(`${name}_by_status`).on(status, arrival),
+    index(`${name}_by_district`).on(districtId, status, arrival, ...alsoFiltered),
+    index(`${name}_by_search`).using('gin', searchTerms),
   ];
 }
 
@@ -89,6 +92,9 @@ export const registrations = pgTable(
   'test_registrations',
   {
     ...requestColumns,
+    /** Null for a walk-in. */
+    userId: uuid().references(() => users.id),
+    walkInMobile: text(),
     status: keyText().$type<Status<'test'>>().notNull(),
     facilityId: uuid()
       .notNull()
@@ -102,14 +108,20 @@ export const registrations = pgTable(
     contactWithPositive: boolean().notNull(),
     preferredDate: date().notNull(),
     slotDate: date(),
+    changeRequest: jsonb().$type<Registration['changeRequest']>(),
+    sampledAt: instant(),
   },
   table => {
-    const {facilityId, districtId, status, arrival, nameKey, preferredDate, slotDate} = table;
+    const {facilityId, districtId, status, arrival, preferredDate, slotDate} = table;
     return [
       ...requestChecks('test', table),
       ...queueIndexes('tests', table, preferredDate, slotDate),
-      index('tests_by_centre').on(facilityId, status, arrival, nameKey, preferredDate, slotDate),
+      index('tests_by_centre').on(facilityId, status, arrival, preferredDate, slotDate),
       index('tests_by_preferred_date').on(status, preferredDate, arrival, districtId),
+      index('tests_by_load').on(facilityId, slotDate, status).where(isNotNull(slotDate)),
+      index('tests_by_change_request')
+        .on(districtId, arrival)
+        .where(isNotNull(table.changeRequest)),
       index('tests_by_slot').on(status, slotDate, arrival, districtId).where(isNotNull(slotDate)),
     ];
   },

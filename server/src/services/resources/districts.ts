@@ -14,11 +14,15 @@ import {
   findDistrict,
   insertDistrict,
   listDistricts,
+  lockDistrict,
   lockDistrictUses,
   updateDistrict,
 } from '../../models/districts';
+import {listCentres} from '../../models/facilities';
 import {errorIf, requireValid} from '../forms';
 import {byName} from '../listings';
+import {notifyCentreChanges} from '../notifyCentreChanges';
+import {toCentre} from '../requestViews';
 import {withNextVersion} from '../versions';
 
 /** An inactive district will do, since one is set up before it is opened. */
@@ -58,10 +62,18 @@ export const districtResource: Resource<District, DistrictInput> = {
     }),
 
   update: (store, id, form) =>
-    reviseList(store, 'districts', async tx => {
+    reviseList(store, 'districts', async (tx, within) => {
       const input = requireValid(form, await takenErrors(tx, form.values, id));
       const change = withNextVersion(found(await findDistrict(tx, id)), input);
-      return updateDistrict(tx, id, change);
+      await lockDistrict(tx, id);
+      const centres = await listCentres(tx, {districtId: id});
+      const district = await updateDistrict(tx, id, change);
+      const edits = centres.map(centre => ({
+        before: toCentre(centre),
+        after: {...centre, active: centre.active && district.active},
+      }));
+      await notifyCentreChanges(within, edits);
+      return district;
     }),
 
   remove: (store, id) =>

@@ -47,6 +47,7 @@ async function appoint(
 ): Promise<User> {
   const post = {role: 'officer' as const, officerDistrictId, appointedInTrial: store.trial};
   const officer = await upsertUser(tx, {mobile, createdAt: store.clock.now().iso}, post);
+  await raiseAccountVersion(tx, officer.id);
   return name && officer.name === null ? updateUser(tx, officer.id, {name}) : officer;
 }
 
@@ -73,9 +74,10 @@ export const officerResource: Resource<User, OfficerInput> = {
         await officerErrors(tx, form.values, officer),
       );
       const officerDistrictId = districtId ?? officer.officerDistrictId;
-      if (officerDistrictId !== officer.officerDistrictId) await raiseAccountVersion(tx, id);
-      if (!mobile || mobile === officer.mobile)
+      if (!mobile || mobile === officer.mobile) {
+        await raiseAccountVersion(tx, id);
         return updateUser(tx, id, {name, officerDistrictId, confirmed});
+      }
       // An account's mobile never changes, or its new holder would inherit health records.
       await dismiss(store, tx, officer);
       return appoint(store, tx, {mobile, name}, officerDistrictId);

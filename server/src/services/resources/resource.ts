@@ -2,7 +2,7 @@ import type {Form} from '@covid-health/domain';
 
 import type {Db} from '../../db/database';
 import {readListRevision, renewListRevision, type ListName} from '../../models/listRevisions';
-import type {Store} from '../../store';
+import {inOneTransaction, type Store} from '../../store';
 import type {Listing, ListView} from '../listings';
 import type {Change} from '../versions';
 
@@ -19,11 +19,11 @@ export interface Resource<Item, Input> {
 export function reviseList<Result>(
   store: Store,
   list: ListName,
-  write: (tx: Db) => Promise<Result>,
+  write: (tx: Db, within: Store) => Promise<Result>,
 ): Promise<Result> {
-  return store.transaction(async tx => {
-    await renewListRevision(tx, list);
-    return write(tx);
+  return inOneTransaction(store, async within => {
+    await renewListRevision(within.db, list);
+    return write(within.db, within);
   });
 }
 

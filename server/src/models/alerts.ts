@@ -1,0 +1,120 @@
+// An alert is staff's latest change to a test that its resident has not been told of.
+import {and, eq, gt, gte, inArray, lt, lte, sql, type SQL} from 'drizzle-orm';
+
+import type {TestRow} from './registrations';
+import {batchedLookup} from '../db/batches';
+import type {Db} from '../db/database';
+import {insertRows} from '../db/rows';
+import {users} from '../db/schema/accounts';
+import {alerts} from '../db/schema/history';
+import {registrations} from '../db/schema/requests';
+import {anyOf, placeholder, prepared} from '../db/statements';
+
+export type AlertRow = typeof alerts.$inferSelect;
+
+export type DueAlert = Pick<AlertRow, 'registrationId' | 'accountVersion' | 'kind'> &
+  Pick<TestRow, 'ref' | 'status' | 'slotDate' | 'facilityId'> & {mobile: string};
+
+const {registrationId, accountVersion, userId, dueAt, tries, lastDay} = alerts;
+
+/** A newer change replaces an alert, but does not put off a text that was already due. */
+export function upsertAlerts(tx: Db, rows: AlertRow[]): Promise<void> {
+  const renew = sql`on conflict ("registrationId") do update set
+    ("accountVersion", "requestVersion", kind, "lastDay", "giveUpAt", "dueAt") = (
+      excluded."accountVersion", excluded."requestVersion", excluded.kind, excluded."lastDay",
+      excluded."giveUpAt", least(excluded."dueAt", ${alerts}."dueAt"))`;
+  return insertRows(tx, alerts, rows, renew);
+}
+
+export async function deleteAlertsOf(tx: Db, testIds: string[]): Promise<AlertRow[]> {
+  if (testIds.length === 0) return [];
+  return tx.delete(alerts).where(anyOf(registrationId, testIds)).returning();
+}
+
+export const listAlertsOfAccount = batchedLookup(
+  prepared('read_alerts_of_accounts', db =>
+    db
+      .select({userId, accountVersion})
+      .from(alerts)
+      .where(anyOf(userId, placeholder('keys'))),
+  ),
+  alert => alert.userId,
+);
+
+export async function findUntoldIds(
+  db: Db,
+  testIds: string[],
+  today: string,
+): Promise<Set<string>> {
+  const rows = await db
+    .select({registrationId})
+    .from(alerts)
+    .where(and(anyOf(registrationId, testIds), gte(lastDay, today)));
+  return new Set(rows.map(row => row.registrationId));
+}
+
+export function isUntold(today: string): SQL {
+  return sql`${registrations.id} in (select ${registrationId} from ${alerts} where ${lastDay} >= ${today})`;
+}
+
+/** A locked alert is being sent or renewed, and waiting for it could deadlock a bulk change. */
+async function deleteUnlocked(db: Db, condition: SQL | undefined): Promise<void> {
+  const unlocked = db
+    .select({registrationId})
+    .from(alerts)
+    .where(condition)
+    .for('update', {skipLocked: true});
+  await db.delete(alerts).where(inArray(registrationId, unlocked));
+}
+
+export function deleteReceivedAlerts(db: Db, ownerId: string, version: number): Promise<void> {
+  return deleteUnlocked(db, and(eq(userId, ownerId), lte(accountVersion, version)));
+}
+
+export function deleteLapsedAlerts(db: Db, today: string): Promise<void> {
+  return deleteUnlocked(db, lt(lastDay, today));
+}
+
+/**
+ * Claiming only puts an alert off until its next try. So no other server sends it meanwhile, and
+ * neither a refusal nor a crash loses it.
+ */
+export function claimDueAlerts(
+  db: Db,
+  now: {iso: string; today: string},
+  count: number,
+): Promise<DueAlert[]> {
+  const due = db
+    .select({registrationId})
+    .from(alerts)
+    .where(and(lte(dueAt, now.iso), gt(alerts.giveUpAt, now.iso), gte(lastDay, now.today)))
+    .orderBy(dueAt)
+    .limit(count)
+    .for('update', {skipLocked: true});
+  // The first wait outlasts the gateway's timeout. It doubles up to four minutes.
+  const nextTry = sql`${now.iso}::timestamptz + interval '15 seconds' * (2 ^ least(${tries}, 4))`;
+  const {ref, status, slotDate, facilityId} = registrations;
+  return db
+    .update(alerts)
+    .set({tries: sql`${tries} + 1`, dueAt: nextTry})
+    .from(registrations)
+    .innerJoin(users, eq(users.id, registrations.userId))
+    .where(and(eq(registrations.id, registrationId), sql`${registrationId} = any(array${due})`))
+    .returning({
+      registrationId,
+      accountVersion,
+      kind: alerts.kind,
+      ref,
+      status,
+      slotDate,
+      facilityId,
+      mobile: users.mobile,
+    });
+}
+
+/** If the test has changed again since the claim, its alert stays, to tell of that. */
+export async function deleteSentAlert(db: Db, alert: DueAlert): Promise<void> {
+  await db
+    .delete(alerts)
+    .where(and(eq(registrationId, alert.registrationId), eq(accountVersion, alert.accountVersion)));
+}

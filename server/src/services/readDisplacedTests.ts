@@ -1,0 +1,70 @@
+import {
+  hasCalendar,
+  isClosedOn,
+  lastSlotDay,
+  type Actor,
+  type Displaced,
+} from '@covid-health/domain';
+
+import {districtInScope, type Place} from './permissions';
+import {countLoads} from '../models/centreLoads';
+import {listCentres, type FacilityWithListing} from '../models/facilities';
+import {listWaitingTests} from '../models/registrations';
+import type {Store} from '../store';
+
+type Trouble = Omit<Displaced, 'versions'>;
+
+/** A day that is over its places only by walk-ins who have been sampled displaces nobody. */
+async function troubledDays(
+  {db, clock}: Store,
+  centres: FacilityWithListing[],
+): Promise<Trouble[]> {
+  const {today} = clock.now();
+  const byId = new Map(centres.map(centre => [centre.id, centre]));
+  const loads = await countLoads(db, [...byId.keys()], [today, lastSlotDay(today)]);
+  return loads.flatMap(({facilityId, slotDate, load, scheduled}): Trouble[] => {
+    const centre = byId.get(facilityId);
+    if (!centre || scheduled === 0) return [];
+    if (isClosedOn(centre, slotDate))
+      return [{facilityId, slotDate, reason: 'closed', count: scheduled}];
+    const count = Math.min(scheduled, load - (centre.dailyCapacity ?? load));
+    return count > 0 ? [{facilityId, slotDate, reason: 'overbooked', count}] : [];
+  });
+}
+
+/** The waiting tests that their centre can no longer take as planned, counted at this moment. */
+export async function readDisplacedTests(
+  store: Store,
+  actor: Actor,
+  place: Place,
+): Promise<Displaced[]> {
+  const districtId = await districtInScope(store.db, actor, place);
+  const centres = await listCentres(store.db, {districtId, facilityId: place.facilityId});
+  const troubles: Trouble[] = [
+    ...centres
+      .filter(({isListed}) => !isListed)
+      .map(({id}): Trouble => ({facilityId: id, slotDate: null, reason: 'inactive', count: 0})),
+    ...(await troubledDays(
+      store,
+      centres.filter(centre => centre.isListed && hasCalendar(centre)),
+    )),
+  ];
+
+  const groups = new Map(
+    troubles.map(trouble => [
+      `${trouble.facilityId} ${trouble.slotDate}`,
+      {...trouble, versions: {}} as Displaced,
+    ]),
+  );
+  for (const test of await listWaitingTests(
+    store.db,
+    troubles.map(({facilityId}) => facilityId),
+  )) {
+    const group =
+      groups.get(`${test.facilityId} null`) ?? groups.get(`${test.facilityId} ${test.slotDate}`);
+    if (!group) continue;
+    group.versions[test.id] = test.version;
+    if (group.reason === 'inactive') group.count++;
+  }
+  return [...groups.values()].filter(({count}) => count > 0);
+}
