@@ -22,5 +22,5 @@ export interface Database extends Connection {
   createdIn?: string;
   listen: (channel: string, listener: Listener) => Promise<void>;
   /** Housekeeping that this database does not do for itself. */
-  maintain?: () => Promise<void>;
+  maintain?: (stopping?: AbortSignal) => Promise<void>;
 }

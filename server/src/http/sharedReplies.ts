@@ -1,5 +1,7 @@
 import {negotiate} from '@fastify/accept-negotiator';
 import type {FastifyReply} from 'fastify';
+import {Readable} from 'node:stream';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {promisify} from 'node:util';
 import {brotliCompress, constants, gzip} from 'node:zlib';
 import {LruMap} from 'toad-cache';
@@ -12,6 +14,7 @@ const encoders = {
 type Encoding = keyof typeof encoders;
 const encodings = Object.keys(encoders) as Encoding[];
 const smallestEncodedBytes = 1024;
+const sliceBytes = 64 * 1024;
 
 interface SharedReply {
   revision: string;
@@ -21,6 +24,14 @@ interface SharedReply {
 
 /** The latest reply of each view. An entry is used only when its revision has just been read. */
 const replies = new LruMap<SharedReply>(1000);
+
+/** Megabytes written to a quick reader in one go would hold up every other call. */
+async function* slicesOf(body: Buffer): AsyncGenerator<Buffer> {
+  for (let start = 0; start < body.length; start += sliceBytes) {
+    yield body.subarray(start, start + sliceBytes);
+    await nextTurn();
+  }
+}
 
 /**
  * Everyone who asks for one revision of a public view is sent the same bytes, so that it is
@@ -41,7 +52,11 @@ export async function sendShared(
   const json = await shared.json;
   const encoding = negotiate(reply.request.headers['accept-encoding'] ?? '', encodings);
   reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-  if (!encoding || json.length < smallestEncodedBytes) return reply.send(json);
-  const body = await (shared.encoded[encoding] ??= encoders[encoding](json));
-  return reply.header('content-encoding', encoding).send(body);
+  let body = json;
+  if (encoding && json.length >= smallestEncodedBytes) {
+    body = await (shared.encoded[encoding] ??= encoders[encoding](json));
+    reply.header('content-encoding', encoding);
+  }
+  if (body.length <= sliceBytes) return reply.send(body);
+  return reply.header('content-length', body.length).send(Readable.from(slicesOf(body)));
 }

@@ -19,7 +19,11 @@ const jobs: Job[] = [
   {name: 'timed transitions', everyMs: 5000, run: ({store}) => applyAllTimedTransitions(store)},
   {name: 'expired sign-ins', everyMs: 10 * minuteMs, run: ({store}) => forgetExpiredSignIns(store)},
   {name: 'lapsed alerts', everyMs: 10 * minuteMs, run: ({store}) => forgetLapsedAlerts(store)},
-  {name: 'database upkeep', everyMs: 10 * minuteMs, run: ({store}) => store.maintain?.()},
+  {
+    name: 'database upkeep',
+    everyMs: minuteMs,
+    run: ({store}, stopping) => store.maintain?.(stopping),
+  },
 ];
 
 async function repeat(

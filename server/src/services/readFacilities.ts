@@ -10,6 +10,7 @@ import {
 
 import {byName, type Listing, type ListView} from './listings';
 import {districtInScope, requireDistrict} from './permissions';
+import {batched} from '../db/batches';
 import type {Db} from '../db/database';
 import {HttpError, found} from '../httpError';
 import {listDistricts, type DistrictRow} from '../models/districts';
@@ -73,8 +74,14 @@ async function facilitiesOf(db: Db, districts: DistrictRow[]): Promise<Facility[
   });
 }
 
+/** Callers who arrive together share one read, which is all that an unchanged list costs. */
+const everyDistrict = batched(async (db, calls: true[]) => {
+  const districts = await listDistricts(db);
+  return calls.map(() => districts);
+});
+
 export async function listFacilityRevisions({db}: Store): Promise<FacilityRevision[]> {
-  const active = (await listDistricts(db)).filter(district => district.active);
+  const active = (await everyDistrict(db, true)).filter(district => district.active);
   return active.map(({id, facilityRevision}) => ({districtId: id, revision: facilityRevision}));
 }
 
@@ -84,7 +91,8 @@ export async function listFacilities(
 ): Promise<Listing<Facility>> {
   const districtId = staff ? await districtInScope(db, staff, asked) : asked.districtId;
   const isShown = ({active}: {active: boolean}): boolean => active || staff !== null;
-  const districts = (await listDistricts(db, districtId)).filter(isShown);
+  const asOfNow = await (districtId ? listDistricts(db, districtId) : everyDistrict(db, true));
+  const districts = asOfNow.filter(isShown);
   return {
     revision: districts.map(({facilityRevision}) => facilityRevision).join(),
     load: async () => {
