@@ -80,7 +80,7 @@ export function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
     <View
       role="radiogroup"
       aria-label={label}
-      style={[layout.wrap, styles.group, dense && layout.tight]}>
+      style={[layout.wrap, styles.group, grid && layout.spread, dense && layout.tight]}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
@@ -100,9 +100,10 @@ export function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
 const styles = StyleSheet.create({
   group: {alignItems: 'stretch'},
   chip: {borderRadius: radius, borderWidth: 1, maxWidth: '100%', justifyContent: 'center'},
-  quarter: {flexGrow: 1, flexBasis: '21%'},
   third: {flexGrow: 1, flexBasis: '30%'},
-  half: {flexGrow: 1, flexBasis: '45%'},
+  // Minimums only, so that a day's cell widens rather than break its word.
+  quarter: {minWidth: '22.5%'},
+  half: {minWidth: '48%'},
   content: {
     minHeight: touchTarget - 2,
     minWidth: touchTarget + 8,

@@ -38,6 +38,7 @@ export function FinderScreen({route, navigation}: ScreenProps<'Finder'>): ReactE
   const header = (
     <>
       <RadioGroup
+        dense
         label={t('field.facilityType')}
         options={facilityTypes.map(value => ({value, label: t(`finder.type.${value}`)}))}
         value={type}

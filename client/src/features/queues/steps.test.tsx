@@ -84,6 +84,7 @@ test('a refused step keeps its note for the next one', async () => {
   await tap('Back');
   await see('Moved to Wed, 12 May');
   await tap('Move day', /^Fri, 14 May/, 'Confirm');
+  await see(`${test.ref} has moved to Fri, 14 May`);
   await see('Kits come on Friday');
   expect((await town.officer.read(test.path)).slotDate).toBe('2021-05-14');
 });

@@ -64,7 +64,11 @@ export function useRequestTransition(
       );
       onRead?.(now);
       if (!refused && !earlier) {
-        return {done: true, message: t('request.nowIs', {ref, status: t(`status.${now.status}`)})};
+        const message =
+          !input.status && input.slotDate
+            ? t('push.moved', {ref, day: dates.day(input.slotDate)})
+            : t('request.nowIs', {ref, status: t(`status.${now.status}`)});
+        return {done: true, message};
       }
       const isUnread = kind === 'ticket' && now.status === status;
       const refusal = isUnread ? 'request.newMessage' : 'request.changedMeanwhile';
