@@ -1,4 +1,5 @@
 import type {Day} from './calendar';
+import {isCentreClosedFor} from './centreChanges';
 import type {Registration} from './registration';
 import {isOverdue, waitingStatuses} from './scheduling';
 
@@ -7,7 +8,7 @@ export type TestWarning = 'centreClosed' | 'missed';
 /** Why a waiting resident should not simply go to the centre. */
 export function testWarningOf(test: Registration, today: Day): TestWarning | null {
   if (!waitingStatuses.includes(test.status)) return null;
-  if (!test.facility.active) return 'centreClosed';
+  if (isCentreClosedFor(test, test.facility, today)) return 'centreClosed';
   return test.status === 'scheduled' && isOverdue(test, today) ? 'missed' : null;
 }
 

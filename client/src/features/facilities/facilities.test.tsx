@@ -76,5 +76,5 @@ test('deactivating a centre says how many are waiting, and leads to them', async
   await see(/2 people are waiting for a test there/);
   await tap('Yes, deactivate');
   for (const {ref} of waiting) await see(ref);
-  expect(textsLike(/^Centre closed$/)).toHaveLength(2);
+  expect(textsLike(/^Centre closed/)).toHaveLength(2);
 });

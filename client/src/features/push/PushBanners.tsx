@@ -19,7 +19,9 @@ import {statusStyles} from '../requests/StatusChip';
 
 const bannersInView = 3;
 
-function styleOf({kind, to}: Push): BadgeStyle {
+function styleOf({kind, to, centreChange}: Push): BadgeStyle {
+  if (centreChange === 'closed') return {tone: 'error', icon: 'alert'};
+  if (centreChange) return {tone: 'info', icon: 'map-marker'};
   return kind === 'reply' ? {tone: 'info', icon: 'comment-text'} : statusStyles[to as Status];
 }
 

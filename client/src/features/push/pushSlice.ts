@@ -6,11 +6,11 @@ import {accountWiped} from '../session/sessionSlice';
 
 const initialState: {banners: Push[]} = {banners: []};
 
-/** A request's new state outdates its earlier one, and a reply an earlier reply. */
+/** A request's new state outdates all but its replies. Other news outdates only its own kind. */
 function outdates(later: Push, earlier: Push): boolean {
-  return (
-    later.entityId === earlier.entityId && (later.kind === 'reply') === (earlier.kind === 'reply')
-  );
+  if (later.entityId !== earlier.entityId) return false;
+  const isNewState = later.kind === 'status' || later.kind === 'moved';
+  return isNewState ? earlier.kind !== 'reply' : earlier.kind === later.kind;
 }
 
 export const pushSlice = createSlice({

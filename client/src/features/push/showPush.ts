@@ -10,10 +10,12 @@ import {i18n} from '../../utils/i18n';
 import type {AppThunk} from '../../utils/redux';
 
 /** The reference, status and day, and never a person or a symptom: lock screens are public. */
-export function describePush({kind, ref, to, slotDate}: Push, t: TFunction): string {
+export function describePush(push: Push, t: TFunction): string {
+  const {kind, ref, to, slotDate, centreChange} = push;
+  if (centreChange) return t(`push.centre.${centreChange}`, {ref});
   if (kind === 'reply') return t('push.reply', {ref});
   const day = slotDate && formatDay(slotDate, t);
-  if (kind === 'moved') return t('push.moved', {ref, day});
+  if (kind === 'moved') return day ? t('push.moved', {ref, day}) : t('push.movedCentre', {ref});
   if (to === 'scheduled') return t('push.scheduled', {ref, day});
   return t('request.nowIs', {ref, status: t(`status.${to as Status}`)});
 }

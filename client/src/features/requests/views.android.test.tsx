@@ -46,16 +46,24 @@ test("a pass follows its centre's address, hours and closing, whatever reply com
   await until(() => expect(lateTimeline.body).not.toBeNull());
   await changeCentre({addressText: '7 New Road', hours: '8 to 11'});
   await see('7 New Road');
+  await see(`${ref}: the centre has a new address`);
   lateTimeline.deliver();
   await see('Bring a mask');
   expect([shows('7 New Road'), shows('Hours: 8 to 11')]).toEqual([true, true]);
 
+  await changeCentre({closedWeekdays: ['mon']});
+  await see(`${ref}: the centre is closed. Do not go there.`);
+  await see(/^This centre is closed for your test/);
+  await changeCentre({closedWeekdays: []});
+  await see(`${ref}: the centre is open again`);
+  await see(/^Go to the centre/);
+
   await changeCentre({active: false});
-  await see(/^This centre has stopped taking tests/);
+  await see(/^This centre is closed for your test/);
   await restartOffline();
   await see('Centre closed');
   await tap(ref);
-  await see(/^This centre has stopped taking tests/);
+  await see(/^This centre is closed for your test/);
   expect(textsLike(/^(Go to|Show this at) the centre/)).toEqual([]);
 });
 
