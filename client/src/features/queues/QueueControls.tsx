@@ -6,13 +6,14 @@ import {StyleSheet, View} from 'react-native';
 import {DayListSheet} from './DayListSheet';
 import {QueueFilters} from './QueueFilters';
 import type {FilterValues, QueueFilterState} from './useQueueFilter';
+import {useRowLayout} from './useRowLayout';
 import type {SelectionState} from './useSelection';
 import {Button} from '../../components/ui/Button';
 import {RadioGroup, type Option} from '../../components/ui/Chip';
 import {IconButton} from '../../components/ui/IconButton';
 import {SearchBox} from '../../components/ui/SearchBox';
 import {Sheet} from '../../components/ui/Sheet';
-import {layout, useIsDesk} from '../../components/ui/layout';
+import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import {selectUser} from '../session/sessionSlice';
 
@@ -28,7 +29,8 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
   const {values, updateValues, filter} = filterState;
   const {kind} = filter;
   const {t} = useTranslation();
-  const desk = useIsDesk();
+  const rowLayout = useRowLayout();
+  const desk = rowLayout === 'columns';
   const statewide = useAppSelector(selectUser)?.role === 'admin';
   const [sheet, setSheet] = useState<'filters' | 'dayList' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -59,7 +61,7 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
       </View>
       {!filter.q && (
         <RadioGroup
-          dense={!desk}
+          dense={rowLayout === 'compact'}
           label={t('queue.status')}
           options={options}
           value={values.status}
@@ -68,8 +70,8 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
       )}
       {hasFilters && desk && filters}
       {(kind === 'test' || (hasFilters && !desk)) && (
-        <View style={[layout.row, styles.tools]}>
-          <View style={[layout.fill, styles.start]}>
+        <View style={[layout.wrap, styles.tools]}>
+          <View style={styles.start}>
             {kind === 'test' && total > 0 && (
               <Button
                 variant="text"
@@ -120,5 +122,5 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
 
 const styles = StyleSheet.create({
   tools: {gap: 0, marginTop: -4},
-  start: {alignItems: 'flex-start'},
+  start: {flexGrow: 1, flexShrink: 1, alignItems: 'flex-start'},
 });

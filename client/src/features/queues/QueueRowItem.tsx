@@ -6,6 +6,7 @@ import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {DeskFacts, PhoneFacts} from './RowFacts';
 import type {QueueEntry} from './listing';
 import {transitionsFrom, type StaffTransition} from './transitions';
+import type {RowLayout} from './useRowLayout';
 import {layout, radius, touchTarget} from '../../components/ui/layout';
 import {pressedBySpaceBar} from '../../device/accessibility/spaceBar';
 import {Icon} from '../../device/icons/Icon';
@@ -16,7 +17,7 @@ import {StatusChip} from '../requests/StatusChip';
 interface Props extends Pick<QueueEntry, 'row' | 'listedStatus'> {
   kind: RequestKind;
   dates: DateFormats;
-  desk: boolean;
+  rowLayout: RowLayout;
   selected?: boolean;
   /** Left out where rows cannot be ticked. */
   onToggle?: (row: QueueRow) => void;
@@ -25,11 +26,12 @@ interface Props extends Pick<QueueEntry, 'row' | 'listedStatus'> {
 }
 
 function Row(props: Props): ReactElement {
-  const {kind, row, listedStatus, dates, desk, selected = false} = props;
+  const {kind, row, listedStatus, dates, rowLayout, selected = false} = props;
   const {onToggle, onOpen, onTransition} = props;
   const {t} = useTranslation();
   const theme = useAppTheme();
   const {colors, fonts} = theme;
+  const [desk, stacked] = [rowLayout === 'columns', rowLayout === 'stacked'];
   // A second tap on a step's button must not land on the next step's.
   const asListed = row.status === listedStatus;
   const [transition] = kind === 'test' && asListed ? transitionsFrom(kind, [row.status]) : [];
@@ -39,7 +41,12 @@ function Row(props: Props): ReactElement {
   const backgroundColor = selected ? colors.primaryContainer : resting;
   const Facts = desk ? DeskFacts : PhoneFacts;
   return (
-    <View style={[styles.row, {backgroundColor, borderColor: colors.outlineVariant}]}>
+    <View
+      style={[
+        styles.row,
+        stacked && styles.stackedRow,
+        {backgroundColor, borderColor: colors.outlineVariant},
+      ]}>
       {onToggle && tickable ? (
         <Pressable
           role="checkbox"
@@ -61,7 +68,11 @@ function Row(props: Props): ReactElement {
         role="button"
         onPress={() => onOpen(row)}
         style={({pressed}) => [styles.facts, desk && styles.columns, pressed && styles.pressed]}>
-        <Facts request={tagRequest(kind, row)} mobile={row.mobile} {...{t, theme, dates}} />
+        <Facts
+          request={tagRequest(kind, row)}
+          mobile={row.mobile}
+          {...{t, theme, dates, stacked}}
+        />
         {desk && (
           <View style={styles.status}>
             <StatusChip status={row.status} />
@@ -69,7 +80,7 @@ function Row(props: Props): ReactElement {
         )}
       </Pressable>
       {(kind === 'test' || !desk) && (
-        <View style={[styles.step, desk && styles.deskStep]}>
+        <View style={[styles.step, desk && styles.deskStep, stacked && styles.stackedStep]}>
           {transition ? (
             <Pressable
               role="button"
@@ -98,6 +109,7 @@ export const QueueRowItem = memo(Row);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', borderBottomWidth: 1, paddingRight: 8},
+  stackedRow: {flexWrap: 'wrap', paddingVertical: 8},
   checkbox: {width: touchTarget, alignItems: 'center', justifyContent: 'center'},
   inset: {width: 16},
   facts: {flex: 1, paddingVertical: 3, paddingRight: 4},
@@ -105,6 +117,7 @@ const styles = StyleSheet.create({
   status: {width: 120},
   step: {width: 104, justifyContent: 'center'},
   deskStep: {width: 170},
+  stackedStep: {width: '100%', minHeight: touchTarget, paddingLeft: 16},
   button: {
     minHeight: touchTarget,
     justifyContent: 'center',

@@ -15,12 +15,12 @@ import {selectionOf} from './selection';
 import type {StaffTransition} from './transitions';
 import {useQueue} from './useQueue';
 import {useQueueFilter} from './useQueueFilter';
+import {useRowLayout} from './useRowLayout';
 import {useSelection} from './useSelection';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
 import {List, type ListRef} from '../../components/ui/List';
 import {ScreenContainer} from '../../components/ui/Screen';
 import {EmptyState, Loading, QueryFallback} from '../../components/ui/States';
-import {useIsDesk} from '../../components/ui/layout';
 import {KeepsScroll} from '../../device/system/KeepsScroll';
 import {useDates} from '../clock/useDates';
 import type {ScreenProps} from '../navigation/routes';
@@ -32,7 +32,7 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
   const {kind} = route.params;
   const {t} = useTranslation();
   const dates = useDates();
-  const desk = useIsDesk();
+  const rowLayout = useRowLayout();
   const focused = useIsFocused();
   const filterState = useQueueFilter(route.params);
   const {filter, statuses} = filterState;
@@ -98,7 +98,7 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
           header={<QueueControls {...{filterState, counts, selection}} onReload={reload} />}
           renderItem={({id, row, listedStatus}) => (
             <QueueRowItem
-              {...{kind, row, listedStatus, dates, desk}}
+              {...{kind, row, listedStatus, dates, rowLayout}}
               selected={selected.has(id)}
               onToggle={kind === 'test' ? selection.toggle : undefined}
               onOpen={open}
