@@ -1,6 +1,10 @@
 import {myRequestsSchema} from '@covid-health/domain';
-import {describe, expect, test} from 'vitest';
+import {PassThrough} from 'node:stream';
+import {describe, expect, onTestFinished, test} from 'vitest';
 
+import {holdPoll} from '../../src/http/holdPoll';
+import {hasNews, parseCursor} from '../../src/services/readMyRequests';
+import {findCaller} from '../../src/services/sessions';
 import {setUpDistrict} from '../factories/state';
 import {fieldErrorsIn, outcomeOf, pluck} from '../support/client';
 import {tomorrow, setUpServer} from '../support/testServer';
@@ -79,6 +83,20 @@ describe('a held poll', () => {
     const answer = poll(await cursorNow(), '&wait=1');
     await here.submit('test', {}, here.officer);
     expect(await outcomeOf(answer)).toBe(204);
+  });
+
+  test('hears of a change made between its read and its holding', async () => {
+    const {wakeups, store} = server.context;
+    const test = await here.submit('test');
+    const since = parseCursor(await cursorNow())!;
+    const heard = new Promise<void>(resolve =>
+      onTestFinished(wakeups.subscribe(here.citizen.user.id, resolve)),
+    );
+    await here.move(test, 'scheduled');
+    await heard;
+    const poll = {userId: here.citizen.user.id, seconds: 5, response: new PassThrough() as any};
+    const look = async () => hasNews(store, (await findCaller(store, here.citizen.token!))!, since);
+    expect(await holdPoll(wakeups, poll, look)).toBe(true);
   });
 
   test('is refused once its token has signed out', async () => {

@@ -71,7 +71,7 @@ export class TestServer {
     const subscribe = vi.spyOn(this.context.wakeups, 'subscribe').mockClear();
     const answer = caller.get(`/requests/mine?since=${cursor}&wait=25`);
     await vi.waitUntil(() => subscribe.mock.calls.length > 0, {timeout: 15_000, interval: 5});
-    // Its look after subscribing is over by the time that a later call has been answered.
+    // Any look after subscribing is over by the time that a later call has been answered.
     await caller.read('/me');
     return {answer};
   }

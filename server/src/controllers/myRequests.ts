@@ -10,12 +10,12 @@ import {
   typedText,
   wholeNumber,
 } from '@covid-health/domain';
-import type {ServerResponse} from 'node:http';
 import * as z from 'zod';
 
 import type {Context} from '../context';
 import {noContent, pageOf, type Api} from '../http/api';
 import {authenticate} from '../http/auth';
+import {holdPoll} from '../http/holdPoll';
 import {writerFor} from '../http/schemas';
 import {
   hasNews,
@@ -32,44 +32,7 @@ const pollQuery = z.object({
 
 const olderWriters = forEachKind(kind => writerFor(pageOf(recordSchemas[kind])));
 
-interface Hold {
-  userId: string;
-  seconds: number;
-  response: ServerResponse;
-  hasNews: () => Promise<boolean>;
-}
-
-/**
- * Resolves to whether news came in time. It subscribes before it reads, so that no change falls
- * between the two, and it always ends on a read, which checks the token again.
- */
-async function holdForNews({wakeups}: Context, hold: Hold): Promise<boolean> {
-  let isOver = hold.response.closed;
-  let resume = (): void => {};
-  const end = (): void => {
-    isOver = true;
-    resume();
-  };
-  const unsubscribe = wakeups.subscribe(hold.userId, () => resume());
-  const timer = setTimeout(end, hold.seconds * 1000);
-  hold.response.once('close', end);
-  try {
-    for (;;) {
-      const isLastLook = isOver || wakeups.isReleased();
-      const woken = new Promise<void>(resolve => (resume = resolve));
-      if (await hold.hasNews()) return true;
-      if (isLastLook) return false;
-      await woken;
-    }
-  } finally {
-    clearTimeout(timer);
-    unsubscribe();
-  }
-}
-
-export function myRequestRoutes(api: Api, context: Context): void {
-  const {store} = context;
-
+export function myRequestRoutes(api: Api, {store, wakeups}: Context): void {
   api.get(
     '/requests/mine',
     {
@@ -85,15 +48,18 @@ export function myRequestRoutes(api: Api, context: Context): void {
       if (!since) return readMyRequests(store, request.caller, null);
       await noteReceived(store, request.caller, since);
 
-      const seconds = request.query.wait ?? 0;
-      const lookAgain = async (): Promise<boolean> => {
-        request.caller = await authenticate(store, request, 'signedIn');
-        return hasNews(store, request.caller, since);
-      };
-      const hold = {userId: request.caller.id, seconds, response: reply.raw, hasNews: lookAgain};
-      const isNew =
-        (await hasNews(store, request.caller, since)) ||
-        (seconds > 0 && (await holdForNews(context, hold)));
+      const {wait: seconds} = request.query;
+      let isNew = hasNews(store, request.caller, since);
+      if (seconds && !isNew) {
+        isNew = await holdPoll(
+          wakeups,
+          {userId: request.caller.id, seconds, response: reply.raw},
+          async () => {
+            request.caller = await authenticate(store, request, 'signedIn');
+            return hasNews(store, request.caller, since);
+          },
+        );
+      }
       return isNew ? readMyRequests(store, request.caller, since) : reply.code(204).send();
     },
   );

@@ -8,6 +8,8 @@ export interface Wakeups {
   announce: (userIds: string[]) => void;
   /** Calls `wake` at each change to the account, until the returned function is called. */
   subscribe: (userId: string, wake: () => void) => () => void;
+  /** For longer than any read can take, so that a poll can subscribe after its read. */
+  wasWokenLately: (userId: string) => boolean;
   /** Ends all holding, now and from now on, so that the server can stop. */
   release: () => void;
   isReleased: () => boolean;
@@ -17,6 +19,8 @@ export interface Wakeups {
 const channel = 'account_changed';
 const batchMs = 15;
 const retryMs = 500;
+const rememberMs = 15_000;
+const everyone = '*';
 // A payload holds 8,000 bytes.
 const idsPerPayload = 200;
 
@@ -32,6 +36,20 @@ function payloadsOf(userIds: string[]): string[] {
   );
 }
 
+/** Two sets take turns, so that each id is kept for at least `rememberMs`. */
+function recentSet(): {add: (ids: string[]) => void; has: (id: string) => boolean} {
+  let [newer, older, turnStartMs] = [new Set<string>(), new Set<string>(), performance.now()];
+  const current = (): Set<string> => {
+    if (performance.now() - turnStartMs > rememberMs)
+      [newer, older, turnStartMs] = [new Set(), newer, performance.now()];
+    return newer;
+  };
+  return {
+    add: ids => ids.forEach(id => current().add(id)),
+    has: id => current().has(id) || older.has(id),
+  };
+}
+
 /** NOTIFY is sent after the commit and in batches: inside each write it costs a third of them. */
 export async function startWakeups(database: Database, log: Logger): Promise<Wakeups> {
   const subscribers = new Map<string, Set<() => void>>();
@@ -39,6 +57,7 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
   let timer: NodeJS.Timeout | undefined;
   let released = false;
 
+  const lately = recentSet();
   const wake = (userIds: Iterable<string>): void => {
     for (const userId of userIds) subscribers.get(userId)?.forEach(subscriber => subscriber());
   };
@@ -59,9 +78,16 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
   };
 
   await database.listen(channel, {
-    onMessage: payload => wake(payload.split(',')),
+    onMessage: payload => {
+      const userIds = payload.split(',');
+      lately.add(userIds);
+      wake(userIds);
+    },
     onLost: () => log.warn('The connection that wakes held polls was lost, and is being replaced'),
-    onReconnect: () => wake(subscribers.keys()),
+    onReconnect: () => {
+      lately.add([everyone]);
+      wake(subscribers.keys());
+    },
   });
   return {
     announce: userIds => sendLater(userIds, batchMs),
@@ -73,6 +99,7 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
         if (ofAccount.size === 0) subscribers.delete(userId);
       };
     },
+    wasWokenLately: userId => lately.has(userId) || lately.has(everyone),
     release: () => {
       released = true;
       wake(subscribers.keys());

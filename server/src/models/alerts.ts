@@ -2,13 +2,12 @@
 import {and, eq, gt, gte, inArray, lt, lte, sql, type SQL} from 'drizzle-orm';
 
 import type {TestRow} from './registrations';
-import {batchedLookup} from '../db/batches';
 import type {Db} from '../db/database';
 import {insertRows} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {alerts} from '../db/schema/history';
 import {registrations} from '../db/schema/requests';
-import {anyOf, placeholder, prepared} from '../db/statements';
+import {anyOf} from '../db/statements';
 
 export type AlertRow = typeof alerts.$inferSelect;
 
@@ -31,15 +30,10 @@ export async function deleteAlertsOf(tx: Db, testIds: string[]): Promise<AlertRo
   return tx.delete(alerts).where(anyOf(registrationId, testIds)).returning();
 }
 
-export const listAlertsOfAccount = batchedLookup(
-  prepared('read_alerts_of_accounts', db =>
-    db
-      .select({userId, accountVersion})
-      .from(alerts)
-      .where(anyOf(userId, placeholder('keys'))),
-  ),
-  alert => alert.userId,
-);
+/** For a query on `users`: the account's version that its oldest alert tells of. */
+export const oldestAlertOfAccount = sql<
+  number | null
+>`(select min(${accountVersion}) from ${alerts} where ${userId} = ${users.id})`;
 
 export async function findUntoldIds(
   db: Db,

@@ -153,17 +153,11 @@ export async function findTimedOutIds(
   return rows.map(row => row.id);
 }
 
-/** When the clock is due to change each of an account's declarations and tickets. */
-export const listTimersOf = batchedLookup(
-  prepared('read_timers', db => {
-    const timersIn = (kind: RequestKind) => {
-      const {userId, clockMoveAt} = requestTables[kind];
-      return db
-        .select({userId, dueAt: clockMoveAt})
-        .from(requestTables[kind])
-        .where(and(anyOf(userId, placeholder('keys')), sql`${clockMoveAt} is not null`));
-    };
-    return timersIn('declaration').unionAll(timersIn('ticket'));
-  }),
-  ({userId}) => userId,
-);
+/** For a query on `users`: when the clock is next due to change one of the account's requests. */
+export const nextTimerOfAccount: SQL<string | null> = sql`least(${sql.join(
+  [requestTables.declaration, requestTables.ticket].map(
+    table =>
+      sql`(select min(${table.clockMoveAt}) from ${table} where ${table.userId} = ${users.id})`,
+  ),
+  sql`, `,
+)})`.mapWith(requestTables.ticket.clockMoveAt);

@@ -1,5 +1,7 @@
 import {eq, lt} from 'drizzle-orm';
 
+import {oldestAlertOfAccount} from './alerts';
+import {nextTimerOfAccount} from './requests';
 import {accountColumns, type Account, type UserRow} from './users';
 import {batchedLookup} from '../db/batches';
 import type {Db} from '../db/database';
@@ -8,8 +10,11 @@ import {anyOf, placeholder, prepared} from '../db/statements';
 
 export type SessionRow = typeof sessions.$inferSelect;
 
-/** Whoever a call's token belongs to. */
-export type Caller = Account & Pick<UserRow, 'officerDistrictId'>;
+/** Whoever a call's token belongs to. It has all that an idle poll needs, which is most calls. */
+export interface Caller extends Account, Pick<UserRow, 'officerDistrictId'> {
+  nextTimerAt: string | null;
+  oldestAlertVersion: number | null;
+}
 
 const readSessions = batchedLookup(
   prepared('read_sessions', db =>
@@ -17,7 +22,12 @@ const readSessions = batchedLookup(
       .select({
         session: sessions,
         confirmed: users.confirmed,
-        caller: {...accountColumns, officerDistrictId: users.officerDistrictId},
+        caller: {
+          ...accountColumns,
+          officerDistrictId: users.officerDistrictId,
+          nextTimerAt: nextTimerOfAccount,
+          oldestAlertVersion: oldestAlertOfAccount,
+        },
       })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))

@@ -1,12 +1,7 @@
 import {nextStatuses, type RequestKind} from '@covid-health/domain';
 
 import {withLockedRequests, type RequestChange} from './changeRequests';
-import {
-  findTimedOutIds,
-  listTimersOf,
-  type RequestRow,
-  type RequestScope,
-} from '../models/requests';
+import {findTimedOutIds, type RequestRow, type RequestScope} from '../models/requests';
 import type {Store} from '../store';
 
 const timedKinds: readonly RequestKind[] = ['declaration', 'ticket'];
@@ -43,9 +38,4 @@ export async function applyTimedTransitions(
 
 export async function applyAllTimedTransitions(store: Store, scope?: RequestScope): Promise<void> {
   for (const kind of timedKinds) await applyTimedTransitions(store, kind, scope);
-}
-
-export async function hasTimedTransitionDue({db, clock}: Store, userId: string): Promise<boolean> {
-  const now = clock.now().iso;
-  return (await listTimersOf(db, userId)).some(({dueAt}) => dueAt !== null && dueAt <= now);
 }

@@ -9,13 +9,14 @@ import {
   type RequestKind,
 } from '@covid-health/domain';
 
-import {applyAllTimedTransitions, hasTimedTransitionDue} from './applyTimedTransitions';
+import {applyAllTimedTransitions} from './applyTimedTransitions';
 import {toRecords} from './requestViews';
 import {found} from '../httpError';
-import {deleteReceivedAlerts, listAlertsOfAccount} from '../models/alerts';
+import {deleteReceivedAlerts} from '../models/alerts';
 import {listPushes} from '../models/pushes';
 import {listOpenTestsBefore} from '../models/registrations';
 import {listNewestRequests, listRequestsBefore, type RequestRow} from '../models/requests';
+import type {Caller} from '../models/sessions';
 import {findUser, type Account} from '../models/users';
 import type {Store} from '../store';
 
@@ -44,20 +45,21 @@ function versionSeen(owner: Account, since: Cursor): number {
 }
 
 /** A poll's cursor shows which pushes a device has, so its holder has been told of those. */
-export async function noteReceived(store: Store, owner: Account, since: Cursor): Promise<void> {
+export async function noteReceived(store: Store, owner: Caller, since: Cursor): Promise<void> {
   const version = versionSeen(owner, since);
   // A cursor from ahead of the account proves nothing about its pushes.
-  if (version > owner.version) return;
-  const alerts = await listAlertsOfAccount(store.db, owner.id);
-  if (alerts.some(({accountVersion}) => accountVersion <= version)) {
+  if (version >= (owner.oldestAlertVersion ?? Infinity) && version <= owner.version) {
     await deleteReceivedAlerts(store.db, owner.id, version);
   }
 }
 
-export async function hasNews(store: Store, owner: Account, since: Cursor): Promise<boolean> {
+function isTransitionDue({clock}: Store, {nextTimerAt}: Caller): boolean {
+  return nextTimerAt !== null && nextTimerAt <= clock.now().iso;
+}
+
+export function hasNews(store: Store, owner: Caller, since: Cursor): boolean {
   const isBehind = owner.version !== since.version || owner.epoch !== since.epoch;
-  if (isBehind || store.clock.now().today !== since.day) return true;
-  return hasTimedTransitionDue(store, owner.id);
+  return isBehind || store.clock.now().today !== since.day || isTransitionDue(store, owner);
 }
 
 /** `rows` has one more than a page if there are older ones. */
@@ -79,22 +81,22 @@ async function newestTests(
 /** The owner was read first, so the lists are never behind the cursor, and no push is skipped. */
 export async function readMyRequests(
   store: Store,
-  owner: Account,
+  caller: Caller,
   since: Cursor | null,
 ): Promise<MyRequests> {
   const {db} = store;
+  let owner: Account = caller;
+  if (isTransitionDue(store, caller)) {
+    await applyAllTimedTransitions(store, {userId: caller.id});
+    owner = found(await findUser(db, caller.id));
+  }
   const {today} = store.clock.now();
-  const [tests, declarations, tickets, pushes, isTransitionDue] = await Promise.all([
+  const [tests, declarations, tickets, pushes] = await Promise.all([
     newestTests(store, owner),
     listNewestRequests(db, 'declaration', owner.id).then(pageOf),
     listNewestRequests(db, 'ticket', owner.id).then(pageOf),
     since ? listPushes(db, owner.id, {after: versionSeen(owner, since), upTo: owner.version}) : [],
-    hasTimedTransitionDue(store, owner.id),
   ]);
-  if (isTransitionDue) {
-    await applyAllTimedTransitions(store, {userId: owner.id});
-    return readMyRequests(store, found(await findUser(db, owner.id)), since);
-  }
   return {
     tests: tests.items,
     declarations: declarations.items,
