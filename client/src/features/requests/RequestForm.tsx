@@ -60,7 +60,11 @@ export function RequestForm<Values extends FieldValues, Body>({
         <StartOver resumed={draft.resumed} onConfirm={draft.startOver} />
         {children}
         <View style={layout.snug}>
-          {unsettled && !loading && <Notice tone="warning" text={t('form.unsettled')} />}
+          {unsettled && !loading && (
+            <Reveal>
+              <Notice tone="warning" text={t('form.unsettled')} />
+            </Reveal>
+          )}
           {earlierId && !loading && <EarlierRequest draft={draft} id={earlierId} />}
           {error && (
             <Reveal>

@@ -1,12 +1,11 @@
 import {signInInput, codeLifeMs, minuteMs} from '@covid-health/domain';
 import {useEffect, useState, type ReactElement} from 'react';
-import {FormProvider, useWatch} from 'react-hook-form';
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {sendCode, signIn} from './signInApi';
 import type {Challenge} from './signInSlice';
-import {useErrorUntilEdited} from './useErrorUntilEdited';
 import {TextField} from '../../components/form/TextField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {useSubmit} from '../../components/form/useSubmit';
@@ -48,10 +47,6 @@ export function CodeStep({
     form.handleSubmit(body => dispatch(signIn(body))),
   );
   const resend = useSubmit(form, () => dispatch(sendCode(mobile)));
-  const refusal = useErrorUntilEdited(
-    verify.error,
-    useWatch({control: form.control, name: 'code'}),
-  );
   return (
     <FormProvider {...form}>
       {unsure && <Notice tone="warning" live text={t('signIn.unsure')} />}
@@ -65,7 +60,7 @@ export function CodeStep({
         inputType="signInCode"
         onSubmit={verify.submit}
       />
-      <ErrorNotice error={refusal} />
+      <ErrorNotice error={verify.error} />
       <ErrorNotice error={resend.error} />
       <Button
         variant="primary"

@@ -1,11 +1,10 @@
 import {codeRequestInput} from '@covid-health/domain';
 import type {ReactElement} from 'react';
-import {FormProvider, useWatch} from 'react-hook-form';
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {sendCode} from './signInApi';
 import {codeAwaited} from './signInSlice';
-import {useErrorUntilEdited} from './useErrorUntilEdited';
 import {TextField} from '../../components/form/TextField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
 import {useSubmit} from '../../components/form/useSubmit';
@@ -23,7 +22,6 @@ export function MobileStep({startMobile}: {startMobile: string}): ReactElement {
     form,
     form.handleSubmit(({mobile}) => dispatch(sendCode(mobile))),
   );
-  const refusal = useErrorUntilEdited(error, useWatch({control: form.control, name: 'mobile'}));
   const enterEarlierCode = form.handleSubmit(({mobile}) =>
     dispatch(codeAwaited({mobile, resendsLeft: 0})),
   );
@@ -36,8 +34,8 @@ export function MobileStep({startMobile}: {startMobile: string}): ReactElement {
         inputType="ownMobile"
         onSubmit={submit}
       />
-      <ErrorNotice error={refusal}>
-        {refusal?.code === 'resend_limit' && (
+      <ErrorNotice error={error}>
+        {error?.code === 'resend_limit' && (
           <Button label={t('signIn.haveCode')} onPress={enterEarlierCode} />
         )}
       </ErrorNotice>
