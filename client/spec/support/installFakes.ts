@@ -37,6 +37,11 @@ const fakes = {
   'react-native-pager-view': () => require('./fakes/PagerView'),
   'react-native-safe-area-context': () =>
     require('react-native-safe-area-context/jest/mock').default,
+  // The preset's loader takes a callback, where React Native now expects a promise.
+  'react-native/Libraries/Image/NativeImageLoaderAndroid': () =>
+    defaultExport({getSize: async () => ({width: 320, height: 240})}),
+  'react-native/Libraries/Image/NativeImageLoaderIOS': () =>
+    defaultExport({getSize: async () => [320, 240]}),
   'react-native/Libraries/AppState/AppState': () =>
     defaultExport(require('./fakes/system').appState),
   'react-native/Libraries/Components/AccessibilityInfo/AccessibilityInfo': () =>
