@@ -8,6 +8,11 @@ export function awaitsConfirmation({confirmed}: Partial<Pick<User, 'confirmed'>>
   return confirmed === false;
 }
 
+/** Staff must lose their role first. */
+export function mayDeleteAccount(user: Pick<User, 'role' | 'confirmed'>): boolean {
+  return user.role === 'citizen' || awaitsConfirmation(user);
+}
+
 export function managesDistrict(actor: Actor, districtId: string): boolean {
   return (
     actor.role === 'admin' || (actor.role === 'officer' && actor.officerDistrictId === districtId)

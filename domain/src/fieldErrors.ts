@@ -42,6 +42,7 @@ export const fieldErrorMessages = {
   district_unavailable: 'This district is not available. Choose another.',
   unchangeable: 'This cannot be changed once it is saved.',
   taken: 'This is already in use. Enter a different one.',
+  reviewer_mobile: 'This number is kept for app store reviewers. Enter a different one.',
   admin_mobile: 'This is the administrator’s number. Enter a different one.',
   bed_range: 'Enter a whole number from 0 to 5,000.',
   occupied_over_total: 'Occupied cannot exceed total',

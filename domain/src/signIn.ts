@@ -119,6 +119,11 @@ export function resendsLeftIn({sentAtMs, textedAtMs}: Quota): number {
   return Math.min(sendLimit.allowed - sentAtMs.length, textLimit.allowed - textedAtMs.length);
 }
 
+/** For a quota that has just had a send. */
+export function isResend({sentAtMs}: Quota): boolean {
+  return sentAtMs.length > 1;
+}
+
 /** A code that certainly was not sent does not work, and uses up nothing. */
 export function afterRefusedSend(history: SignInHistory, send: CodeUse): SignInHistory {
   const withoutSend = (timesMs: number[]): number[] =>
@@ -153,6 +158,16 @@ export function afterTrying(
   if (live.length === 0) return {history, error: {code: 'wrong_code'}};
   const wrongAtMs = [...within(quota.wrongAtMs, signInMemoryMs, atMs), atMs];
   return {history: {...history, [name]: {...quota, wrongAtMs}}, error: {code: 'wrong_code'}};
+}
+
+/** A fixed code is always live, so every wrong try at it counts. No other code works. */
+export function afterTryingFixed(
+  history: SignInHistory,
+  attempt: CodeUse,
+  digest: string,
+): SignInResult {
+  const result = afterTrying({...history, codes: [{digest, atMs: attempt.atMs}]}, attempt);
+  return {...result, history: {...result.history, codes: []}};
 }
 
 export function afterSigningOut(history: SignInHistory): SignInHistory {

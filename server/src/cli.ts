@@ -15,7 +15,14 @@ import {startJobs} from './jobs/schedule';
 import {createLog} from './log';
 import {createContext, listen} from './server';
 import {administratorMobile} from './services/administrator';
-import {readDatabaseSettings, readDemoSettings, readSettings, type Settings} from './settings';
+import {sendTestText} from './services/sendTestText';
+import {
+  readDatabaseSettings,
+  readDemoSettings,
+  readSettings,
+  readSmsSettings,
+  type Settings,
+} from './settings';
 
 const longestStopMs = 25_000;
 
@@ -90,6 +97,12 @@ async function restoreFrom(file: string): Promise<void> {
   say(`The database now holds what was in ${file}.`);
 }
 
+async function testText(mobile: string, template = 'signIn.en'): Promise<void> {
+  const {isAccepted, report} = await sendTestText(readSmsSettings(process.env), mobile, template);
+  // A gateway module may keep a connection open, which would hold the process.
+  process.stdout.write(`${report.join('\n')}\n`, () => process.exit(isAccepted ? 0 : 1));
+}
+
 const usage = `Usage: covid-health-services [command]
 
   start            Serve the API and the web app. This is the default.
@@ -97,6 +110,8 @@ const usage = `Usage: covid-health-services [command]
   migrate          Bring the database's tables up to date, and end.
   backup <file>    Copy the whole database to a file. The server may be running.
   restore <file>   Load a backup into a database that holds no data.
+  test-text <mobile> [template]
+                   Send a sample text, such as scheduled.hi, and say what happened.
 
 Settings come from the environment:
 
@@ -105,14 +120,23 @@ Settings come from the environment:
   DATABASE_URL                         A PostgreSQL to use in its place
   ADMIN_MOBILE                         The administrator's mobile
   SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN   Where sign-in codes and alerts are sent
-  SMS_ALERTS                           on: text a change that no phone has received
+  SMS_GATEWAY_MODULE                   A file that speaks to a gateway which does not take our JSON
+  SMS_NAME                             Whom the texts are from (Covid Health Services)
+  SMS_ALERTS                           off: do not text a change that no phone has received
+  STATE_NAME, PRIVACY_CONTACT          Whom the privacy notice names
+  REVIEWER_SIGN_IN                     mobile:code, for app stores' reviewers
   STATE_TIME_ZONE                      What decides the day (Asia/Kolkata)
   TRUST_PROXY                          The proxies whose X-Forwarded-For is believed (loopback)`;
 
-/** Each takes as many arguments as its function has parameters. */
-const commands = new Map<string, (...args: string[]) => Promise<void>>(
-  Object.entries({start, demo, migrate, backup: backUpTo, restore: restoreFrom}),
-);
+/** Each with the numbers of arguments that it takes. */
+const commands = new Map<string, [(...args: string[]) => Promise<void>, number[]]>([
+  ['start', [start, [0]]],
+  ['demo', [demo, [0]]],
+  ['migrate', [migrate, [0]]],
+  ['backup', [backUpTo, [1]]],
+  ['restore', [restoreFrom, [1]]],
+  ['test-text', [testText, [1, 2]]],
+]);
 
 // Node's own report would print the error's message, which can hold health data.
 process.on('uncaughtException', error => {
@@ -122,7 +146,7 @@ process.on('uncaughtException', error => {
 });
 
 const [name = 'start', ...args] = process.argv.slice(2);
-const command = commands.get(name);
+const [command, argumentCounts] = commands.get(name) ?? [];
 if ([name, ...args].some(word => ['help', '--help', '-h'].includes(word))) say(usage);
-else if (command?.length === args.length) await command(...args);
+else if (command && argumentCounts?.includes(args.length)) await command(...args);
 else throw new ConfigError(usage);

@@ -24,6 +24,7 @@ export interface Listening {
 }
 
 export async function createContext({settings, database, clock, log}: Parts): Promise<Context> {
+  const sendText = settings.smsGateway && (await smsGateway(settings.smsGateway, log));
   const wakeups = await startWakeups(database, log);
   const store = {
     ...database,
@@ -31,9 +32,9 @@ export async function createContext({settings, database, clock, log}: Parts): Pr
     acceptsStandInCode: !settings.smsGateway,
     trial: !settings.smsGateway && !settings.demo,
     smsAlerts: settings.smsAlerts,
+    reviewer: settings.reviewer,
     afterChange: wakeups.announce,
   };
-  const sendText = settings.smsGateway && smsGateway(settings.smsGateway, log);
   return {settings, store, wakeups, sendText, log};
 }
 

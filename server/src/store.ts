@@ -1,5 +1,6 @@
 import type {Clock} from './clock';
 import type {Database} from './db/database';
+import type {Settings} from './settings';
 
 /** What services work with. */
 export interface Store extends Database {
@@ -8,6 +9,7 @@ export interface Store extends Database {
   /** It accepts the stand-in code, and unlike the demo keeps its records. */
   trial: boolean;
   smsAlerts: boolean;
+  reviewer?: Settings['reviewer'];
   /** Called after a commit, with the accounts whose phones should look again. */
   afterChange: (userIds: string[]) => void;
 }

@@ -133,12 +133,14 @@ async function aBulkMove({submit, citizen}: Here) {
 // prettier-ignore
 export const routeTable: Row[] = [
   ['GET /health', everyone],
+  ['GET /operator', everyone],
   ['GET /openapi.json', everyone],
   ['POST /auth/code', everyone, () => ({body: {mobile: aMobile()}})],
   ['POST /auth/verify', everyone, aCodeSent],
   ['POST /auth/sign-out', signedIn],
   ['GET /me', signedIn],
   ['PATCH /me', signedIn, () => ({body: {name: 'Anu Rao', age: 30}})],
+  ['DELETE /me', ['owner', 'otherCitizen', 'removedOfficer', 'unconfirmedOfficer']],
   ['GET /requests/mine', signedIn],
   ['GET /requests/mine/older', signedIn, () => ({query: {kind: 'test', cursor: '9'}})],
   ['GET /sends/{key}', ['owner'], aKeyUsed, 'not_found'],

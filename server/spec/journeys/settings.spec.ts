@@ -19,6 +19,11 @@ test.each([
   ['SMS_GATEWAY_TOKEN', {...gateway, SMS_GATEWAY_TOKEN: 'two\nlines'}],
   ['SMS_ALERTS', {...gateway, SMS_ALERTS: 'yes'}],
   ['SMS_ALERTS', {SMS_ALERTS: 'on'}],
+  ['SMS_GATEWAY_MODULE', {SMS_GATEWAY_MODULE: 'ours.mjs'}],
+  ['SMS_NAME', {SMS_NAME: 'Health {code}'}],
+  ['REVIEWER_SIGN_IN', {REVIEWER_SIGN_IN: '9876500009'}],
+  ['REVIEWER_SIGN_IN', {REVIEWER_SIGN_IN: '9876500009:123456'}],
+  ['REVIEWER_SIGN_IN', {...gateway, REVIEWER_SIGN_IN: '9876500000:483920'}],
   ['TRUST_PROXY', {TRUST_PROXY: 'true'}],
 ])('a wrong %s is named in one sentence: %j', (name, env) => {
   expect(() => readSettings(env)).toThrow(new RegExp(`^${name}[^\n]*\\.$`));
@@ -31,6 +36,11 @@ test('with a gateway, the server may listen anywhere', () => {
     smsAlerts: true,
     trustedProxies: ['10.0.0.0/8', '::1'],
   });
+});
+
+test('alerts are on with a gateway, unless they are turned off', () => {
+  const environments = [{}, gateway, {...gateway, SMS_ALERTS: 'off'}];
+  expect(environments.map(env => readSettings(env).smsAlerts)).toEqual([false, true, false]);
 });
 
 test('by default a proxy on this machine is trusted, and no administrator is named', () => {

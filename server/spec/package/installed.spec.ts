@@ -57,6 +57,14 @@ test.each(['tarball', 'git'] as const)('installed from %s, it does the main job'
   for (const asset of assets)
     expect([asset, await outcomeOf(citizen.get(asset))]).toEqual([asset, 200]);
 
+  const viaKannelModule = {
+    SMS_GATEWAY_URL: `${server.url}/health`,
+    SMS_GATEWAY_MODULE: 'node_modules/covid-health-services/deploy/kannel.mjs',
+  };
+  const testText = runProgram(command, ['test-text', '9876500000'], viaKannelModule, folder);
+  // The module's GET finds the health check, whose 200 is not Kannel's 202.
+  expect((await testText.ended).stdout).toContain('It was not sent (status 200');
+
   expect(await run('backup', 'pilot.backup').ended).toMatchObject({exitCode: 0});
   expect(await server.stop('SIGTERM')).toMatchObject({exitCode: 0, stderr: ''});
   const modeOf = (name: string) => fs.statSync(path.join(folder, name)).mode & 0o777;

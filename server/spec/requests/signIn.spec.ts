@@ -4,7 +4,7 @@ import {text} from 'node:stream/consumers';
 import {describe, expect, test} from 'vitest';
 
 import {signInRates} from '../../src/db/schema/accounts';
-import {signInText} from '../../src/gateways/texts';
+import {composeText} from '../../src/gateways/texts/compose';
 import {Client, fieldErrorsIn, outcomeOf, tallyOf, times} from '../support/client';
 import {setUpServer} from '../support/testServer';
 
@@ -27,6 +27,7 @@ describe('codes', () => {
       homeDistrictId: null,
       officerDistrictId: null,
       confirmed: true,
+      language: 'en',
       pushToken: null,
       createdAt: '2021-05-10T04:30:00.000Z',
     });
@@ -90,7 +91,11 @@ describe('codes', () => {
 
   test('the whole text message may be pasted', async () => {
     await send();
-    expect(await outcomeOf(verify(signInText('123456')))).toBe(200);
+    expect(
+      await outcomeOf(
+        verify(composeText('Covid Health Services', 'signIn', 'hi', {code: '123456'}).text),
+      ),
+    ).toBe(200);
   });
 
   test('twenty wrong tries lock the number for the rest of the day', async () => {

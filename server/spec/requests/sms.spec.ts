@@ -87,7 +87,7 @@ describe('alerts', () => {
     await here.officer.change(path, {slotDate: tomorrow});
     expect(await textsAfter(29_999)).toEqual([]);
     expect(await textsAfter(1)).toEqual([
-      `Covid Health Services: test ${ref} is scheduled for 11 May 2021. Open the app for details.`,
+      `Covid Health Services: test ${ref} has moved to 11 May 2021 at ${here.centre.name}. Open the app for details.`,
     ]);
     expect(gateway.accepted[0]?.mobile).toBe(here.citizen.user.mobile);
     expect(await textsAfter(hourMs)).toEqual([]);

@@ -19,6 +19,9 @@ export const failures = [
 interface Text {
   mobile: string;
   text: string;
+  template: string;
+  variables: string[];
+  language: string;
   authorization?: string;
 }
 

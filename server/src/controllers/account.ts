@@ -5,6 +5,7 @@ import {noContent, type Api} from '../http/api';
 import {tokenOf} from '../http/auth';
 import {formOf} from '../http/forms';
 import {sendOf} from '../http/sends';
+import {deleteAccount} from '../services/deleteAccount';
 import {editProfile, readProfile} from '../services/profile';
 import {writeOnce} from '../services/sends';
 import {signOut} from '../services/sessions';
@@ -30,6 +31,18 @@ export function accountRoutes(api: Api, {store}: Context): void {
         within => editProfile(within, request.caller, formOf(request)),
         () => readProfile(store, request.caller),
       ),
+  );
+
+  api.delete(
+    '/me',
+    {
+      config,
+      schema: {summary: "Erase my account, if it is a resident's", response: {204: noContent}},
+    },
+    async (request, reply) => {
+      await deleteAccount(store, request.caller);
+      return reply.code(204).send();
+    },
   );
 
   api.post(

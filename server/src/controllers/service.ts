@@ -1,4 +1,4 @@
-import {healthSchema} from '@covid-health/domain';
+import {healthSchema, operatorSchema} from '@covid-health/domain';
 
 import type {Context} from '../context';
 import type {Api} from '../http/api';
@@ -15,6 +15,18 @@ export function serviceRoutes(api: Api, context: Context): void {
       },
     },
     () => checkHealth(context),
+  );
+
+  api.get(
+    '/operator',
+    {
+      config: {access: 'anyone'},
+      schema: {
+        summary: 'Who runs this service, for the privacy notice',
+        response: {200: operatorSchema},
+      },
+    },
+    () => context.settings.operator,
   );
 
   api.get('/openapi.json', {config: {access: 'anyone'}, schema: {summary: 'This reference'}}, () =>

@@ -2,6 +2,7 @@
 import {and, eq, gt, gte, inArray, lt, lte, sql, type SQL} from 'drizzle-orm';
 
 import type {TestRow} from './registrations';
+import type {UserRow} from './users';
 import type {Db} from '../db/database';
 import {insertRows} from '../db/rows';
 import {users} from '../db/schema/accounts';
@@ -12,7 +13,8 @@ import {anyOf} from '../db/statements';
 export type AlertRow = typeof alerts.$inferSelect;
 
 export type DueAlert = Pick<AlertRow, 'registrationId' | 'accountVersion' | 'kind'> &
-  Pick<TestRow, 'ref' | 'status' | 'slotDate' | 'facilityId'> & {mobile: string};
+  Pick<TestRow, 'ref' | 'status' | 'slotDate' | 'preferredDate' | 'facilityId'> &
+  Pick<UserRow, 'mobile' | 'language' | 'reviewer'>;
 
 const {registrationId, accountVersion, userId, dueAt, tries, lastDay} = alerts;
 
@@ -87,7 +89,7 @@ export function claimDueAlerts(
     .for('update', {skipLocked: true});
   // The first wait outlasts the gateway's timeout. It doubles up to four minutes.
   const nextTry = sql`${now.iso}::timestamptz + interval '15 seconds' * (2 ^ least(${tries}, 4))`;
-  const {ref, status, slotDate, facilityId} = registrations;
+  const {ref, status, slotDate, preferredDate, facilityId} = registrations;
   return db
     .update(alerts)
     .set({tries: sql`${tries} + 1`, dueAt: nextTry})
@@ -101,8 +103,11 @@ export function claimDueAlerts(
       ref,
       status,
       slotDate,
+      preferredDate,
       facilityId,
       mobile: users.mobile,
+      language: users.language,
+      reviewer: users.reviewer,
     });
 }
 

@@ -24,7 +24,7 @@ const readEvents = prepared('read_events', db =>
       centreName: facilities.name,
     })
     .from(statusEvents)
-    .leftJoin(users, eq(users.id, statusEvents.byUserId))
+    .leftJoin(users, and(eq(users.id, statusEvents.byUserId), not(users.deleted)))
     .leftJoin(facilities, eq(facilities.id, statusEvents.facilityId))
     .where(eq(statusEvents.entityId, placeholder('id')))
     .orderBy(statusEvents.version),

@@ -68,6 +68,10 @@ export async function findAdministrator(db: Db): Promise<UserRow | undefined> {
   return (await db.select().from(users).where(eq(users.role, 'admin')))[0];
 }
 
+export function listReviewerAccounts(db: Db): Promise<UserRow[]> {
+  return db.select().from(users).where(eq(users.reviewer, true));
+}
+
 export async function unconfirmTrialOfficers(tx: Db): Promise<void> {
   await tx
     .update(users)

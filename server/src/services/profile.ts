@@ -2,13 +2,13 @@ import type {AccountChange, Actor, Form, User} from '@covid-health/domain';
 
 import {rememberDevice} from './devices';
 import {errorIf, requireValid} from './forms';
-import {found} from '../httpError';
+import {stillSignedIn} from './sessions';
 import {findDistrict} from '../models/districts';
-import {findUser, updateUser} from '../models/users';
+import {findUser, lockUser, updateUser} from '../models/users';
 import type {Store} from '../store';
 
 export async function readProfile({db}: Store, actor: Actor): Promise<User> {
-  return found(await findUser(db, actor.id));
+  return stillSignedIn(await findUser(db, actor.id));
 }
 
 export async function editProfile(
@@ -25,6 +25,7 @@ export async function editProfile(
     errorIf(isUnavailable, 'homeDistrictId', 'district_unavailable'),
   );
   return store.transaction(async tx => {
+    stillSignedIn(await lockUser(tx, user.id));
     if (deviceKey) await rememberDevice(tx, user.id, deviceKey);
     return updateUser(tx, user.id, change);
   });

@@ -1,20 +1,41 @@
+import {isCentreClosedFor, type Centre, type Day} from '@covid-health/domain';
+
+import {toCentre} from './requestViews';
 import type {Context} from '../context';
-import {alertText} from '../gateways/texts';
-import {claimDueAlerts, deleteSentAlert} from '../models/alerts';
+import {composeText, type Template} from '../gateways/texts/compose';
+import {found} from '../httpError';
+import {claimDueAlerts, deleteSentAlert, type DueAlert} from '../models/alerts';
+import {findFacility} from '../models/facilities';
 
 const textsAtOnce = 20;
+
+/** By how the test and its centre stand now, which may not be how they stood at the change. */
+function templateFor(alert: DueAlert, centre: Centre, today: Day): Template {
+  if (alert.status === 'cancelled') return 'cancelled';
+  const isClosed = isCentreClosedFor(alert, centre, today);
+  if (!alert.slotDate) return isClosed ? 'waitingClosed' : 'waiting';
+  if (isClosed) return 'centreClosed';
+  return alert.kind === 'centre' ? 'centreChanged' : alert.kind;
+}
+
+/** Resolves to whether the alert is done with. */
+async function sendAlert({store, settings, sendText}: Context, alert: DueAlert): Promise<boolean> {
+  const {mobile, language, ref, slotDate, preferredDate} = alert;
+  const centre = toCentre(found(await findFacility(store.db, alert.facilityId)));
+  const template = templateFor(alert, centre, store.clock.now().today);
+  const values = {ref, day: slotDate ?? preferredDate, centre: centre.name};
+  const text = composeText(settings.smsName, template, language, values);
+  // The reviewers' number is not theirs, so it is neither texted nor left for an officer to phone.
+  const isDone = alert.reviewer || (await sendText?.({mobile, ...text}))?.outcome === 'accepted';
+  if (isDone) await deleteSentAlert(store.db, alert);
+  return isDone;
+}
 
 export async function sendDueAlerts(context: Context, stopping?: AbortSignal): Promise<void> {
   const {store, sendText} = context;
   if (!store.smsAlerts || !sendText || stopping?.aborted) return;
   const alerts = await claimDueAlerts(store.db, store.clock.now(), textsAtOnce);
-  const accepted = await Promise.all(
-    alerts.map(async alert => {
-      const isAccepted = (await sendText(alert.mobile, alertText(alert))) === 'accepted';
-      if (isAccepted) await deleteSentAlert(store.db, alert);
-      return isAccepted;
-    }),
-  );
+  const done = await Promise.all(alerts.map(alert => sendAlert(context, alert)));
   // A gateway that accepts nothing is left alone until the next round.
-  if (accepted.includes(true)) await sendDueAlerts(context, stopping);
+  if (done.includes(true)) await sendDueAlerts(context, stopping);
 }

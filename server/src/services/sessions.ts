@@ -12,7 +12,7 @@ import {advanceHistory} from './signInHistory';
 import {toIso} from '../db/columns';
 import type {Db} from '../db/database';
 import {digestOf} from '../digest';
-import {found} from '../httpError';
+import {HttpError, found} from '../httpError';
 import {
   deleteSession,
   deleteSessionsOf,
@@ -20,13 +20,18 @@ import {
   insertSession,
   type Caller,
 } from '../models/sessions';
-import {asCitizen, findUser, updateUser, upsertUser} from '../models/users';
+import {asCitizen, findUser, updateUser, upsertUser, type UserRow} from '../models/users';
 import type {Store} from '../store';
 
 /** A mobile's first sign-in makes its account. */
-export async function openSession(store: Store, tx: Db, mobile: string): Promise<SignedIn> {
+export async function openSession(
+  store: Store,
+  tx: Db,
+  mobile: string,
+  {reviewer} = {reviewer: false},
+): Promise<SignedIn> {
   const now = store.clock.now();
-  const user = await upsertUser(tx, {mobile, createdAt: now.iso});
+  const user = await upsertUser(tx, {mobile, createdAt: now.iso}, {reviewer});
   const token = randomBytes(32).toString('base64url');
   await insertSession(tx, {
     tokenHash: digestOf(token),
@@ -52,7 +57,13 @@ export async function findCaller(store: Store, token: string): Promise<Caller | 
     : caller;
 }
 
-async function forgetSpentCodes(store: Store, tx: Db, mobile: string): Promise<void> {
+/** For a call whose account may have been deleted since it was authenticated. */
+export function stillSignedIn(account: UserRow | undefined): UserRow {
+  if (!account || account.deleted) throw new HttpError('signed_out');
+  return account;
+}
+
+export async function forgetSpentCodes(store: Store, tx: Db, mobile: string): Promise<void> {
   await advanceHistory(store, tx, mobile, before => ({history: afterSigningOut(before)}));
 }
 

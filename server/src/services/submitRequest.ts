@@ -14,8 +14,8 @@ import {v7 as timeOrderedId} from 'uuid';
 
 import {countAction} from './dailyCaps';
 import type {Send} from './sends';
+import {stillSignedIn} from './sessions';
 import type {NewRequestRow} from '../db/schema/requests';
-import {found} from '../httpError';
 import type {NewEvent} from '../models/events';
 import {insertRequest} from '../models/newRequests';
 import {findUser, type Account} from '../models/users';
@@ -99,5 +99,5 @@ export async function withFreshOwner<Input>(
   {db}: Store,
   submission: Submission<Input>,
 ): Promise<Submission<Input>> {
-  return {...submission, owner: found(await findUser(db, submission.owner.id))};
+  return {...submission, owner: stillSignedIn(await findUser(db, submission.owner.id))};
 }

@@ -2,6 +2,7 @@ import {
   roles,
   type DailyTally,
   type Gender,
+  type Language,
   type Role,
   type SignInHistory,
 } from '@covid-health/domain';
@@ -15,6 +16,7 @@ export const users = pgTable(
   'users',
   {
     id: uuid().primaryKey().defaultRandom(),
+    /** A deleted account has its own id here, which no caller can give as a mobile. */
     mobile: keyText().notNull().unique(),
     name: text(),
     age: integer(),
@@ -27,6 +29,10 @@ export const users = pgTable(
     confirmed: boolean().notNull().default(true),
     /** Digests of the keys of the devices that signed in last, newest first. */
     knownDevices: text().array().notNull().default([]),
+    language: text().$type<Language>().notNull().default('en'),
+    /** Made by the store reviewers' fixed code, which opens no other. */
+    reviewer: boolean().notNull().default(false),
+    deleted: boolean().notNull().default(false),
     pushToken: text(),
     createdAt: instant().notNull(),
     /** Raised by every change to the account's requests. It guards the limits and orders pushes. */
@@ -42,6 +48,9 @@ export const users = pgTable(
     index()
       .on(table.role)
       .where(sql`role <> 'citizen'`),
+    index()
+      .on(table.reviewer)
+      .where(sql`reviewer`),
     check('users_role', isOneOf(table.role, roles)),
     check('users_version', sql`version >= 0`),
   ],

@@ -24,6 +24,7 @@ async function requireOfficer(tx: Db, id: string): Promise<User> {
 }
 
 async function officerErrors(
+  {reviewer}: Store,
   tx: Db,
   {mobile, districtId, confirmed}: Partial<OfficerInput>,
   officer?: User,
@@ -32,6 +33,11 @@ async function officerErrors(
   return [
     ...errorIf(holder?.role === 'admin', 'mobile', 'admin_mobile'),
     ...errorIf(holder?.role === 'officer' && holder.id !== officer?.id, 'mobile', 'taken'),
+    ...errorIf(
+      mobile && mobile === reviewer?.mobile && mobile !== officer?.mobile,
+      'mobile',
+      'reviewer_mobile',
+    ),
     // Access is taken away by removing the officer.
     ...errorIf(confirmed === false && officer?.confirmed !== false, 'confirmed', 'invalid'),
     ...(await unknownDistrictErrors(tx, districtId)),
@@ -59,7 +65,7 @@ export const officerResource: Resource<User, OfficerInput> = {
 
   create: async (store, form) => {
     const officer = await reviseList(store, 'staff', async tx => {
-      const input = requireValid(form, await officerErrors(tx, form.values));
+      const input = requireValid(form, await officerErrors(store, tx, form.values));
       return appoint(store, tx, input, input.districtId);
     });
     store.afterChange([officer.id]);
@@ -71,7 +77,7 @@ export const officerResource: Resource<User, OfficerInput> = {
       const officer = await requireOfficer(tx, id);
       const {mobile, name, districtId, confirmed} = requireValid(
         form,
-        await officerErrors(tx, form.values, officer),
+        await officerErrors(store, tx, form.values, officer),
       );
       const officerDistrictId = districtId ?? officer.officerDistrictId;
       if (!mobile || mobile === officer.mobile) {
