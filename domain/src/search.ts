@@ -13,6 +13,7 @@ export type Search = string[][][];
 const shortestEnding = 4;
 // Far more than a name, and within what PostgreSQL takes as one term.
 const maxTermLength = 400;
+const refDigits = 9;
 const separators = /[^\p{L}\p{M}\p{N}'`\u00b4\u2018\u2019\u2032\uff07]+/u;
 
 function wordsOf(text: string): string[] {
@@ -55,5 +56,7 @@ export function parseSearch(kind: RequestKind, typed: string): Search {
     ...(mobile ? [endingTerm('mobile', mobile)] : []),
   ];
   const words = [...new Set(wordsOf(typed))];
-  return words.length > 1 ? [[asOneTerm], words.map(prefixesOf)] : [[asOneTerm]];
+  // A whole reference or mobile is no name, and its parts would match far more than it does.
+  const isWholeNumber = mobile !== null || digits.length === refDigits;
+  return words.length > 1 && !isWholeNumber ? [[asOneTerm], words.map(prefixesOf)] : [[asOneTerm]];
 }

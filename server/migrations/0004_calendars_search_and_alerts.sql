@@ -52,11 +52,8 @@ ALTER TABLE "test_registrations" ALTER COLUMN "searchTerms" SET NOT NULL;--> sta
 ALTER TABLE "tickets" ALTER COLUMN "searchTerms" SET NOT NULL;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_facilityId_facilities_id_fk" FOREIGN KEY ("facilityId") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "events_by_centre" ON "status_events" USING btree ("facilityId","at","to","version") WHERE "facilityId" is not null and not undone;--> statement-breakpoint
-CREATE INDEX "declarations_by_search" ON "declarations" USING gin ("searchTerms");--> statement-breakpoint
-CREATE INDEX "tests_by_search" ON "test_registrations" USING gin ("searchTerms");--> statement-breakpoint
 CREATE INDEX "tests_by_load" ON "test_registrations" USING btree ("facilityId","slotDate","status") WHERE "test_registrations"."slotDate" is not null;--> statement-breakpoint
 CREATE INDEX "tests_by_change_request" ON "test_registrations" USING btree ("districtId","arrival") WHERE "test_registrations"."changeRequest" is not null;--> statement-breakpoint
-CREATE INDEX "tickets_by_search" ON "tickets" USING gin ("searchTerms");--> statement-breakpoint
 CREATE INDEX "declarations_by_status" ON "declarations" USING btree ("status","arrival");--> statement-breakpoint
 CREATE INDEX "declarations_by_district" ON "declarations" USING btree ("districtId","status","arrival");--> statement-breakpoint
 CREATE INDEX "tests_by_status" ON "test_registrations" USING btree ("status","arrival");--> statement-breakpoint

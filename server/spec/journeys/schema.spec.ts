@@ -4,7 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, onTestFinished, test} from 'vitest';
 import * as z from 'zod';
 
-import {insertRows} from '../../src/db/rows';
+import {inserts, write} from '../../src/db/rows';
 import {shapeTagOf} from '../../src/http/listings';
 import {setUpDistrict} from '../factories/state';
 import {setUpServer} from '../support/testServer';
@@ -30,7 +30,7 @@ test('a row that leaves a column out gets its default', async () => {
   const table = pgTable('scratch', {id: uuid(), count: integer().notNull().default(7)});
   await run('create table scratch (id uuid, count int not null default 7)');
   onTestFinished(async () => void (await run('drop table scratch')));
-  await insertRows(db, table, [{id: randomUUID()}, {id: randomUUID(), count: 0}]);
+  await write(db, inserts(table, [{id: randomUUID()}, {id: randomUUID(), count: 0}]));
   expect(await db.select().from(table).orderBy(table.count)).toMatchObject([
     {count: 0},
     {count: 7},

@@ -36,7 +36,10 @@ export function myRequestRoutes(api: Api, {store, wakeups}: Context): void {
   api.get(
     '/requests/mine',
     {
-      config: {access: 'signedIn'},
+      config: {
+        access: 'signedIn',
+        mayWait: ({query}) => Number((query as {wait?: string}).wait) > 0,
+      },
       schema: {
         summary: 'My requests, and the pushes since a cursor; 204 when nothing is new',
         querystring: pollQuery,

@@ -1,8 +1,11 @@
 import DataLoader from 'dataloader';
+import {setImmediate as nextTurn, setTimeout as sleep} from 'node:timers/promises';
 
 import type {Db} from './database';
 import {isOutage} from './errors';
 import {perDatabase} from './statements';
+
+const longestGatherMs = 10;
 
 /** Gives one result for each call, in their order. It must do all of its work or none. */
 type RunBatch<Connection, Call, Result> = (db: Connection, calls: Call[]) => Promise<Result[]>;
@@ -23,14 +26,18 @@ export function batched<Call, Result, Connection extends object = Db>(
       return (await Promise.all(calls.map(call => runIsolated(db, [call])))).flat();
     }
   };
-  const loaderOf = perDatabase(
-    (db: Connection) =>
-      new DataLoader<Call, Result>(calls => runIsolated(db, [...calls]), {
-        cache: false,
-        maxBatchSize: 100,
-        batchScheduleFn: dispatch => setImmediate(dispatch),
-      }),
-  );
+  const loaderOf = perDatabase((db: Connection) => {
+    let latest: Promise<unknown> = Promise.resolve();
+    return new DataLoader<Call, Result>(calls => (latest = runIsolated(db, [...calls])), {
+      cache: false,
+      maxBatchSize: 100,
+      // Calls gather while the last batch runs, but a slow one does not hold them for long.
+      batchScheduleFn: dispatch =>
+        void Promise.race([latest, sleep(longestGatherMs)])
+          .then(() => nextTurn())
+          .then(dispatch),
+    });
+  });
   return (db, call) => loaderOf(db).load(call);
 }
 

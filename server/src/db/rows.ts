@@ -1,23 +1,30 @@
 // Writes of any number of rows. They travel as one JSON value, so the statement is the same
 // whatever their number. Drizzle's own would send a parameter for each cell.
-import {getTableColumns, getTableName, sql, type SQL} from 'drizzle-orm';
+import {
+  getTableColumns,
+  getTableName,
+  sql,
+  type Placeholder,
+  type Query,
+  type SQL,
+} from 'drizzle-orm';
 import {PgDialect, type PgColumn, type PgTable} from 'drizzle-orm/pg-core';
 
 import type {Db} from './database';
-import {columnList, placeholder, type Values} from './statements';
+import {columnList, placeholder} from './statements';
 
 export type TableWithId = PgTable & {id: PgColumn};
 export type RowUpdate<Table extends PgTable> = Partial<Table['$inferInsert']> & {id: string};
 
-const dialect = new PgDialect();
-const queries = new Map<string, ReturnType<PgDialect['sqlToQuery']>>();
-
-async function run(db: Db, key: string, build: () => SQL, values: Values): Promise<void> {
-  const query = queries.get(key) ?? dialect.sqlToQuery(build());
-  if (!queries.has(key)) queries.set(key, query);
-  const name = `rows_${[...queries.keys()].indexOf(key)}`;
-  await db._.session.prepareQuery(query, undefined, name, false).execute(values);
+export interface Write {
+  /** The same for writes whose SQL is the same. */
+  key: string;
+  build: (rows: Placeholder) => SQL;
+  rows: object[];
 }
+
+const dialect = new PgDialect();
+const statements = new Map<string, {name: string; query: Query}>();
 
 /** JSON gives null for a column that a row leaves out, where an insert would give its default. */
 function valueOrDefault({name, default: fallback}: PgColumn): SQL {
@@ -25,40 +32,52 @@ function valueOrDefault({name, default: fallback}: PgColumn): SQL {
   return fallback === undefined ? value : sql`coalesce(${value}, ${fallback})`;
 }
 
-export async function insertRows<Table extends PgTable>(
-  db: Db,
+export function inserts<Table extends PgTable>(
   table: Table,
   rows: Table['$inferInsert'][],
-  onConflict: SQL = sql``,
-): Promise<void> {
-  if (rows.length === 0) return;
-  const build = (): SQL => {
+  onConflict = '',
+): Write {
+  const build = (json: Placeholder): SQL => {
     const columns = Object.values<PgColumn>(getTableColumns(table)).filter(
       column => !column.generatedIdentity,
     );
     return sql`insert into ${table} (${columnList(columns.map(({name}) => name))})
       select ${sql.join(columns.map(valueOrDefault), sql`, `)}
-      from json_populate_recordset(null::${table}, ${placeholder('rows')}::json) ${onConflict}`;
+      from json_populate_recordset(null::${table}, ${json}::json) ${sql.raw(onConflict)}`;
   };
-  const key = `insert ${getTableName(table)} ${dialect.sqlToQuery(onConflict).sql}`;
-  await run(db, key, build, {rows: JSON.stringify(rows)});
+  return {key: `insert ${getTableName(table)} ${onConflict}`, build, rows};
 }
 
 /** Each row keeps the columns that its update leaves out. */
-export async function updateRows<Table extends TableWithId>(
-  db: Db,
-  table: Table,
-  updates: RowUpdate<Table>[],
-): Promise<void> {
-  if (updates.length === 0) return;
-  const names = [...new Set(updates.flatMap(Object.keys))].filter(name => name !== 'id').sort();
-  const build = (): SQL => sql`update ${table} stored
-    set (${columnList(names)}) = (select ${columnList(names)} from json_populate_record(stored, change))
-    from rows from (unnest(${placeholder('ids')}::uuid[]), json_array_elements(${placeholder('rows')}::json))
-      as changes(id, change)
-    where stored.id = changes.id`;
-  await run(db, `update ${getTableName(table)} ${names.join()}`, build, {
-    ids: updates.map(({id}) => id),
-    rows: JSON.stringify(updates),
-  });
+export function updates<Table extends TableWithId>(table: Table, rows: RowUpdate<Table>[]): Write {
+  const names = [...new Set(rows.flatMap(Object.keys))].filter(name => name !== 'id').sort();
+  const build = (json: Placeholder): SQL => sql`update ${table} stored
+    set (${columnList(names)}) = (select ${columnList(names)} from jsonb_populate_record(stored, change))
+    from jsonb_array_elements(${json}::jsonb) change
+    where stored.id = (change ->> 'id')::uuid`;
+  return {key: `update ${getTableName(table)} ${names.join()}`, build, rows};
+}
+
+function statementOf(writes: Write[]): {name: string; query: Query} {
+  const key = writes.map(each => each.key).join(';');
+  let statement = statements.get(key);
+  if (!statement) {
+    const parts = writes.map(
+      ({build}, index) =>
+        sql`${sql.raw(`write_${index}`)} as (${build(placeholder(String(index)))})`,
+    );
+    const query = dialect.sqlToQuery(sql`with ${sql.join(parts, sql`, `)} select`);
+    statement = {name: `writes_${statements.size}`, query};
+    statements.set(key, statement);
+  }
+  return statement;
+}
+
+/** In one statement, so in one round trip. No two of the writes may touch the same row. */
+export async function write(db: Db, ...writes: Write[]): Promise<void> {
+  const needed = writes.filter(({rows}) => rows.length > 0);
+  if (needed.length === 0) return;
+  const {name, query} = statementOf(needed);
+  const values = Object.fromEntries(needed.map(({rows}, index) => [index, JSON.stringify(rows)]));
+  await db._.session.prepareQuery(query, undefined, name, false).execute(values);
 }

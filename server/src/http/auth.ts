@@ -1,6 +1,7 @@
 // Every caller is authenticated here.
 import type {Role} from '@covid-health/domain';
 import type {FastifyRequest} from 'fastify';
+import {setTimeout as sleep} from 'node:timers/promises';
 
 import type {Api} from './api';
 import {HttpError} from '../httpError';
@@ -13,6 +14,8 @@ export type Access = 'anyone' | 'signedIn' | 'staff' | 'admin';
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    /** For calls that are going to be held anyway: they wait a moment, to share one token check. */
+    mayWait?: (request: FastifyRequest) => boolean;
   }
   interface FastifyRequest {
     /** Set on every route that is not for `anyone`. */
@@ -47,6 +50,14 @@ export async function authenticate(
   return caller;
 }
 
+const gatherMs = 25;
+let gathering: Promise<void> | undefined;
+
+/** Everyone who waits for it goes on in the same turn. */
+function gather(): Promise<void> {
+  return (gathering ??= sleep(gatherMs).finally(() => (gathering = undefined)));
+}
+
 /** Callers are turned away before their body is read. A route must say who may call it. */
 export function guardRoutes(api: Api, store: Store): void {
   api.decorateRequest('caller');
@@ -55,6 +66,7 @@ export function guardRoutes(api: Api, store: Store): void {
     if (!access) throw new Error(`${route.url} does not say who may call it.`);
     if (access === 'anyone') return;
     const guard = async (request: FastifyRequest): Promise<void> => {
+      if (route.config?.mayWait?.(request)) await gather();
       request.caller = await authenticate(store, request, access);
     };
     route.onRequest = [guard, ...[route.onRequest ?? []].flat()];

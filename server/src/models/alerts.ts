@@ -4,7 +4,7 @@ import {and, eq, gt, gte, inArray, lt, lte, sql, type SQL} from 'drizzle-orm';
 import type {TestRow} from './registrations';
 import type {UserRow} from './users';
 import type {Db} from '../db/database';
-import {insertRows} from '../db/rows';
+import {inserts, write} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {alerts} from '../db/schema/history';
 import {registrations} from '../db/schema/requests';
@@ -20,11 +20,11 @@ const {registrationId, accountVersion, userId, dueAt, tries, lastDay} = alerts;
 
 /** A newer change replaces an alert, but does not put off a text that was already due. */
 export function upsertAlerts(tx: Db, rows: AlertRow[]): Promise<void> {
-  const renew = sql`on conflict ("registrationId") do update set
+  const renew = `on conflict ("registrationId") do update set
     ("accountVersion", "requestVersion", kind, "lastDay", "giveUpAt", "dueAt") = (
       excluded."accountVersion", excluded."requestVersion", excluded.kind, excluded."lastDay",
-      excluded."giveUpAt", least(excluded."dueAt", ${alerts}."dueAt"))`;
-  return insertRows(tx, alerts, rows, renew);
+      excluded."giveUpAt", least(excluded."dueAt", sms_alerts."dueAt"))`;
+  return write(tx, inserts(alerts, rows, renew));
 }
 
 export async function deleteAlertsOf(tx: Db, testIds: string[]): Promise<AlertRow[]> {

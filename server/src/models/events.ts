@@ -1,7 +1,7 @@
 import {and, count, eq, gte, lt, max, ne, not, sql, type SQL} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
-import {insertRows} from '../db/rows';
+import {inserts, write} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {facilities} from '../db/schema/facilities';
 import {statusEvents} from '../db/schema/history';
@@ -35,7 +35,7 @@ export function listEventsOf(db: Db, requestId: string): Promise<EventWithNames[
 }
 
 export function insertEvents(tx: Db, events: NewEvent[]): Promise<void> {
-  return insertRows(tx, statusEvents, events);
+  return write(tx, inserts(statusEvents, events));
 }
 
 /** By request, the version made by its latest event that was not a reply. */

@@ -5,7 +5,7 @@ import type {Account} from './users';
 import {batched} from '../db/batches';
 import type {Connection, Db} from '../db/database';
 import {violatedUniqueIndex} from '../db/errors';
-import {insertRows, updateRows} from '../db/rows';
+import {inserts, updates, write} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {statusEvents} from '../db/schema/history';
 import {requestTables, type NewRequestRow} from '../db/schema/requests';
@@ -43,20 +43,20 @@ async function insertIfUnchanged(
     ({owner}) => versions.get(owner.id) === owner.version && versions.delete(owner.id),
   );
   const owners = accepted.map(({owner}) => ({...owner, version: owner.version + 1}));
-  await updateRows(tx, users, owners);
-  for (const kind of requestKinds) {
-    const rows = accepted.filter(request => request.kind === kind).map(({row}) => row);
-    await insertRows(tx, requestTables[kind], rows);
-  }
-  await insertRows(
+  const rowsOfKind = (kind: RequestKind): NewRequestRow[] =>
+    accepted.flatMap(request => (request.kind === kind ? [request.row] : []));
+  await write(
     tx,
-    statusEvents,
-    accepted.map(({event}) => event),
-  );
-  await insertRows(
-    tx,
-    sends,
-    accepted.flatMap(({send}) => send ?? []),
+    updates(users, owners),
+    ...requestKinds.map(kind => inserts(requestTables[kind], rowsOfKind(kind))),
+    inserts(
+      statusEvents,
+      accepted.map(({event}) => event),
+    ),
+    inserts(
+      sends,
+      accepted.flatMap(({send}) => send ?? []),
+    ),
   );
   return requests.map(request => accepted.includes(request));
 }

@@ -1,7 +1,6 @@
 import {and, between, desc, eq} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
-import {insertRows} from '../db/rows';
 import {pushes} from '../db/schema/history';
 import {placeholder, prepared} from '../db/statements';
 
@@ -32,8 +31,4 @@ export async function listPushes(
   versions: {after: number; upTo: number},
 ): Promise<PushRow[]> {
   return (await readPushes(db, {userId, first: versions.after + 1, last: versions.upTo})).reverse();
-}
-
-export function insertPushes(tx: Db, rows: NewPush[]): Promise<void> {
-  return insertRows(tx, pushes, rows);
 }

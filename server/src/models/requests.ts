@@ -2,11 +2,12 @@
 import {forEachKind, myRequestsPageSize, type RequestKind} from '@covid-health/domain';
 import {and, desc, eq, inArray, lt, lte, sql, type SQL} from 'drizzle-orm';
 
-import {accountColumns, type Account} from './users';
+import {accountColumns, accountUpdates, type Account} from './users';
 import {batchedLookup} from '../db/batches';
 import type {Db} from '../db/database';
-import {updateRows, type TableWithId} from '../db/rows';
+import {inserts, updates, write, type TableWithId} from '../db/rows';
 import {users} from '../db/schema/accounts';
+import {pushes, statusEvents} from '../db/schema/history';
 import {requestTables, type RequestRow} from '../db/schema/requests';
 import {anyOf, placeholder, prepared} from '../db/statements';
 
@@ -115,12 +116,25 @@ export async function lockRequests<Kind extends RequestKind>(
   return {owners, requests: (await queries[kind].lock(tx, {ids})).map(ofKind<Kind>)};
 }
 
+export interface RequestWrites<Kind extends RequestKind> {
+  requests: RequestUpdate<Kind>[];
+  owners: Account[];
+  events: (typeof statusEvents.$inferInsert)[];
+  pushes: (typeof pushes.$inferInsert)[];
+}
+
 export function updateRequests<Kind extends RequestKind>(
   tx: Db,
   kind: Kind,
-  updates: RequestUpdate<Kind>[],
+  rows: RequestWrites<Kind>,
 ): Promise<void> {
-  return updateRows<TableWithId>(tx, requestTables[kind], updates);
+  return write(
+    tx,
+    updates<TableWithId>(requestTables[kind], rows.requests),
+    accountUpdates(rows.owners),
+    inserts(statusEvents, rows.events),
+    inserts(pushes, rows.pushes),
+  );
 }
 
 export interface RequestScope {

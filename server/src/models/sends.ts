@@ -1,7 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
-import {insertRows} from '../db/rows';
+import {inserts, write} from '../db/rows';
 import {sends} from '../db/schema/sends';
 
 export type SendRow = typeof sends.$inferSelect;
@@ -13,5 +13,5 @@ export async function findSend(db: Db, userId: string, key: string): Promise<Sen
 }
 
 export function insertSend(tx: Db, send: NewSend): Promise<void> {
-  return insertRows(tx, sends, [send]);
+  return write(tx, inserts(sends, [send]));
 }

@@ -2,7 +2,7 @@ import {and, eq, ne, sql} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
 import {recordQueries} from '../db/records';
-import {updateRows} from '../db/rows';
+import {updates, write, type Write} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {onlyRow} from '../db/statements';
 
@@ -83,14 +83,17 @@ export async function forgetAllDevices(tx: Db): Promise<void> {
   await tx.update(users).set({knownDevices: []}).where(ne(users.knownDevices, []));
 }
 
-export function saveAccounts(
-  tx: Db,
-  accounts: Pick<Account, 'id' | 'version' | 'tally'>[],
-): Promise<void> {
-  return updateRows(
-    tx,
+export function accountUpdates(accounts: Pick<Account, 'id' | 'version' | 'tally'>[]): Write {
+  return updates(
     users,
     accounts.map(({id, version, tally}) => ({id, version, tally})),
+  );
+}
+
+export function raiseAccountVersions(tx: Db, locked: Account[]): Promise<void> {
+  return write(
+    tx,
+    accountUpdates(locked.map(account => ({...account, version: account.version + 1}))),
   );
 }
 

@@ -2,15 +2,15 @@ import type {DailyTally, Push, RequestKind} from '@covid-health/domain';
 import {randomUUID} from 'node:crypto';
 
 import type {Db} from '../db/database';
-import {insertEvents, type NewEvent} from '../models/events';
-import {insertPushes, type NewPush} from '../models/pushes';
+import type {NewEvent} from '../models/events';
+import type {NewPush} from '../models/pushes';
 import {
   lockRequests,
   updateRequests,
   type RequestRow,
   type RequestUpdate,
 } from '../models/requests';
-import {saveAccounts, type Account} from '../models/users';
+import type {Account} from '../models/users';
 import type {Store} from '../store';
 
 /** One thing that happens to a request. It raises the request's version and its owner's. */
@@ -44,7 +44,7 @@ async function saveChanges<Kind extends RequestKind>(
   const events: NewEvent[] = [];
   const pushes: NewPush[] = [];
   const owners = new Set<Account>();
-  const updates = changes.map(({request, at, set, event, push, news, ownerTally}) => {
+  const requests = changes.map(({request, at, set, event, push, news, ownerTally}) => {
     const {id: entityId, ref} = request;
     const version = request.version + 1;
     if (event) events.push({entityType, entityId, version, at, ...event});
@@ -77,10 +77,7 @@ async function saveChanges<Kind extends RequestKind>(
     }
     return {id: entityId, version, ...set} as RequestUpdate<Kind>;
   });
-  await updateRequests(tx, entityType, updates);
-  await saveAccounts(tx, [...owners]);
-  await insertEvents(tx, events);
-  await insertPushes(tx, pushes);
+  await updateRequests(tx, entityType, {requests, owners: [...owners], events, pushes});
   return pushes;
 }
 

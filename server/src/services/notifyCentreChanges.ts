@@ -4,7 +4,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {saveTestChanges, type TestChange} from './alerts';
 import {withLockedRequests} from './changeRequests';
 import {lockOwnersWaitingAt, listWaitingTests, type TestRow} from '../models/registrations';
-import {saveAccounts} from '../models/users';
+import {raiseAccountVersions} from '../models/users';
 import type {Store} from '../store';
 
 /** As residents see it: `active` is false when its district is deactivated too. */
@@ -43,10 +43,7 @@ export async function notifyCentreChanges(store: Store, edits: CentreEdit[]): Pr
 
   const toldIds = new Set(toTell.map(({userId}) => userId));
   const onlyRefreshed = owners.filter(({id}) => !toldIds.has(id));
-  await saveAccounts(
-    store.db,
-    onlyRefreshed.map(owner => ({...owner, version: owner.version + 1})),
-  );
+  await raiseAccountVersions(store.db, onlyRefreshed);
   store.afterChange(onlyRefreshed.map(({id}) => id));
 
   await withLockedRequests(

@@ -60,17 +60,23 @@ type Indexed = Record<keyof typeof requestColumns | 'status', ExtraConfigColumn>
  * ride along so that a further filter is tested without visiting the table.
  */
 function queueIndexes(
-  name: string,
+  kind: RequestKind,
   table: Indexed,
   ...alsoFiltered: ExtraConfigColumn[]
 ): IndexBuilder[] {
+  const name = `${kind}s`;
   const {ref, userId, districtId, status, arrival, searchTerms} = table;
   return [
     uniqueIndex(`${name}_by_ref`).on(ref),
     index(`${name}_by_account`).on(userId, arrival),
     index(`${name}_by_status`).on(status, arrival),
     index(`${name}_by_district`).on(districtId, status, arrival, ...alsoFiltered),
-    index(`${name}_by_search`).using('gin', searchTerms),
+    // One for each status, so that a search of open requests never reads through finished ones.
+    ...statuses[kind].map(each =>
+      index(`${name}_${each}_by_search`)
+        .using('gin', searchTerms)
+        .where(isOneOf(status, [each])),
+    ),
   ];
 }
 
@@ -115,7 +121,7 @@ export const registrations = pgTable(
     const {facilityId, districtId, status, arrival, preferredDate, slotDate} = table;
     return [
       ...requestChecks('test', table),
-      ...queueIndexes('tests', table, preferredDate, slotDate),
+      ...queueIndexes('test', table, preferredDate, slotDate),
       index('tests_by_centre').on(facilityId, status, arrival, preferredDate, slotDate),
       index('tests_by_preferred_date').on(status, preferredDate, arrival, districtId),
       index('tests_by_load').on(facilityId, slotDate, status).where(isNotNull(slotDate)),
@@ -147,7 +153,7 @@ export const declarations = pgTable(
   },
   table => [
     ...requestChecks('declaration', table),
-    ...queueIndexes('declarations', table),
+    ...queueIndexes('declaration', table),
     ...clockIndexes('declarations', table),
   ],
 );
@@ -166,7 +172,7 @@ export const tickets = pgTable(
   table => [
     ...requestChecks('ticket', table),
     index('tickets_by_photo').on(table.photoKey).where(isNotNull(table.photoKey)),
-    ...queueIndexes('tickets', table),
+    ...queueIndexes('ticket', table),
     ...clockIndexes('tickets', table),
     index('tickets_by_facility').on(table.facilityId, table.status, table.arrival),
   ],
