@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
-import {dayField} from './calendar';
+import {dayField, type Day} from './calendar';
 import {blankable, ifVersionField, noteField} from './fields';
+import {withDayRules} from './forms';
 import {readingKey} from './names';
-import {registrationFields, type RegistrationInput} from './registration';
+import {registrationDayRules, registrationFields, type RegistrationInput} from './registration';
 import {isOpen, type ActorRole, type Status} from './transitions';
 
 export type RegistrationField = keyof RegistrationInput;
@@ -29,6 +30,18 @@ export function changedFields(before: Answers, after: Answers): RegistrationFiel
   return allFields.filter(
     name => JSON.stringify(before[name] ?? null) !== JSON.stringify(after[name] ?? null),
   );
+}
+
+/** The day rules apply only to what has changed: a preferred day may since have passed. */
+export function correctionDayRules(before: Answers): typeof registrationDayRules {
+  return registrationDayRules.map(rule => ({
+    ...rule,
+    allows: (day, today) => day === before[rule.field] || rule.allows(day, today),
+  }));
+}
+
+export function correctionInputOn(today: Day, before: Answers): typeof registrationFields {
+  return withDayRules(registrationFields, correctionDayRules(before), today);
 }
 
 type Person = Pick<RegistrationInput, 'personName' | 'age' | 'gender'>;

@@ -1,6 +1,8 @@
+import {isSamePerson} from './allowance';
 import type {Day} from './calendar';
 import {isCentreClosedFor} from './centreChanges';
 import type {Registration} from './registration';
+import type {TimelineEntry} from './request';
 import {isOverdue, waitingStatuses} from './scheduling';
 
 export type TestWarning = 'centreClosed' | 'missed';
@@ -18,4 +20,35 @@ export function nextTestOf(tests: readonly Registration[], today: Day): Registra
     .filter(({status}) => status === 'scheduled')
     .sort((one, other) => String(one.slotDate).localeCompare(String(other.slotDate)));
   return byDay.find(test => !isOverdue(test, today)) ?? byDay.at(-1);
+}
+
+/** The tests that this person has yet to take. */
+export function waitingTestsOf(
+  person: Parameters<typeof isSamePerson>[0],
+  tests: readonly Registration[],
+): Registration[] {
+  return tests.filter(test => waitingStatuses.includes(test.status) && isSamePerson(test, person));
+}
+
+/** Whether staff, and not the resident, chose the test's present centre. */
+export function wasSentElsewhere(timeline: readonly TimelineEntry[]): boolean {
+  return timeline.filter(({centreName}) => centreName).at(-1)?.kind === 'status';
+}
+
+export interface ChangeOutcome {
+  type: 'granted' | 'movedOtherwise' | 'cancelledAsAsked' | 'cancelled' | 'answered';
+  note: string | null;
+}
+
+/** How staff settled the latest request for a change, until the test moves on from there. */
+export function changeOutcomeOf(timeline: readonly TimelineEntry[]): ChangeOutcome | null {
+  const index = timeline.map(({kind}) => kind).lastIndexOf('change_request');
+  const asked = timeline[index];
+  const [answer, ...later] = timeline.slice(index + 1).filter(({kind}) => kind !== 'correction');
+  if (!asked || !answer || later.some(({kind}) => kind === 'status')) return null;
+  const {kind, to, slotDate, note} = answer;
+  if (kind === 'reply') return {type: 'answered', note};
+  if (to === 'cancelled') return {type: asked.slotDate ? 'cancelled' : 'cancelledAsAsked', note};
+  if (to !== 'scheduled') return null;
+  return {type: slotDate === asked.slotDate ? 'granted' : 'movedOtherwise', note};
 }

@@ -46,8 +46,11 @@ export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 export const pushSchema = z.object({
   id: z.string(),
   kind: z.enum(['status', 'moved', 'reply', 'centre']),
-  /** With the kind `centre`, and as `closed` on a day that is given in a deactivated district. */
-  centreChange: z.enum(centreChanges).optional(),
+  /**
+   * With the kind `centre`, as `closed` on a day that is given in a deactivated district, and as
+   * `another` when the test goes to another centre.
+   */
+  centreChange: z.enum([...centreChanges, 'another']).optional(),
   entityType: z.enum(requestKinds),
   entityId: z.string(),
   ref: z.string(),

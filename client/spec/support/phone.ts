@@ -15,6 +15,7 @@ export function newPhoneState() {
     alerts: [] as any[],
     launchNotification: null as any,
     location: 'refused' as {lat: number; lng: number} | 'refused' | 'silent' | 'failing',
+    locationAllowed: false,
     photoToPick: null as Uint8Array | null,
     datePicker: null as any,
     openedLinks: [] as string[],

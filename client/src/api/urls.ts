@@ -20,6 +20,7 @@ export const urls = {
   request,
   replies: (kind: RequestKind, id: string): string => `${request(kind, id)}/replies`,
   ticketPhoto: (id: string): string => `${request('ticket', id)}/photo`,
+  changeRequest: (id: string): string => `${request('test', id)}/change-request`,
   testSelection: `${requestPaths.test}/selection`,
   dueTests: `${requestPaths.test}/due`,
   dayList: `${requestPaths.test}/day-list.csv`,
@@ -28,6 +29,8 @@ export const urls = {
   resource: (resource: string, id: string): string => `/${resource}/${id}`,
   articleImage: (id: string): string => `/articles/${id}/image`,
   districtFacilities: (districtId: string): string => `/facilities?districtId=${districtId}`,
+  centreDays: (id: string): string => `/facilities/${id}/days`,
+  districtDays: '/facilities/days',
   facilityRevisions: '/facilities/revisions',
   beds: (facilityId: string): string => `/facilities/${facilityId}/beds`,
 };

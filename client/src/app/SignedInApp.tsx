@@ -29,6 +29,8 @@ import {pollingGateway} from '../features/push/pollingGateway';
 import {usePush} from '../features/push/usePush';
 import {QueueItemScreen} from '../features/queues/QueueItemScreen';
 import {QueueScreen} from '../features/queues/QueueScreen';
+import {ChangeRequestScreen} from '../features/registration/ChangeRequestScreen';
+import {CorrectTestScreen} from '../features/registration/CorrectTestScreen';
 import {RegisterScreen} from '../features/registration/RegisterScreen';
 import {MyRequestsScreen} from '../features/requests/MyRequestsScreen';
 import {RequestScreen} from '../features/requests/RequestScreen';
@@ -66,6 +68,8 @@ function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="CorrectTest" component={CorrectTestScreen} getId={byId} />
+      <Stack.Screen name="ChangeRequest" component={ChangeRequestScreen} getId={byId} />
       <Stack.Screen name="Declare" component={DeclareScreen} />
       <Stack.Screen
         name="Ticket"

@@ -1,4 +1,4 @@
-import {createListenerMiddleware} from '@reduxjs/toolkit';
+import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
 
 import {api} from '../api/api';
 import {networkChanged, selectOnline} from '../api/connectionSlice';
@@ -10,6 +10,8 @@ import {myRequestsReceived} from '../features/requests/myRequestsSlice';
 import {requestsApi} from '../features/requests/requestsApi';
 import {selectUser} from '../features/session/sessionSlice';
 import type {AppDispatch, RootState} from '../utils/redux';
+
+const {createRequest, correctTest} = requestsApi.endpoints;
 
 /** What one part of the store sets off in another. */
 export const listeners = createListenerMiddleware<RootState, AppDispatch>();
@@ -42,9 +44,9 @@ listeners.startListening({
 
 // The form had passed the same checks, so its day or its list of centres is out of date.
 listeners.startListening({
-  matcher: requestsApi.endpoints.createRequest.matchRejected,
-  effect: async ({payload}, {dispatch}) => {
-    if (payload?.code !== 'invalid') return;
+  matcher: isAnyOf(createRequest.matchRejected, correctTest.matchRejected),
+  effect: async (action, {dispatch}) => {
+    if ((action as {payload?: {code: string}}).payload?.code !== 'invalid') return;
     await Promise.all([
       dispatch(syncClock()),
       dispatch(sync('districts')),

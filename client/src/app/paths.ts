@@ -21,6 +21,8 @@ export const residentPaths: Paths = {
     screens: {test: 'tests', declaration: 'declarations', ticket: 'tickets'},
   } as Paths['MyRequests'],
   Request: `requests/${kind}/:id`,
+  CorrectTest: 'requests/test/:id/edit',
+  ChangeRequest: 'requests/test/:id/change',
   Finder: `find/${oneOf('type', facilityTypes)}`,
   Facility: 'facility/:id',
   Contacts: 'contacts',

@@ -3,10 +3,10 @@ import {
   changedFields,
   closedDayErrors,
   correctableFields,
+  correctionDayRules,
   dayErrors,
   fieldError,
   findDuplicate,
-  registrationDayRules,
   type Actor,
   type Correction,
   type FieldError,
@@ -36,11 +36,7 @@ async function errorsInChanges(
   changed: RegistrationField[],
 ): Promise<FieldError[]> {
   const now = clock.now();
-  const errors = dayErrors(
-    registrationDayRules.filter(({field}) => changed.includes(field)),
-    values,
-    now.today,
-  );
+  const errors = dayErrors(correctionDayRules(test), values, now.today);
   if (!changed.includes('facilityId') && !changed.includes('preferredDate')) return errors;
   const centre = await findFacility(db, values.facilityId);
   return [

@@ -77,6 +77,7 @@ function changeFor(
       },
       push: isMove ? 'moved' : 'status',
       alert: isMove ? 'moved' : 'scheduled',
+      ...(!isSameCentre && {news: {centreChange: 'another'}}),
       ...(isCentreClosed && {news: {centreChange: 'closed'}, alert: 'centre'}),
     },
   ];

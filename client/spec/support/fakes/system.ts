@@ -22,7 +22,11 @@ export const backgroundTask = {
 
 export const location = {
   Accuracy: {Balanced: 3},
-  requestForegroundPermissionsAsync: async () => ({granted: phone.location !== 'refused'}),
+  async requestForegroundPermissionsAsync() {
+    phone.locationAllowed = phone.location !== 'refused';
+    return {granted: phone.locationAllowed};
+  },
+  getForegroundPermissionsAsync: async () => ({granted: phone.locationAllowed}),
   async getCurrentPositionAsync() {
     const place = phone.location;
     if (place === 'silent') return new Promise(() => {});

@@ -4,12 +4,15 @@ import {Field, type FieldProps} from './Field';
 import {Picker, type PickerProps} from '../ui/Picker';
 
 export type PickerFieldProps = FieldProps &
-  Pick<PickerProps, 'options' | 'noneLabel' | 'empty'> & {onValueChange?: () => void};
+  Pick<PickerProps, 'options' | 'noneLabel' | 'empty' | 'renderExtra'> & {
+    onValueChange?: () => void;
+  };
 
 export function PickerField({
   options,
   noneLabel,
   empty,
+  renderExtra,
   onValueChange,
   ...field
 }: PickerFieldProps): ReactElement {
@@ -17,7 +20,7 @@ export function PickerField({
     <Field<string | null> {...field}>
       {({value, onChange, error}) => (
         <Picker
-          {...{options, noneLabel, empty, value}}
+          {...{options, noneLabel, empty, renderExtra, value}}
           onChange={id => {
             onChange(id);
             if (id !== value) onValueChange?.();

@@ -11,6 +11,9 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** A word on its state, such as why it cannot be chosen. */
+  note?: string;
+  disabled?: boolean;
 }
 
 interface ChipProps extends Omit<Option<unknown>, 'value'> {
@@ -22,23 +25,27 @@ interface ChipProps extends Omit<Option<unknown>, 'value'> {
 }
 
 export function Chip(props: ChipProps): ReactElement {
-  const {role, label, detail, checked, onPress, style, dense = detail !== undefined} = props;
+  const {role, label, detail, note, disabled, checked, onPress, style} = props;
+  const {dense = detail !== undefined} = props;
   const {colors} = useAppTheme();
-  const foreground = checked ? colors.onPrimary : colors.onSurface;
+  const unchecked = disabled ? colors.onSurfaceVariant : colors.onSurface;
+  const foreground = checked ? colors.onPrimary : unchecked;
   const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline';
   return (
     <TouchableRipple
       role={role}
-      aria-label={[...label.split('\n'), detail].filter(Boolean).join(', ')}
+      aria-label={[...label.split('\n'), detail, note].filter(Boolean).join(', ')}
       aria-checked={checked}
+      disabled={disabled}
       borderless
       onPress={onPress}
-      {...pressedBySpaceBar(onPress)}
+      {...(!disabled && pressedBySpaceBar(onPress))}
       style={[
         styles.chip,
         checked
           ? {backgroundColor: colors.primary, borderColor: colors.primary}
           : {backgroundColor: colors.surface, borderColor: colors.outline},
+        disabled && !checked && [styles.off, {backgroundColor: colors.background}],
         style,
       ]}>
       <View style={[styles.content, dense && styles.dense]}>
@@ -52,6 +59,11 @@ export function Chip(props: ChipProps): ReactElement {
           {detail !== undefined && (
             <Text variant="bodySmall" style={[layout.centred, {color: foreground}]}>
               {detail}
+            </Text>
+          )}
+          {note !== undefined && (
+            <Text variant="bodySmall" style={[layout.centred, layout.strong, {color: foreground}]}>
+              {note}
             </Text>
           )}
         </View>
@@ -87,6 +99,8 @@ export function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
           role="radio"
           label={option.label}
           detail={option.detail}
+          note={option.note}
+          disabled={option.disabled}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
           dense={dense}
@@ -100,6 +114,7 @@ export function RadioGroup<Value>(props: RadioGroupProps<Value>): ReactElement {
 const styles = StyleSheet.create({
   group: {alignItems: 'stretch'},
   chip: {borderRadius: radius, borderWidth: 1, maxWidth: '100%', justifyContent: 'center'},
+  off: {borderStyle: 'dashed'},
   third: {flexGrow: 1, flexBasis: '30%'},
   // Minimums only, so that a day's cell widens rather than break its word.
   quarter: {minWidth: '22.5%'},

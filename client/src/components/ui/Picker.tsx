@@ -1,5 +1,5 @@
 import {matchesSearch} from '@covid-health/domain';
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
@@ -29,16 +29,23 @@ export interface PickerProps {
   noneLabel?: string;
   /** Shown in the sheet when there is nothing to choose from. */
   empty?: ReactElement;
+  /** More about an option, drawn only while its row is in the sheet. */
+  renderExtra?: (id: string) => ReactNode;
   invalid?: boolean;
   /** One line, for a row of filters. */
   compact?: boolean;
 }
 
-function Entry({name, detail}: Omit<PickerOption, 'id'>): ReactElement {
+function Entry({
+  name,
+  detail,
+  children,
+}: Omit<PickerOption, 'id'> & {children?: ReactNode}): ReactElement {
   return (
     <View style={layout.fill}>
       <Body>{name}</Body>
       {detail ? <Muted>{detail}</Muted> : null}
+      {children}
     </View>
   );
 }
@@ -49,6 +56,7 @@ function PickerSheet({
   value,
   onChange,
   empty,
+  renderExtra,
   onClose,
 }: PickerProps & {onClose: () => void}): ReactElement {
   const {t} = useTranslation();
@@ -78,7 +86,9 @@ function PickerSheet({
         renderItem={option => (
           <Card onPress={() => choose(option.id)}>
             <View style={layout.row}>
-              <Entry name={option.name} detail={option.detail} />
+              <Entry name={option.name} detail={option.detail}>
+                {renderExtra?.(option.id)}
+              </Entry>
               {option.id === (value ?? '') && (
                 <Icon name="check" size={22} color={colors.primary} />
               )}

@@ -45,6 +45,7 @@ export const iconNames = [
   'map-marker',
   'map-marker-radius',
   'menu-down',
+  'pencil',
   'phone',
   'plus',
   'refresh',

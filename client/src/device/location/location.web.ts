@@ -8,3 +8,9 @@ export function currentPosition(): Promise<Position | null> {
     ),
   );
 }
+
+/** Never asks for permission. Older browsers cannot say whether it was given. */
+export async function positionIfAllowed(): Promise<Position | null> {
+  const permission = await navigator.permissions?.query({name: 'geolocation'}).catch(() => null);
+  return permission?.state === 'granted' ? currentPosition() : null;
+}

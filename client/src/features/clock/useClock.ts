@@ -1,5 +1,5 @@
-import {dayAt, type Day} from '@covid-health/domain';
-import {useSyncExternalStore} from 'react';
+import {dayAt, localTimeAt, minuteMs, type Day, type LocalTime} from '@covid-health/domain';
+import {useMemo, useSyncExternalStore} from 'react';
 
 import {useAppSelector} from '../../utils/redux';
 import {selectClockSkewMs, selectUtcOffset} from '../settings/settingsSlice';
@@ -22,4 +22,12 @@ export function useToday(): Day {
   const skewMs = useAppSelector(selectClockSkewMs);
   const offset = useAppSelector(selectUtcOffset);
   return useSyncExternalStore(onTick, () => dayAt(Date.now() + skewMs, offset));
+}
+
+/** The state's day and time, which changes once a minute. */
+export function useLocalTime(): LocalTime {
+  const skewMs = useAppSelector(selectClockSkewMs);
+  const offset = useAppSelector(selectUtcOffset);
+  const minute = useSyncExternalStore(onTick, () => Math.floor((Date.now() + skewMs) / minuteMs));
+  return useMemo(() => localTimeAt(minute * minuteMs, offset), [minute, offset]);
 }

@@ -1,9 +1,10 @@
-import {isOpen, nextTestOf} from '@covid-health/domain';
+import {isOpen} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {RegisterTile, Tiles} from './Tiles';
+import {UpcomingTests} from './UpcomingTests';
 import {Badge} from '../../components/ui/Badge';
 import {Button} from '../../components/ui/Button';
 import {LinkCard} from '../../components/ui/LinkCard';
@@ -13,11 +14,9 @@ import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import {UnconfirmedNotice} from '../account/UnconfirmedNotice';
 import {ArticleCard} from '../articles/ArticleCard';
-import {useToday} from '../clock/useClock';
 import type {ScreenProps} from '../navigation/routes';
 import {selectArticles, selectDistricts} from '../offlineLists/offlineListsSlice';
 import {useSync} from '../offlineLists/useSync';
-import {RequestCard} from '../requests/RequestCard';
 import {selectMyTests, selectUnseenIds} from '../requests/myRequestsSlice';
 import {selectUser} from '../session/sessionSlice';
 
@@ -28,7 +27,6 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
   const hasDistricts = useAppSelector(selectDistricts).length > 0;
   const unseen = useAppSelector(selectUnseenIds).length;
   const open = useAppSelector(selectMyTests).filter(({status}) => isOpen('test', status));
-  const nextTest = nextTestOf(open, useToday());
   useSync('articles');
   useSync('districts');
   return (
@@ -36,7 +34,7 @@ export function HomeScreen({navigation}: ScreenProps<'Home'>): ReactElement {
       <View style={layout.snug}>
         <UnconfirmedNotice />
         {latestArticle && <ArticleCard article={latestArticle} />}
-        {nextTest && <RequestCard request={{kind: 'test', record: nextTest}} />}
+        <UpcomingTests />
         {hasDistricts && user?.role === 'citizen' && !user.homeDistrictId && (
           <Notice tone="info" text={t('home.askDistrict')}>
             <Button

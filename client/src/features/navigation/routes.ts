@@ -16,7 +16,9 @@ export type Routes = {
   Profile: undefined;
   Account: undefined;
   Home: undefined;
-  Register: {facilityId?: string; againId?: string} | undefined;
+  Register: {facilityId?: string; againId?: string; alongsideId?: string} | undefined;
+  CorrectTest: {id: string};
+  ChangeRequest: {id: string};
   Declare: undefined;
   Ticket: {kind: TicketKind};
   MyRequests: {kind?: RequestKind; sentId?: string} | undefined;

@@ -11,11 +11,14 @@ import type {AppThunk} from '../../utils/redux';
 
 /** The reference, status and day, and never a person or a symptom: lock screens are public. */
 export function describePush(push: Push, t: TFunction): string {
-  const {kind, ref, to, slotDate, centreChange} = push;
+  const {kind, ref, from, to, slotDate, centreChange} = push;
+  const day = slotDate && formatDay(slotDate, t);
+  if (centreChange === 'another')
+    return day ? t('push.movedBoth', {ref, day}) : t('push.movedCentre', {ref});
   if (centreChange) return t(`push.centre.${centreChange}`, {ref});
   if (kind === 'reply') return t('push.reply', {ref});
-  const day = slotDate && formatDay(slotDate, t);
-  if (kind === 'moved') return day ? t('push.moved', {ref, day}) : t('push.movedCentre', {ref});
+  if (kind === 'moved') return t('push.moved', {ref, day});
+  if (from === 'sampled' && to === 'scheduled') return t('push.undone', {ref, day});
   if (to === 'scheduled') return t('push.scheduled', {ref, day});
   return t('request.nowIs', {ref, status: t(`status.${to as Status}`)});
 }

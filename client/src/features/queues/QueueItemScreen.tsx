@@ -1,4 +1,4 @@
-import {tagRequest, takesAdditions} from '@covid-health/domain';
+import {correctableFields, tagRequest, takesAdditions} from '@covid-health/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +13,7 @@ import {queueRefreshMs} from './queueCountsApi';
 import {selectionOf} from './selection';
 import {transitionsFrom} from './transitions';
 import {toApiError, isClientError} from '../../api/ApiError';
+import {Button} from '../../components/ui/Button';
 import {CallButton} from '../../components/ui/CallButton';
 import {Screen} from '../../components/ui/Screen';
 import {QueryFallback} from '../../components/ui/States';
@@ -25,7 +26,7 @@ import {RequestHeadline} from '../requests/RequestHeadline';
 import {Timeline} from '../requests/Timeline';
 import {useGetRequestQuery} from '../requests/requestsApi';
 
-export function QueueItemScreen({route}: ScreenProps<'QueueItem'>): ReactElement {
+export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): ReactElement {
   const {kind, id} = route.params;
   const {t} = useTranslation();
   const today = useToday();
@@ -49,6 +50,13 @@ export function QueueItemScreen({route}: ScreenProps<'QueueItem'>): ReactElement
         </View>
       </RequestHeadline>
       <RequestFacts request={request} />
+      {kind === 'test' && correctableFields(record.status, ['staff']).length > 0 && (
+        <Button
+          icon="pencil"
+          label={t('correct.staff')}
+          onPress={() => navigation.navigate('CorrectTest', {id})}
+        />
+      )}
       <Timeline entries={record.timeline} />
       {takesAdditions(kind, record.status) && (
         <ReplyBox kind={kind} id={id} label={t('queue.reply')} />

@@ -4,17 +4,16 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {PersonFields} from './PersonFields';
 import {fillIn} from './fillIn';
 import {nobody, personOf, selfOf, type Person, type RegistrationValues} from './registrationValues';
 import {useChoosePerson} from './useChoosePerson';
 import {Field} from '../../components/form/Field';
-import {TextField} from '../../components/form/TextField';
 import {RadioGroup} from '../../components/ui/Chip';
 import {ConfirmDialog} from '../../components/ui/Sheet';
 import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
-import {GenderField} from '../account/GenderField';
 import {selectMyTests} from '../requests/myRequestsSlice';
 import {selectUser} from '../session/sessionSlice';
 
@@ -95,9 +94,7 @@ export function PersonSection({onAnotherPerson}: {onAnotherPerson: () => void}):
         )}
       </Field>
       {people.length > 0 && <RegisteredBefore people={people} onChoose={choose} />}
-      <TextField name="personName" label={t('field.personName')} inputType="name" />
-      <TextField name="age" label={t('field.age')} inputType="number" />
-      <GenderField />
+      <PersonFields />
       {question && (
         <ConfirmDialog
           title={t('register.anotherTitle')}

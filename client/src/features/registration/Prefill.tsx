@@ -4,11 +4,10 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {fillIn} from './fillIn';
-import {emptyRegistration, personOf, type RegistrationValues} from './registrationValues';
+import {emptyRegistration, nobody, personOf, type RegistrationValues} from './registrationValues';
 import {ConfirmDialog} from '../../components/ui/Sheet';
-import {useAppSelector} from '../../utils/redux';
 import {useAppNavigation, type Routes} from '../navigation/routes';
-import {selectMyTests} from '../requests/myRequestsSlice';
+import {useRequestRecord} from '../requests/useRequestRecord';
 
 type Props = NonNullable<Routes['Register']> & {hasDraft: boolean; onAnotherPerson: () => void};
 
@@ -16,13 +15,15 @@ type Props = NonNullable<Routes['Register']> & {hasDraft: boolean; onAnotherPers
 export function Prefill({
   facilityId,
   againId,
+  alongsideId,
   hasDraft,
   onAnotherPerson,
 }: Props): ReactElement | null {
   const {t} = useTranslation();
   const form = useFormContext<RegistrationValues>();
   const navigation = useAppNavigation();
-  const earlier = useAppSelector(selectMyTests).find(({id}) => id === againId);
+  const {record: earlier} = useRequestRecord('test', againId);
+  const {record: companion} = useRequestRecord('test', alongsideId);
   const [agreed, setAgreed] = useState(false);
   const mayReplace = agreed || !hasDraft;
 
@@ -31,13 +32,18 @@ export function Prefill({
     fillIn(form, {...emptyRegistration(null, [test]), ...personOf(test)});
   });
 
+  const addAnother = useEffectEvent(({facilityId, preferredDate}: Registration) =>
+    fillIn(form, {facilityId, preferredDate, ...(!hasDraft && {...nobody, relation: 'family'})}),
+  );
+
   // Forgotten once applied, so that a reload does not undo later edits.
   useEffect(() => {
     if (facilityId) fillIn(form, {facilityId});
+    else if (companion) addAnother(companion);
     else if (earlier && mayReplace) registerAgain(earlier);
     else return;
-    navigation.setParams({facilityId: undefined, againId: undefined});
-  }, [form, navigation, facilityId, earlier, mayReplace]);
+    navigation.setParams({facilityId: undefined, againId: undefined, alongsideId: undefined});
+  }, [form, navigation, facilityId, companion, earlier, mayReplace]);
 
   if (!earlier || mayReplace) return null;
   return (

@@ -1,19 +1,20 @@
-import {isOpen, withCodeAt, registrationInputOn} from '@covid-health/domain';
-import {useEffect, useMemo, type ReactElement} from 'react';
+import {isOpen} from '@covid-health/domain';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AllowanceNotice} from './AllowanceNotice';
+import {CorrectEarlierButton} from './CorrectEarlierButton';
+import {ExistingTestNotice} from './ExistingTestNotice';
 import {HealthSection} from './HealthSection';
 import {PersonSection} from './PersonSection';
 import {Prefill} from './Prefill';
 import {VisitSection} from './VisitSection';
 import {emptyRegistration} from './registrationValues';
+import {useRegistrationSchema} from './useRegistrationSchema';
 import {FormSection} from '../../components/form/FormSection';
 import {useAppSelector} from '../../utils/redux';
 import {useToday} from '../clock/useClock';
-import {selectTestCentres} from '../facilities/facilitiesSlice';
 import type {ScreenProps} from '../navigation/routes';
-import {selectSyncedAt} from '../offlineLists/offlineListsSlice';
 import {useSync} from '../offlineLists/useSync';
 import {RequestForm} from '../requests/RequestForm';
 import {selectMyTests} from '../requests/myRequestsSlice';
@@ -25,16 +26,7 @@ const timeSensitiveFields = ['onsetDate', 'facilityId', 'preferredDate'] as cons
 export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
-  const centres = useAppSelector(selectTestCentres);
-  const centresKnown = useAppSelector(state => !!selectSyncedAt(state, 'facilities'));
-  const schema = useMemo(
-    () =>
-      registrationInputOn(today).refine(
-        ({facilityId}) => !centresKnown || centres.some(({id}) => id === facilityId),
-        withCodeAt('facilityId', 'centre_unavailable'),
-      ),
-    [today, centres, centresKnown],
-  );
+  const schema = useRegistrationSchema();
   const tests = useAppSelector(selectMyTests);
   const emptyValues = emptyRegistration(useAppSelector(selectUser), tests);
   const draft = useRequestForm({
@@ -51,10 +43,13 @@ export function RegisterScreen({route}: ScreenProps<'Register'>): ReactElement {
   useSync('facilities');
   useSync('contacts');
   return (
-    <RequestForm draft={draft}>
+    <RequestForm
+      draft={draft}
+      renderCorrection={id => <CorrectEarlierButton id={id} onCorrected={draft.startOver} />}>
       <AllowanceNotice />
       <FormSection title={t('register.person')}>
         <PersonSection onAnotherPerson={draft.takeNewKey} />
+        {!draft.earlier && !draft.unsettled && <ExistingTestNotice />}
       </FormSection>
       <FormSection title={t('register.health')}>
         <HealthSection />

@@ -1,56 +1,27 @@
-import {bookableDays} from '@covid-health/domain';
-import {useMemo, type ReactElement} from 'react';
+import type {Registration} from '@covid-health/domain';
+import type {ReactElement} from 'react';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {RadioGroupField} from '../../components/form/ChoiceFields';
-import {PickerField} from '../../components/form/PickerField';
-import {EmptyState} from '../../components/ui/States';
+import {CentreField} from './CentreField';
+import {PreferredDayField} from './PreferredDayField';
+import type {RegistrationValues} from './registrationValues';
 import {useAppSelector} from '../../utils/redux';
-import {useDates} from '../clock/useDates';
-import {selectTestCentres} from '../facilities/facilitiesSlice';
-import {OnceSynced} from '../offlineLists/Synced';
-import {selectDistricts} from '../offlineLists/offlineListsSlice';
-import {selectUser} from '../session/sessionSlice';
+import {selectFacility} from '../facilities/facilitiesSlice';
 
-export function VisitSection(): ReactElement {
+/** A test that is being `edited` stays in its district. */
+export function VisitSection({edited}: {edited?: Registration}): ReactElement {
   const {t} = useTranslation();
-  const dates = useDates();
-  const home = useAppSelector(selectUser)?.homeDistrictId;
-  const districts = useAppSelector(selectDistricts);
-  const centres = useAppSelector(selectTestCentres);
-  const options = useMemo(() => {
-    const names = new Map(districts.map(({id, name}) => [id, name]));
-    const atHome = centres.filter(({districtId}) => districtId === home);
-    const elsewhere = centres.filter(({districtId}) => districtId !== home);
-    return [...atHome, ...elsewhere].map(({id, name, districtId, addressText}) => ({
-      id,
-      name,
-      detail: [names.get(districtId), addressText].filter(Boolean).join(' · '),
-    }));
-  }, [centres, districts, home]);
-  const days = bookableDays(dates.today).map(value => {
-    const [label, detail] = dates.dayParts(value);
-    return {value, label, detail};
-  });
+  const form = useFormContext<RegistrationValues>();
+  const facilityId = useWatch<RegistrationValues, 'facilityId'>({name: 'facilityId'});
+  const centre = useAppSelector(state => selectFacility(state, facilityId));
+  const recheckDay = (): void => {
+    if (form.getValues('preferredDate')) void form.trigger('preferredDate');
+  };
   return (
     <>
-      <PickerField
-        name="facilityId"
-        label={t('field.centre')}
-        options={options}
-        empty={
-          <OnceSynced name="facilities">
-            <EmptyState icon="map-marker" title={t('finder.none')} hint={t('finder.noneHint')} />
-          </OnceSynced>
-        }
-      />
-      <RadioGroupField
-        grid
-        name="preferredDate"
-        label={t('field.preferredDate')}
-        hint={t('register.dayHint')}
-        options={days}
-      />
+      <CentreField districtId={edited?.districtId} onValueChange={recheckDay} />
+      <PreferredDayField centre={centre} hint={t('register.dayHint')} isNew={!edited} />
     </>
   );
 }

@@ -32,6 +32,11 @@ export function personOf({relation, personName, age, gender}: Registration): Per
   return {relation, personName, age: String(age), gender};
 }
 
+export function valuesOf(test: Registration): RegistrationValues {
+  const {symptoms, onsetDate, contactWithPositive, facilityId, preferredDate} = test;
+  return {...personOf(test), symptoms, onsetDate, contactWithPositive, facilityId, preferredDate};
+}
+
 /** `tests` are newest first. */
 export function emptyRegistration(
   user: User | null,

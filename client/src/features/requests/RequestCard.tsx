@@ -7,6 +7,7 @@ import {StatusChip} from './StatusChip';
 import {UnsentPhotoBadge} from './UnsentPhoto';
 import {selectUnseenIds} from './myRequestsSlice';
 import {subjectOf, titleOf, whenOf} from './requestLabels';
+import {usePlaceNews} from './usePlaceNews';
 import {Badge} from '../../components/ui/Badge';
 import {LinkCard} from '../../components/ui/LinkCard';
 import {Muted} from '../../components/ui/Text';
@@ -23,6 +24,7 @@ export function RequestCard({request}: {request: TaggedRequest}): ReactElement {
   const navigation = useAppNavigation();
   const unseen = useAppSelector(selectUnseenIds).includes(record.id);
   const warning = kind === 'test' && testWarningOf(record, dates.today);
+  const placeNews = usePlaceNews(kind === 'test' ? record : null);
   return (
     <LinkCard
       title={titleOf(request, t)}
@@ -32,6 +34,12 @@ export function RequestCard({request}: {request: TaggedRequest}): ReactElement {
       <View style={layout.wrap}>
         <StatusChip status={record.status} />
         {warning && <Badge tone="warning" icon="alert" label={t(`myRequests.${warning}`)} />}
+        {placeNews && (
+          <Badge tone="warning" icon="map-marker" label={t(`myRequests.${placeNews}`)} />
+        )}
+        {kind === 'test' && record.changeRequest && (
+          <Badge tone="warning" icon="clock-outline" label={t('change.badge')} />
+        )}
         {unseen && <Badge tone="info" icon="bell" label={t('myRequests.unseen')} />}
         <UnsentPhotoBadge ticketId={record.id} />
         <Muted>{record.ref}</Muted>

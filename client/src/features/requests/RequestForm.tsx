@@ -3,8 +3,9 @@ import {FormProvider, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useGetRequestQuery, type RequestKey} from './requestsApi';
+import type {RequestKey} from './requestsApi';
 import type {RequestDraft} from './useRequestForm';
+import {useRequestRecord} from './useRequestRecord';
 import {isClientError} from '../../api/ApiError';
 import {selectOnline} from '../../api/connectionSlice';
 import {Button} from '../../components/ui/Button';
@@ -19,6 +20,8 @@ import {useAppNavigation} from '../navigation/routes';
 
 interface Props<Values extends FieldValues, Body> {
   draft: RequestDraft<Values, Body>;
+  /** Offers to put the form's answers on the request that an earlier send made. */
+  renderCorrection?: (earlierId: string) => ReactNode;
   children: ReactNode;
 }
 
@@ -31,15 +34,17 @@ function OpenButton(request: RequestKey): ReactElement {
 function EarlierRequest<Values extends FieldValues, Body>({
   draft,
   id,
-}: Pick<Props<Values, Body>, 'draft'> & {id: string}): ReactElement {
+  children,
+}: Pick<Props<Values, Body>, 'draft' | 'children'> & {id: string}): ReactElement {
   const {kind, earlier} = draft;
   const {t} = useTranslation();
-  const {currentData: record} = useGetRequestQuery({kind, id});
+  const {record} = useRequestRecord(kind, id);
   return (
     <EarlierSend
       draft={draft}
       text={t('form.madeEarlier', {ref: earlier?.arrival?.ref})}
       record={record}>
+      {children}
       <OpenButton kind={kind} id={id} />
     </EarlierSend>
   );
@@ -48,6 +53,7 @@ function EarlierRequest<Values extends FieldValues, Body>({
 /** The frame of a citizen's form: its fields, then what became of the last send, then Submit. */
 export function RequestForm<Values extends FieldValues, Body>({
   draft,
+  renderCorrection,
   children,
 }: Props<Values, Body>): ReactElement {
   const {form, kind, loading, error, unsettled} = draft;
@@ -65,7 +71,11 @@ export function RequestForm<Values extends FieldValues, Body>({
               <Notice tone="warning" text={t('form.unsettled')} />
             </Reveal>
           )}
-          {earlierId && !loading && <EarlierRequest draft={draft} id={earlierId} />}
+          {earlierId && !loading && (
+            <EarlierRequest draft={draft} id={earlierId}>
+              {renderCorrection?.(earlierId)}
+            </EarlierRequest>
+          )}
           {error && (
             <Reveal>
               <ErrorNotice error={error}>

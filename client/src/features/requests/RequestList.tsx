@@ -37,6 +37,7 @@ function NoRequests({kind}: {kind: RequestKind}): ReactElement {
 
 export function RequestList({kind, sentId}: {kind: RequestKind; sentId?: string}): ReactElement {
   const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
   const records = useAppSelector(state => selectMyList(state, kind));
   const older = useOlderRequests(kind);
   // The receipt says what will happen first, so it goes once anything has.
@@ -63,6 +64,13 @@ export function RequestList({kind, sentId}: {kind: RequestKind; sentId?: string}
           <>
             <Notice tone="success" live text={t(`myRequests.sent.${kind}`)}>
               <RefNumber value={sent.ref} />
+              {kind === 'test' && (
+                <Button
+                  icon="plus"
+                  label={t('register.addAnother')}
+                  onPress={() => navigate('Register', {alongsideId: sent.id})}
+                />
+              )}
             </Notice>
             <UnsentPhoto ticketId={sent.id} />
             <NotificationPrompt />

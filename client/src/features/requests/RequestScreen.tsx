@@ -15,6 +15,8 @@ import {useTranslation} from 'react-i18next';
 import {OwnerActions} from './OwnerActions';
 import {RequestFacts} from './RequestFacts';
 import {RequestHeadline} from './RequestHeadline';
+import {TestChangeButton} from './TestChangeButton';
+import {TestNotices} from './TestNotices';
 import {TestPass} from './TestPass';
 import {Timeline} from './Timeline';
 import {UnsentPhoto} from './UnsentPhoto';
@@ -27,7 +29,6 @@ import {
 } from './myRequestsSlice';
 import {useGetRequestQuery} from './requestsApi';
 import {Card} from '../../components/ui/Card';
-import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {QueryFallback} from '../../components/ui/States';
 import {useAppDispatch, useAppSelector} from '../../utils/redux';
@@ -67,16 +68,18 @@ export function RequestScreen({route}: ScreenProps<'Request'>): ReactElement {
   const test = request.kind === 'test' ? request.record : null;
   const awaited = test && waitingStatuses.includes(test.status);
   const warning = test && testWarningOf(test, today);
-  const next = {title: t('timeline.next'), text: nextStepOf(kind, record, t)};
+  const text = test?.changeRequest ? t('change.next') : nextStepOf(kind, record, t);
+  const next = {title: t('timeline.next'), text};
   return (
     <Screen>
       {test?.status === 'scheduled' && test.slotDate ? (
-        <TestPass test={test} day={test.slotDate} />
+        <TestPass test={test} day={test.slotDate} entries={entries ?? []} />
       ) : (
         <RequestHeadline request={request}>
-          {warning && <Notice tone="warning" text={t(`pass.${warning}`)} />}
+          {test && <TestNotices test={test} entries={entries ?? []} />}
         </RequestHeadline>
       )}
+      {test && <TestChangeButton test={test} />}
       {awaited && (
         <Card>
           <PlaceDetails place={test.facility} />

@@ -1,4 +1,10 @@
-import {isOverdue, testWarningOf, type Day, type Registration} from '@covid-health/domain';
+import {
+  isOverdue,
+  testWarningOf,
+  type Day,
+  type Registration,
+  type TimelineEntry,
+} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,16 +12,22 @@ import {Text} from 'react-native-paper';
 
 import {RefNumber} from './RefNumber';
 import {StatusChip} from './StatusChip';
+import {TestNotices} from './TestNotices';
 import {titleOf} from './requestLabels';
 import {Card} from '../../components/ui/Card';
-import {Notice} from '../../components/ui/Notice';
 import {Body, Muted} from '../../components/ui/Text';
 import {gutter, layout} from '../../components/ui/layout';
 import {useAppTheme} from '../../utils/appTheme';
 import {useDates} from '../clock/useDates';
 
+interface Props {
+  test: Registration;
+  day: Day;
+  entries: readonly TimelineEntry[];
+}
+
 /** What is shown at the centre's gate. */
-export function TestPass({test, day}: {test: Registration; day: Day}): ReactElement {
+export function TestPass({test, day, entries}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors, tones} = useAppTheme();
   const dates = useDates();
@@ -23,6 +35,7 @@ export function TestPass({test, day}: {test: Registration; day: Day}): ReactElem
   // Only a pass that will be honoured at the gate looks like one.
   const band = warning ? tones.neutral : {background: colors.primary, foreground: colors.onPrimary};
   const foreground = {color: band.foreground};
+  const askedAgain = entries.some(({kind}) => kind === 'change_request');
   return (
     <Card bare style={layout.clipped}>
       <View style={[styles.part, {backgroundColor: band.background}]}>
@@ -35,7 +48,7 @@ export function TestPass({test, day}: {test: Registration; day: Day}): ReactElem
           style={[layout.strong, foreground]}>
           {dates.day(day)}
         </Text>
-        {day !== test.preferredDate && (
+        {day !== test.preferredDate && !askedAgain && (
           <Text variant="bodyMedium" style={foreground}>
             {t('pass.differs', {day: dates.day(test.preferredDate)})}
           </Text>
@@ -47,11 +60,8 @@ export function TestPass({test, day}: {test: Registration; day: Day}): ReactElem
           <Body style={layout.shrink}>{titleOf({kind: 'test', record: test}, t)}</Body>
           <StatusChip status={test.status} />
         </View>
-        {warning ? (
-          <Notice tone="warning" text={t(`pass.${warning}`)} />
-        ) : (
-          <Muted>{t('pass.show')}</Muted>
-        )}
+        {!warning && <Muted>{t('pass.show')}</Muted>}
+        <TestNotices test={test} entries={entries} />
       </View>
     </Card>
   );

@@ -1,16 +1,15 @@
-import type {Status, TimelineEntry} from '@covid-health/domain';
+import type {TimelineEntry} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
 
-import {statusStyles} from './StatusChip';
+import {describeEntry} from './describeEntry';
 import {Card} from '../../components/ui/Card';
 import {Body, Heading, Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {Icon, type IconName} from '../../device/icons/Icon';
 import {useAppTheme, type Tone} from '../../utils/appTheme';
-import {formatDay} from '../../utils/dates';
 import {useDates} from '../clock/useDates';
 
 interface ItemProps {
@@ -51,27 +50,8 @@ export function Timeline({entries, next}: Props): ReactElement {
   const {t} = useTranslation();
   const dates = useDates();
 
-  const appearanceOf = ({
-    kind,
-    from,
-    to,
-    slotDate,
-  }: TimelineEntry): Pick<ItemProps, 'tone' | 'icon' | 'title'> => {
-    if (kind === 'reply')
-      return {tone: 'neutral', icon: 'comment-text', title: t('timeline.reply')};
-    const status = to as Status;
-    const day = slotDate && formatDay(slotDate, t);
-    if (from === to)
-      return {tone: 'info', icon: 'calendar-edit', title: t('timeline.moved', {day})};
-    const appearance = statusStyles[status];
-    if (from === null) return {...appearance, title: t('status.submitted')};
-    if (status === 'scheduled') return {...appearance, title: t('timeline.scheduled', {day})};
-    return {
-      ...appearance,
-      title: status === 'open' ? t('timeline.reopened') : t(`status.${status}`),
-    };
-  };
-
+  const authorOf = ({byRole, byName}: TimelineEntry): string =>
+    [byName, t(`timeline.by.${byRole ?? 'clock'}`)].filter(Boolean).join(', ');
   return (
     <Card>
       <Heading>{t('timeline.title')}</Heading>
@@ -79,8 +59,8 @@ export function Timeline({entries, next}: Props): ReactElement {
         {entries.map((entry, index) => (
           <TimelineItem
             key={index}
-            {...appearanceOf(entry)}
-            detail={`${dates.instant(entry.at)} · ${t(`timeline.by.${entry.byRole ?? 'clock'}`)}`}
+            {...describeEntry(entry, t)}
+            detail={`${dates.instant(entry.at)} · ${authorOf(entry)}`}
             note={entry.note}
             last={!next && index === entries.length - 1}
           />

@@ -22,6 +22,8 @@ interface MyRequestsState {
   /** Kept on the phone so that a timeline opens with no network. */
   timelines: Record<string, {version: number; entries: TimelineEntry[]}>;
   unseenIds: string[];
+  /** By test, the centre whose address changed after this device had shown it. */
+  newAddresses: Record<string, string>;
   /** Where each kind's older requests start, if it has any. */
   older?: MyRequests['older'];
   /** Null until this sign-in has heard from the server. */
@@ -34,6 +36,7 @@ const initialState: MyRequestsState = {
   tickets: [],
   timelines: {},
   unseenIds: [],
+  newAddresses: {},
   cursor: null,
 };
 
@@ -41,7 +44,14 @@ function listOf(state: MyRequestsState, kind: RequestKind): RequestRecord[] {
   return state[listNames[kind]];
 }
 
-const {getRequest, createRequest, transitionRequest, replyToRequest} = requestsApi.endpoints;
+function noteNewAddress(state: MyRequestsState, {id, facilityId, facility}: Registration): void {
+  const before = state.tests.find(test => test.id === id);
+  if (before?.facilityId === facilityId && before.facility.addressText !== facility.addressText)
+    state.newAddresses[id] = facilityId;
+}
+
+const {getRequest, createRequest, transitionRequest, replyToRequest, correctTest, requestChange} =
+  requestsApi.endpoints;
 
 export const myRequestsSlice = createSlice({
   name: 'myRequests',
@@ -53,6 +63,10 @@ export const myRequestsSlice = createSlice({
       const restored = epochOf(cursor) !== epochOf(state.cursor);
       for (const id of Object.keys(state.timelines)) {
         if (restored || !listed.has(id)) delete state.timelines[id];
+      }
+      for (const test of tests) noteNewAddress(state, test);
+      for (const id of Object.keys(state.newAddresses)) {
+        if (!listed.has(id)) delete state.newAddresses[id];
       }
       const unseenIds = new Set([
         ...state.unseenIds.filter(id => !restored || listed.has(id)),
@@ -83,6 +97,8 @@ export const myRequestsSlice = createSlice({
           getRequest.matchFulfilled,
           transitionRequest.matchFulfilled,
           replyToRequest.matchFulfilled,
+          correctTest.matchFulfilled,
+          requestChange.matchFulfilled,
         ),
         (state, {payload, meta}) => {
           const {timeline, ...record}: RequestDetail = payload;
@@ -93,7 +109,10 @@ export const myRequestsSlice = createSlice({
           const own = list.find(({id}) => id === record.id);
           if (!own || own.version > record.version) return;
           // A centre changes under the same version, and the poll has the latest word on that.
-          if (own.version < record.version) Object.assign(own, record);
+          if (own.version < record.version) {
+            if (asked.kind === 'test') noteNewAddress(state, record as Registration);
+            Object.assign(own, record);
+          }
           state.timelines[record.id] = {version: record.version, entries: timeline};
         },
       ),
@@ -103,6 +122,8 @@ export const myRequestsSlice = createSlice({
     selectMyRequest: (state, kind: RequestKind, id: string) =>
       listOf(state, kind).find(record => record.id === id),
     selectTimeline: (state, id: string) => state.timelines[id],
+    selectHasNewAddress: (state, {id, facilityId}: Registration) =>
+      state.newAddresses[id] === facilityId,
     selectUnseenIds: state => state.unseenIds,
     selectCursor: state => state.cursor,
     selectEpoch: state => epochOf(state.cursor),
@@ -116,6 +137,7 @@ export const {
   selectMyTests,
   selectMyRequest,
   selectTimeline,
+  selectHasNewAddress,
   selectUnseenIds,
   selectCursor,
   selectEpoch,

@@ -1,4 +1,11 @@
-import type {Day, RequestDetail, RequestKind, RequestRecord, Status} from '@covid-health/domain';
+import type {
+  ChangeRequestInput,
+  Day,
+  RequestDetail,
+  RequestKind,
+  RequestRecord,
+  Status,
+} from '@covid-health/domain';
 
 import {api} from '../../api/api';
 import {urls} from '../../api/urls';
@@ -13,6 +20,8 @@ export interface TransitionInput {
   slotDate?: Day;
   note?: string | null;
 }
+
+type TestWrite<Body> = {kind: 'test'; id: string; key: string; body: Body};
 
 export const requestsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -42,6 +51,14 @@ export const requestsApi = api.injectEndpoints({
       }),
       invalidatesTags: ['Request', 'Queue'],
     }),
+    correctTest: build.mutation<RequestDetail, TestWrite<object>>({
+      query: ({kind, id, key, body}) => ({path: urls.request(kind, id), method: 'PUT', key, body}),
+      invalidatesTags: ['Request', 'Queue'],
+    }),
+    requestChange: build.mutation<RequestDetail, TestWrite<ChangeRequestInput>>({
+      query: ({id, key, body}) => ({path: urls.changeRequest(id), method: 'POST', key, body}),
+      invalidatesTags: ['Request', 'Queue'],
+    }),
     replyToRequest: build.mutation<RequestDetail, RequestKey & {key: string; text: string}>({
       query: ({kind, id, key, text}) => ({
         path: urls.replies(kind, id),
@@ -54,4 +71,9 @@ export const requestsApi = api.injectEndpoints({
   }),
 });
 
-export const {useGetRequestQuery, useReplyToRequestMutation} = requestsApi;
+export const {
+  useGetRequestQuery,
+  useReplyToRequestMutation,
+  useCorrectTestMutation,
+  useRequestChangeMutation,
+} = requestsApi;

@@ -1,11 +1,4 @@
-import type {
-  CentreChange,
-  Push,
-  RequestKind,
-  Role,
-  Status,
-  TimelineEntry,
-} from '@covid-health/domain';
+import type {Push, RequestKind, Role, Status, TimelineEntry} from '@covid-health/domain';
 import {sql} from 'drizzle-orm';
 import {
   boolean,
@@ -68,7 +61,7 @@ export const pushes = pgTable(
     accountVersion: integer().notNull(),
     kind: text().$type<Push['kind']>().notNull(),
     ref: text().notNull(),
-    centreChange: text().$type<CentreChange>(),
+    centreChange: text().$type<NonNullable<Push['centreChange']>>(),
     byOwner: boolean().notNull().default(false),
   },
   table => [primaryKey({columns: [table.userId, table.accountVersion]})],
