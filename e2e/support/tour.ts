@@ -54,7 +54,9 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await back();
 
   await open(t.title.MyRequests, 'my-tests', /^T-/);
-  await peek(t.status.scheduled, 'test-scheduled', t.timeline.next);
+  await open(t.status.scheduled, 'test-scheduled', t.timeline.next);
+  await peek(t.change.cannotCome, 'change-request', t.change.wish);
+  await back();
   await page.getByRole('tab', {name: t.myRequests.tab.declaration}).click();
   await peek(/D-\d/, 'declaration', t.timeline.next);
   await page.getByRole('tab', {name: t.myRequests.tab.ticket}).click();
@@ -87,7 +89,9 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await close();
   await open(t.queue.dayList, 'day-list', t.queue.dayListHint);
   await close();
-  await peek(t.status.submitted, 'queue-item', t.queue.reply);
+  await open(t.status.submitted, 'queue-item', t.queue.reply);
+  await peek(t.correct.staff, 'correct-test', t.register.health);
+  await back();
   await back();
   await peek(t.queue.title.declaration, 'declaration-queue', /^D-/);
   await peek(t.queue.title.ticket, 'ticket-queue', /^Q-/);

@@ -129,7 +129,9 @@ test('a duplicate leads to the existing one, and a fourth in a day gets the dail
   await tap('Ravi Teja, 30', 'No', 'Today, 10 May');
   await fill({'Full name': ' ravi  TEJA '});
   await tap('Submit');
-  await see(`This person is already registered for that day, as ${ref}.`);
+  await see(
+    `This person is already registered for that day, as ${ref}. For twins, add something to each name that tells them apart, such as Twin 1 and Twin 2.`,
+  );
   await tap('Open that request');
   await see('Timeline');
   await see(ref);

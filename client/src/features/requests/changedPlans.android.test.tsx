@@ -78,7 +78,7 @@ test('a missed test is no longer needed, said after a request for a day lost its
   await tap('Send request');
   await see('Said that the test is no longer needed');
   await see(/^You said that you no longer need this test/);
-  await town.officer.change(path, {changeRequest: 'grant'});
+  await (await server.admin()).change(path, {changeRequest: 'grant'});
   await see('The district cancelled this test, as you asked.');
 });
 
