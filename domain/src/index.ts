@@ -17,6 +17,7 @@ export * from './facility';
 export * from './fieldErrors';
 export * from './fields';
 export * from './forms';
+export * from './gate';
 export * from './loopback';
 export * from './names';
 export * from './pass';

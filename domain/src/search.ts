@@ -10,7 +10,7 @@ import type {RequestKind} from './transitions';
  */
 export type Search = string[][][];
 
-const shortestEnding = 4;
+export const shortestEnding = 4;
 // Far more than a name, and within what PostgreSQL takes as one term.
 const maxTermLength = 400;
 const refDigits = 9;

@@ -25,6 +25,11 @@ export const urls = {
   dueTests: `${requestPaths.test}/due`,
   dayList: `${requestPaths.test}/day-list.csv`,
 
+  undoSampling: (id: string): string => `${request('test', id)}/undo`,
+  walkIns: `${requestPaths.test}/walk-ins`,
+  report: '/reports/tests',
+  reportCsv: '/reports/tests.csv',
+
   resourceList: (resource: string): string => `/${resource}`,
   resource: (resource: string, id: string): string => `/${resource}/${id}`,
   articleImage: (id: string): string => `/articles/${id}/image`,

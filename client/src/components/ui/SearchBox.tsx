@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 
@@ -8,19 +8,24 @@ import {Icon} from '../../device/icons/Icon';
 import {useAppTheme} from '../../utils/appTheme';
 
 interface Props {
+  ref?: Ref<TextInput>;
   label: string;
+  /** Opens a phone's number pad. */
+  numeric?: boolean;
   value: string;
   onChange: (text: string) => void;
 }
 
-export function SearchBox({label, value, onChange}: Props): ReactElement {
+export function SearchBox({ref, label, numeric, value, onChange}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors, fonts} = useAppTheme();
   return (
     <View style={[styles.box, {backgroundColor: colors.surface, borderColor: colors.outline}]}>
       <Icon name="magnify" size={22} color={colors.onSurfaceVariant} />
       <TextInput
+        ref={ref}
         role="searchbox"
+        inputMode={numeric ? 'numeric' : undefined}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}

@@ -51,4 +51,5 @@ export const iconNames = [
   'refresh',
   'send',
   'test-tube',
+  'undo',
 ] as const;

@@ -1,4 +1,4 @@
-import {dayListQuery} from '@covid-health/domain';
+import {dayListFileName, dayListQuery} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {SlotField} from './SlotField';
 import type {QueueFilter} from './queueCountsApi';
 import {useCentres} from './useCentres';
-import {requestOrThrow} from '../../api/request';
+import {downloadCsv} from '../../api/downloadCsv';
 import {urls} from '../../api/urls';
 import {PickerField} from '../../components/form/PickerField';
 import {useSchemaForm} from '../../components/form/useSchemaForm';
@@ -15,7 +15,6 @@ import {Button} from '../../components/ui/Button';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
 import {Sheet} from '../../components/ui/Sheet';
 import {Body} from '../../components/ui/Text';
-import {saveFile} from '../../device/media/saveFile';
 import {useAppDispatch} from '../../utils/redux';
 import {useToday} from '../clock/useClock';
 
@@ -38,19 +37,9 @@ export function DayListSheet({
   const {submit, loading, error} = useSubmit(
     form,
     form.handleSubmit(async query => {
-      // As bytes: reading it as text would drop the mark that tells Excel it is UTF-8.
-      const file = await dispatch(
-        requestOrThrow<ArrayBuffer>({
-          path: urls.dayList,
-          query,
-          read: response => response.arrayBuffer(),
-        }),
-      );
-      await saveFile({
-        name: `day-list-${query.slotDate}.csv`,
-        mimeType: 'text/csv',
-        bytes: new Uint8Array(file),
-      });
+      const centre = centres.find(({id}) => id === query.facilityId);
+      const name = dayListFileName(centre?.name ?? '', query.slotDate);
+      await dispatch(downloadCsv(name, {path: urls.dayList, query}));
       onClose();
     }),
     {inSheet: true},

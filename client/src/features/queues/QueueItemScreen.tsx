@@ -19,6 +19,8 @@ import {Screen} from '../../components/ui/Screen';
 import {QueryFallback} from '../../components/ui/States';
 import {layout} from '../../components/ui/layout';
 import {useToday} from '../clock/useClock';
+import {UndoButton} from '../gate/UndoButtons';
+import {useSampling} from '../gate/useSampling';
 import type {ScreenProps} from '../navigation/routes';
 import {ReplyBox} from '../requests/ReplyBox';
 import {RequestFacts} from '../requests/RequestFacts';
@@ -33,6 +35,7 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
   const pollingInterval = useIsFocused() ? queueRefreshMs : 0;
   const {currentData: record, error, refetch} = useGetRequestQuery({kind, id}, {pollingInterval});
   const [pending, setPending] = useState<PendingTransition | null>(null);
+  const {markSampled, undo, question} = useSampling();
   if (!record || (error && isClientError(toApiError(error))))
     return <QueryFallback error={error} refetch={refetch} />;
 
@@ -44,8 +47,13 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
         <View style={layout.wrap}>
           <TransitionButtons
             transitions={transitions}
-            onTransition={transition => setPending({transition, selected: selectionOf(record)})}
+            onTransition={transition =>
+              transition === 'sampled'
+                ? markSampled(record)
+                : setPending({transition, selected: selectionOf(record)})
+            }
           />
+          <UndoButton test={record} onUndo={undo} />
           <CallButton phone={record.mobile} />
         </View>
       </RequestHeadline>
@@ -61,6 +69,7 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
       {takesAdditions(kind, record.status) && (
         <ReplyBox kind={kind} id={id} label={t('queue.reply')} />
       )}
+      {question}
       <TransitionSheet kind={kind} pending={pending} onClose={() => setPending(null)} />
     </Screen>
   );

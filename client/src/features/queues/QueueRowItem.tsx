@@ -1,5 +1,5 @@
 import {isOpen, tagRequest, type QueueRow, type RequestKind} from '@covid-health/domain';
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 
@@ -21,20 +21,26 @@ interface Props extends Pick<QueueEntry, 'row' | 'listedStatus'> {
   selected?: boolean;
   /** Left out where rows cannot be ticked. */
   onToggle?: (row: QueueRow) => void;
+  /** Stands where there is no tick box. */
+  leading?: ReactNode;
+  /** The gate says other things of a row, and offers only its own step. */
+  facts?: ReactElement;
+  step?: StaffTransition | null;
   onOpen: (row: QueueRow) => void;
   onTransition: (row: QueueRow, transition: StaffTransition) => void;
 }
 
 function Row(props: Props): ReactElement {
   const {kind, row, listedStatus, dates, rowLayout, selected = false} = props;
-  const {onToggle, onOpen, onTransition} = props;
+  const {leading, facts, onToggle, onOpen, onTransition} = props;
   const {t} = useTranslation();
   const theme = useAppTheme();
   const {colors, fonts} = theme;
   const [desk, stacked] = [rowLayout === 'columns', rowLayout === 'stacked'];
   // A second tap on a step's button must not land on the next step's.
   const asListed = row.status === listedStatus;
-  const [transition] = kind === 'test' && asListed ? transitionsFrom(kind, [row.status]) : [];
+  const [usual] = kind === 'test' && asListed ? transitionsFrom(kind, [row.status]) : [];
+  const {step: transition = usual} = props;
   const tickable = selected || (asListed && isOpen(kind, row.status));
   const toggle = (): void => onToggle?.(row);
   const resting = asListed ? colors.surface : colors.background;
@@ -62,17 +68,19 @@ function Row(props: Props): ReactElement {
           />
         </Pressable>
       ) : (
-        <View style={onToggle ? styles.checkbox : styles.inset} />
+        <View style={onToggle || leading ? styles.checkbox : styles.inset}>{leading}</View>
       )}
       <Pressable
         role="button"
         onPress={() => onOpen(row)}
         style={({pressed}) => [styles.facts, desk && styles.columns, pressed && styles.pressed]}>
-        <Facts
-          request={tagRequest(kind, row)}
-          mobile={row.mobile}
-          {...{t, theme, dates, stacked}}
-        />
+        {facts ?? (
+          <Facts
+            request={tagRequest(kind, row)}
+            mobile={row.mobile}
+            {...{t, theme, dates, stacked}}
+          />
+        )}
         {desk && (
           <View style={styles.status}>
             <StatusChip status={row.status} />

@@ -23,8 +23,9 @@ import {ScreenContainer} from '../../components/ui/Screen';
 import {EmptyState, Loading, QueryFallback} from '../../components/ui/States';
 import {KeepsScroll} from '../../device/system/KeepsScroll';
 import {useDates} from '../clock/useDates';
+import {RowUndo} from '../gate/UndoButtons';
+import {useSampling} from '../gate/useSampling';
 import type {ScreenProps} from '../navigation/routes';
-import {useRequestTransition} from '../requests/useRequestTransition';
 
 const nothingInView = {startIndex: 0, endIndex: -1};
 
@@ -54,13 +55,13 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
     },
     [update, deselect],
   );
-  const {applyTransition} = useRequestTransition(kind, showStep);
+  const {markSampled, undo, question} = useSampling(showStep);
   const startTransition = useCallback(
     (row: QueueRow, transition: StaffTransition) =>
       transition === 'sampled'
-        ? void applyTransition(row, {status: transition})
+        ? markSampled(row)
         : setPending({transition, selected: selectionOf(row)}),
-    [applyTransition],
+    [markSampled],
   );
   const open = useCallback(
     (row: QueueRow) => navigation.navigate('QueueItem', {kind, id: row.id}),
@@ -101,6 +102,7 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
               {...{kind, row, listedStatus, dates, rowLayout}}
               selected={selected.has(id)}
               onToggle={kind === 'test' ? selection.toggle : undefined}
+              leading={row.status === 'sampled' && <RowUndo test={row} onUndo={undo} />}
               onOpen={open}
               onTransition={startTransition}
             />
@@ -119,6 +121,7 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
           end={queue.hasMore && !isStale && <Loading />}
         />
       </KeepsScroll>
+      {question}
       <TransitionSheet
         {...{kind, pending}}
         onRead={showStep}

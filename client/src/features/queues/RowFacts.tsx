@@ -67,7 +67,7 @@ export function DeskFacts({request, mobile, t, theme, dates}: Props): ReactEleme
         <Text style={[fonts.titleSmall, {color: colors.onSurface}]}>{titleOf(request, t)}</Text>
         <Text style={quiet}>
           <Text>{request.record.ref}</Text>
-          {` · ${mobile}`}
+          {mobile ? ` · ${mobile}` : null}
         </Text>
       </View>
       {test && (

@@ -79,13 +79,14 @@ test("a stale screen does not overwrite a colleague's move, and cancelling needs
 });
 
 test('the day list is saved with the mark that Excel needs', async () => {
-  const {officer, submit, move} = await aTown();
+  const {officer, centre, submit, move} = await aTown();
+  await officer.change(`/facilities/${centre.id}`, {name: 'Town Hall / East'});
   await move(await submit('test', {personName: 'किरण देवी'}), 'scheduled');
   await openApp(officer);
   await tap('Test registrations', 'Day list', 'Download CSV');
   await until(() => expect(device.sharedFiles()).toHaveLength(1));
   const [{name, bytes}] = device.sharedFiles();
-  expect(name).toBe('day-list-2021-05-10.csv');
+  expect(name).toBe('day-list-Town-Hall-East-2021-05-10.csv');
   expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(Buffer.from(bytes).toString()).toContain('किरण देवी');
 });

@@ -12,6 +12,8 @@ interface SettingsState {
   utcOffsetMinutes: number;
   usesStandInCode: boolean;
   isTrial: boolean;
+  /** The device's and not the account's, since clerks take turns with one phone. */
+  gateCentreId: string | null;
 }
 
 const indiaOffsetMinutes = 330;
@@ -23,6 +25,7 @@ const initialState: SettingsState = {
   utcOffsetMinutes: indiaOffsetMinutes,
   usesStandInCode: false,
   isTrial: false,
+  gateCentreId: null,
 };
 
 export const settingsSlice = createSlice({
@@ -34,6 +37,9 @@ export const settingsSlice = createSlice({
     },
     installIdCreated: (state, {payload}: PayloadAction<string>) => {
       state.installId = payload;
+    },
+    gateCentreChosen: (state, {payload}: PayloadAction<string>) => {
+      state.gateCentreId = payload;
     },
     healthReceived: (state, {payload}: PayloadAction<{health: Health; phoneMs: number}>) => {
       state.clockSkewMs = Date.parse(payload.health.now) - payload.phoneMs;
@@ -49,10 +55,12 @@ export const settingsSlice = createSlice({
     selectUtcOffset: state => state.utcOffsetMinutes,
     selectUsesStandInCode: state => state.usesStandInCode,
     selectIsTrial: state => state.isTrial,
+    selectGateCentreId: state => state.gateCentreId,
   },
 });
 
-export const {languageChosen, installIdCreated, healthReceived} = settingsSlice.actions;
+export const {languageChosen, installIdCreated, gateCentreChosen, healthReceived} =
+  settingsSlice.actions;
 export const {
   selectLanguage,
   selectInstallId,
@@ -60,4 +68,5 @@ export const {
   selectUtcOffset,
   selectUsesStandInCode,
   selectIsTrial,
+  selectGateCentreId,
 } = settingsSlice.selectors;
