@@ -1,11 +1,14 @@
 import {nextStatuses, type RequestKind} from '@covid-health/domain';
+import {setTimeout as sleep} from 'node:timers/promises';
 
 import {withLockedRequests, type RequestChange} from './changeRequests';
 import {findTimedOutIds, type RequestRow, type RequestScope} from '../models/requests';
 import type {Store} from '../store';
 
 const timedKinds: readonly RequestKind[] = ['declaration', 'ticket'];
-const batchSize = 500;
+const batchSize = 250;
+// The embedded database shares the server's thread, and answers nobody else unless left alone.
+const restMs = 20;
 
 function dueTransition(
   kind: RequestKind,
@@ -33,7 +36,9 @@ export async function applyTimedTransitions(
   await withLockedRequests(store, kind, ids, ({requests, save}) =>
     save(requests.flatMap(request => dueTransition(kind, request, now))),
   );
-  if (ids.length === batchSize) await applyTimedTransitions(store, kind, scope);
+  if (ids.length < batchSize) return;
+  await sleep(restMs);
+  await applyTimedTransitions(store, kind, scope);
 }
 
 export async function applyAllTimedTransitions(store: Store, scope?: RequestScope): Promise<void> {
