@@ -32,6 +32,15 @@ export function mayReply(kind: RequestKind, actorRoles: readonly ActorRole[]): b
   return actorRoles.includes('staff') || (kind === 'ticket' && actorRoles.includes('owner'));
 }
 
+/** Nobody reads a resolved ticket, so its resident's message reopens it. */
+export function replyReopens(
+  kind: RequestKind,
+  status: string,
+  actorRoles: readonly ActorRole[],
+): boolean {
+  return kind === 'ticket' && status === 'resolved' && !actorRoles.includes('staff');
+}
+
 /** Whether it still takes replies and a photo. */
 export function takesAdditions(kind: RequestKind, status: string): boolean {
   return kind !== 'ticket' || status !== 'closed';

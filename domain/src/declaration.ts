@@ -63,6 +63,13 @@ export function isolationEnd(positiveDate: Day, isolationDays: number): Day {
   return addDays(positiveDate, isolationDays);
 }
 
+export function isIsolationOver(
+  {status, endDate}: Pick<Declaration, 'status' | 'endDate'>,
+  today: Day,
+): boolean {
+  return status === 'completed' || endDate < today;
+}
+
 export function needsReview(patient: {age: number; comorbidities: readonly string[]}): boolean {
   return patient.age >= 60 || patient.comorbidities.length > 0;
 }
@@ -73,6 +80,7 @@ export const declarationSchema = requestSchema.extend({
   labRef: z.string(),
   positiveDate: z.string(),
   addressText: z.string(),
+  districtName: z.string(),
   caregiverName: z.string(),
   caregiverMobile: z.string(),
   separateRoom: z.boolean(),

@@ -56,6 +56,7 @@ export const fieldErrorMessages = {
     '0, 0 is in the ocean. Copy the position from a maps app, such as 26.9124, 75.7873.',
   position_swapped:
     'The latitude and longitude look swapped. In India the latitude is the smaller number.',
+  too_many_pixels: 'This picture has too many pixels. Choose a smaller one, or a screenshot of it.',
   isolation_days_range: 'Enter a whole number of days from 1 to 60.',
   order_range: 'Enter a whole number from 0 to 9,999.',
   limit_range: 'Ask for 1 to 200 rows.',

@@ -36,6 +36,9 @@ export const ticketSchema = requestSchema.extend({
   kind: z.enum(ticketKinds),
   category: z.enum(ticketCategories),
   facilityId: z.string().nullable(),
+  /** Named here because a deactivated one is in no public list. */
+  facilityName: z.string().nullable(),
+  districtName: z.string(),
   text: z.string(),
   photoKey: z.string().nullable(),
   status: z.enum(statuses.ticket),

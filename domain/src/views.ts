@@ -49,7 +49,12 @@ export const queueRowSchemas = {
   /** `told` is false while staff's latest change has not reached the resident. */
   test: registrationSchema.extend({mobile, told: z.boolean()}),
   declaration: declarationSchema.extend({mobile}),
-  ticket: ticketSchema.extend({mobile}),
+  /** `awaitsAnswer`: the resident has written or reopened since staff last wrote or resolved. */
+  ticket: ticketSchema.extend({
+    mobile,
+    residentName: z.string().nullable(),
+    awaitsAnswer: z.boolean(),
+  }),
 };
 export type QueueRow<Kind extends RequestKind = RequestKind> = z.infer<
   (typeof queueRowSchemas)[Kind]

@@ -33,6 +33,24 @@ describe('a ticket', () => {
     expect(await outcomeOf(here.citizen.patch(path, {status: 'in_progress'}))).toBe('forbidden');
   });
 
+  test("awaits an answer after its resident's message, which reopens a resolved one", async () => {
+    const ticket = await here.submit('ticket');
+    const write = (by = here.citizen) => by.create(`${ticket.path}/replies`, {text: 'Any news?'});
+    const awaits = async () => (await here.officer.read('/tickets')).items[0].awaitsAnswer;
+    expect(await awaits()).toBe(false);
+    await write();
+    await here.move(ticket, 'in_progress');
+    expect(await awaits()).toBe(true);
+    await write(here.officer);
+    expect(await awaits()).toBe(false);
+
+    await here.move(ticket, 'resolved');
+    expect((await write(here.officer)).status).toBe('resolved');
+    const {timeline} = await write();
+    expect(timeline.at(-1)).toMatchObject({from: 'resolved', to: 'open', note: 'Any news?'});
+    expect(await awaits()).toBe(true);
+  });
+
   test("takes replies both ways until it is closed, and only staff's make a push", async () => {
     const ticket = await here.submit('ticket');
     const replies = `${ticket.path}/replies`;

@@ -1,3 +1,4 @@
+import {fieldError} from '@covid-health/domain';
 import pLimit from 'p-limit';
 import sharp, {type Metadata} from 'sharp';
 
@@ -20,13 +21,18 @@ const decodeQueue = pLimit(1);
 /** What cameras make is decoded a strip at a time. The other kinds are held whole in memory. */
 function refuseIfTooBig({width, height, format, isProgressive}: Metadata): void {
   const megapixels = ['jpeg', 'png'].includes(format) && !isProgressive ? 120 : 25;
+  const errors = [fieldError('file', 'too_many_pixels')];
   if (width * height > megapixels * 1e6) {
     throw new HttpError('too_large', {
       detail: `Choose a picture of ${megapixels} megapixels or fewer.`,
+      errors,
     });
   }
   if (Math.max(width, height) > maxSide) {
-    throw new HttpError('too_large', {detail: 'Choose a picture that is less long and thin.'});
+    throw new HttpError('too_large', {
+      detail: 'Choose a picture that is less long and thin.',
+      errors,
+    });
   }
 }
 

@@ -49,6 +49,23 @@ export async function findLastChangeVersions(db: Db, ids: string[]): Promise<Map
   return new Map(rows.map(({id, version}) => [id, version ?? 0]));
 }
 
+/** Tickets whose resident has added something since staff last wrote, resolved or closed. */
+export async function findUnansweredIds(db: Db, ids: string[]): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const {entityId, version, byRole, note, to} = statusEvents;
+  const isResidents = sql`${byRole} is not distinct from 'citizen'`;
+  const isAnswer = sql`not (${isResidents}) and (${note} is not null or ${to} in ('resolved', 'closed'))`;
+  const rows = await db
+    .select({id: entityId})
+    .from(statusEvents)
+    .where(anyOf(entityId, ids))
+    .groupBy(entityId)
+    .having(
+      sql`max(${version}) filter (where ${isResidents}) > coalesce(max(${version}) filter (where ${isAnswer}), 1)`,
+    );
+  return new Set(rows.map(({id}) => id));
+}
+
 export async function markSamplingsUndone(tx: Db, testId: string): Promise<void> {
   await tx
     .update(statusEvents)

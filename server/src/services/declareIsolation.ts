@@ -31,6 +31,6 @@ export async function declareIsolation(
     needsReview: needsReview(input),
   };
   return (await saveRequest(store, 'declaration', declaration, submission))
-    ? declaration
+    ? {...declaration, districtName: found(district).name}
     : declareIsolation(store, await withFreshOwner(store, submission));
 }

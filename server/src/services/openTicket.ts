@@ -2,6 +2,7 @@ import type {Ticket, TicketInput} from '@covid-health/domain';
 
 import {errorIf, requireValid} from './forms';
 import {newRequest, saveRequest, withFreshOwner, type Submission} from './submitRequest';
+import {found} from '../httpError';
 import {findDistrict} from '../models/districts';
 import {findFacility} from '../models/facilities';
 import type {Store} from '../store';
@@ -31,6 +32,6 @@ export async function openTicket(
     photoKey: null,
   };
   return (await saveRequest(store, 'ticket', ticket, submission))
-    ? ticket
+    ? {...ticket, districtName: found(district).name, facilityName: facility?.name ?? null}
     : openTicket(store, await withFreshOwner(store, submission));
 }

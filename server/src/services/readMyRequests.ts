@@ -99,8 +99,8 @@ export async function readMyRequests(
   ]);
   return {
     tests: tests.items,
-    declarations: declarations.items,
-    tickets: tickets.items,
+    declarations: await toRecords(store, 'declaration', declarations.items),
+    tickets: await toRecords(store, 'ticket', tickets.items),
     older: {test: tests.next, declaration: declarations.next, ticket: tickets.next},
     allowance: allowanceOf(tests.items, today),
     pushes: pushes.map(push => ({...push, centreChange: push.centreChange ?? undefined})),

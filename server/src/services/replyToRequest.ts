@@ -1,5 +1,6 @@
 import {
   mayReply,
+  replyReopens,
   takesAdditions,
   type Actor,
   type RequestDetail,
@@ -7,7 +8,7 @@ import {
 } from '@covid-health/domain';
 
 import {applyTimedTransitions} from './applyTimedTransitions';
-import {withLockedRequests} from './changeRequests';
+import {withLockedRequests, type RequestChange} from './changeRequests';
 import {countOwnerAction} from './dailyCaps';
 import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
@@ -27,18 +28,25 @@ export async function replyToRequest(
     if (!mayReply(kind, actorRoles)) throw new HttpError('forbidden');
     if (!takesAdditions(kind, request.status)) throw new HttpError('wrong_state');
 
-    const isStaff = actorRoles.includes('staff');
-    await save([
-      {
-        request,
-        at: store.clock.now().iso,
-        // Staff's reply answers a resident's request for a change.
-        set: kind === 'test' ? {changeRequest: null} : undefined,
-        event: {kind: 'reply', note: text, ...authorOf(actor, actorRoles)},
-        push: isStaff ? 'reply' : undefined,
-        ownerTally: countOwnerAction(store, ownerOf(request), actorRoles),
-      },
-    ]);
+    const message = {note: text, ...authorOf(actor, actorRoles)};
+    const change: Partial<RequestChange<RequestKind>> = replyReopens(
+      kind,
+      request.status,
+      actorRoles,
+    )
+      ? {
+          set: {status: 'open', clockMoveAt: null},
+          event: {kind: 'status', from: request.status, to: 'open', ...message},
+          push: 'status',
+        }
+      : {
+          // Staff's reply answers a resident's request for a change.
+          set: kind === 'test' ? {changeRequest: null} : undefined,
+          event: {kind: 'reply', ...message},
+          push: actorRoles.includes('staff') ? 'reply' : undefined,
+        };
+    const ownerTally = countOwnerAction(store, ownerOf(request), actorRoles);
+    await save([{request, at: store.clock.now().iso, ownerTally, ...change}]);
   });
   return readRequest(store, actor, kind, id);
 }

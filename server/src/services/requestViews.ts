@@ -3,7 +3,9 @@ import type {Centre, QueueRow, RequestKind, RequestRecord} from '@covid-health/d
 
 import {found} from '../httpError';
 import {findUntoldIds} from '../models/alerts';
+import {findUnansweredIds} from '../models/events';
 import {findFacility, type FacilityWithListing} from '../models/facilities';
+import {findNames} from '../models/names';
 import type {TestRow} from '../models/registrations';
 import type {RequestRow, RequestWithMobile} from '../models/requests';
 import type {Store} from '../store';
@@ -22,16 +24,40 @@ async function withCentres<Row extends TestRow>(
   return tests.map(test => Object.assign(test, {facility: found(centres.get(test.facilityId))}));
 }
 
-type View<From, To> = (store: Store, rows: From[]) => Promise<To[]>;
+async function withDistrictNames<Row extends RequestRow>(
+  {db}: Store,
+  rows: Row[],
+): Promise<(Row & {districtName: string})[]> {
+  const names = await findNames(
+    db,
+    'districts',
+    rows.map(({districtId}) => districtId),
+  );
+  return rows.map(row => Object.assign(row, {districtName: found(names.get(row.districtId))}));
+}
 
-const asTheyAre = <Row>(_store: Store, rows: Row[]): Promise<Row[]> => Promise.resolve(rows);
+async function withPlaceNames<Row extends RequestRow<'ticket'>>(
+  store: Store,
+  tickets: Row[],
+): Promise<(Row & {districtName: string; facilityName: string | null})[]> {
+  const names = await findNames(
+    store.db,
+    'facilities',
+    tickets.flatMap(({facilityId}) => facilityId ?? []),
+  );
+  return (await withDistrictNames(store, tickets)).map(ticket =>
+    Object.assign(ticket, {facilityName: names.get(ticket.facilityId ?? '') ?? null}),
+  );
+}
+
+type View<From, To> = (store: Store, rows: From[]) => Promise<To[]>;
 
 const recordViews: {
   [Kind in RequestKind]: View<RequestRow<Kind>, RequestRecord<Kind> & RequestRow<Kind>>;
 } = {
   test: withCentres,
-  declaration: asTheyAre,
-  ticket: asTheyAre,
+  declaration: withDistrictNames,
+  ticket: withPlaceNames,
 };
 
 const queueRowViews: {[Kind in RequestKind]: View<RequestWithMobile<Kind>, QueueRow<Kind>>} = {
@@ -45,8 +71,24 @@ const queueRowViews: {[Kind in RequestKind]: View<RequestWithMobile<Kind>, Queue
       Object.assign(test, {told: !untoldIds.has(test.id)}),
     );
   },
-  declaration: asTheyAre,
-  ticket: asTheyAre,
+  declaration: withDistrictNames,
+  ticket: async (store, rows) => {
+    const names = await findNames(
+      store.db,
+      'users',
+      rows.map(({userId}) => userId),
+    );
+    const unansweredIds = await findUnansweredIds(
+      store.db,
+      rows.map(({id}) => id),
+    );
+    return (await withPlaceNames(store, rows)).map(ticket =>
+      Object.assign(ticket, {
+        residentName: names.get(ticket.userId) ?? null,
+        awaitsAnswer: unansweredIds.has(ticket.id),
+      }),
+    );
+  },
 };
 
 export function toRecords<Kind extends RequestKind>(

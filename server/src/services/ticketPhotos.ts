@@ -9,7 +9,10 @@ import {deleteImage, findImage, insertImage} from '../models/images';
 import type {Caller} from '../models/sessions';
 import type {Store} from '../store';
 
-function requireRoomForPhoto(actor: Actor, ticket: Ticket): void {
+function requireRoomForPhoto(
+  actor: Actor,
+  ticket: Pick<Ticket, 'userId' | 'districtId' | 'status'>,
+): void {
   if (!requireActorRoles(actor, ticket).includes('owner')) throw new HttpError('forbidden');
   if (!takesAdditions('ticket', ticket.status)) throw new HttpError('wrong_state');
 }

@@ -1,3 +1,4 @@
+import type {RequestKind} from '@covid-health/domain';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,7 +10,7 @@ import {
 } from '../../device/notifications/notifications';
 
 /** Gives the reason before the system's own question, which can be put only once. */
-export function NotificationPrompt(): ReactElement | null {
+export function NotificationPrompt({kind}: {kind?: RequestKind}): ReactElement | null {
   const {t} = useTranslation();
   const [unasked, setUnasked] = useState(false);
   useEffect(() => {
@@ -17,7 +18,7 @@ export function NotificationPrompt(): ReactElement | null {
   }, []);
   if (!unasked) return null;
   return (
-    <Notice tone="info" icon="bell" text={t('push.offer')}>
+    <Notice tone="info" icon="bell" text={t(`push.offer.${kind ?? 'any'}`)}>
       <Button
         label={t('push.allow')}
         onPress={() => requestNotificationPermission().then(() => setUnasked(false))}

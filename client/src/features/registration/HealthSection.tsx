@@ -6,32 +6,18 @@ import {StyleSheet, View} from 'react-native';
 
 import type {RegistrationValues} from './registrationValues';
 import {CheckboxGroupField, YesNoField} from '../../components/form/ChoiceFields';
-import {Button} from '../../components/ui/Button';
 import {Notice} from '../../components/ui/Notice';
 import {useAppSelector} from '../../utils/redux';
 import {DayField} from '../clock/DayField';
 import {useToday} from '../clock/useClock';
-import {ContactLine} from '../contacts/ContactLine';
-import {useAppNavigation} from '../navigation/routes';
-import {selectContacts} from '../offlineLists/offlineListsSlice';
+import {DistrictNumbers} from '../contacts/DistrictNumbers';
 import {selectUser} from '../session/sessionSlice';
 
 function EmergencyNumbers(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const home = useAppSelector(selectUser)?.homeDistrictId;
-  const listed = useAppSelector(selectContacts).filter(({districtId}) => districtId === home);
-  const national = [
-    {id: '108', label: t('register.ambulance'), phone: '108'},
-    {id: '112', label: t('register.emergency'), phone: '112'},
-  ];
-  const contacts = listed.length > 0 ? listed : national;
   return (
     <Notice tone="error" icon="ambulance" live text={t('register.breathless')}>
-      {contacts.map(contact => (
-        <ContactLine key={contact.id} contact={contact} />
-      ))}
-      <Button label={t('register.allContacts')} onPress={() => navigation.navigate('Contacts')} />
+      <DistrictNumbers districtId={useAppSelector(selectUser)?.homeDistrictId} />
     </Notice>
   );
 }

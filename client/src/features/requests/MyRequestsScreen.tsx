@@ -32,7 +32,9 @@ export function MyRequestsScreen({route}: ScreenProps<'MyRequests'>): ReactEleme
   return (
     <ScreenContainer>
       <Tabs.Navigator
-        initialRouteName={route.params?.kind}
+        initialRouteName={
+          route.params?.kind ?? requestKinds.find((_, index) => unseenCounts[index])
+        }
         backBehavior="none"
         style={styles.tabs}
         screenOptions={{

@@ -30,17 +30,15 @@ export function OwnerActions({
     setAsking(false);
     return applyTransition(record, {status: 'cancelled'});
   };
+  const reopen = (): Promise<void> => applyTransition(record, {status: 'open'});
   return (
     <>
       {kind === 'ticket' && takesAdditions(kind, record.status) && (
-        <ReplyBox kind={kind} id={record.id} label={t('request.addMessage')} />
-      )}
-      {next.includes('open') && (
-        <Button
-          variant="primary"
-          label={t('request.reopen')}
-          loading={loading}
-          onPress={() => applyTransition(record, {status: 'open'})}
+        <ReplyBox
+          kind={kind}
+          id={record.id}
+          label={t('request.addMessage')}
+          reopening={next.includes('open') ? {loading, withoutMessage: reopen} : undefined}
         />
       )}
       {next.includes('cancelled') && (

@@ -14,7 +14,13 @@ import {layout} from '../../components/ui/layout';
 import {EarlierSend} from '../drafts/EarlierSend';
 import {useDraftForm} from '../drafts/useDraftForm';
 
-export function ReplyBox({label, kind, id}: RequestKey & {label: string}): ReactElement {
+interface Props extends RequestKey {
+  label: string;
+  /** Where a message reopens the request, the one button does that with or without one. */
+  reopening?: {loading: boolean; withoutMessage: () => unknown};
+}
+
+export function ReplyBox({label, kind, id, reopening}: Props): ReactElement {
   const {t} = useTranslation();
   const [reply] = useReplyToRequestMutation();
   const draft = useDraftForm({
@@ -41,7 +47,16 @@ export function ReplyBox({label, kind, id}: RequestKey & {label: string}): React
             <ErrorNotice error={error} />
           </Reveal>
         )}
-        <Button icon="send" label={t('request.sendReply')} loading={loading} onPress={submit} />
+        {reopening ? (
+          <Button
+            variant="primary"
+            label={t('request.reopen')}
+            loading={loading || reopening.loading}
+            onPress={() => (form.getValues('text').trim() ? submit() : reopening.withoutMessage())}
+          />
+        ) : (
+          <Button icon="send" label={t('request.sendReply')} loading={loading} onPress={submit} />
+        )}
       </View>
     </FormProvider>
   );

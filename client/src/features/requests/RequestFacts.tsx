@@ -33,6 +33,7 @@ export function Facts({facts}: {facts: Fact[]}): ReactElement {
 function useFacts({kind, record}: TaggedRequest): Fact[] {
   const {t} = useTranslation();
   const dates = useDates();
+  // A record stored by 0.1.0 lacks the names of its places until the next sync.
   const district = useAppSelector(state => selectDistrictName(state, record.districtId));
   const facilityId = kind === 'ticket' ? record.facilityId : null;
   const facility = useAppSelector(state => selectFacility(state, facilityId));
@@ -53,18 +54,19 @@ function useFacts({kind, record}: TaggedRequest): Fact[] {
     const conditions = record.comorbidities.map(name => t(`comorbidity.${name}`));
     return [
       [t('field.positiveDate'), dates.day(record.positiveDate)],
-      [t('request.endDate'), dates.day(record.endDate)],
+      [t('request.endDate'), record.status === 'referred' ? null : dates.day(record.endDate)],
       [t('field.labRef'), record.labRef],
       [t('field.address'), record.addressText],
-      [t('field.district'), district],
+      [t('field.district'), record.districtName ?? district],
       [t('request.caregiver'), `${record.caregiverName}, ${record.caregiverMobile}`],
       [t('request.separateRoom'), yesNo(record.separateRoom)],
       [t('field.comorbidities'), conditions.join(', ') || t('common.none')],
     ];
   }
   return [
-    [t('field.district'), district],
-    [t('request.facility'), facility?.name],
+    [t('request.from'), 'residentName' in record ? (record.residentName as string | null) : null],
+    [t('field.district'), record.districtName ?? district],
+    [t('request.facility'), record.facilityName ?? facility?.name],
   ];
 }
 

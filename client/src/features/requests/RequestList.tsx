@@ -73,7 +73,7 @@ export function RequestList({kind, sentId}: {kind: RequestKind; sentId?: string}
               )}
             </Notice>
             <UnsentPhoto ticketId={sent.id} />
-            <NotificationPrompt />
+            <NotificationPrompt kind={kind} />
           </>
         )
       }

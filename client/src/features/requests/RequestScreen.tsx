@@ -4,8 +4,9 @@ import {
   waitingStatuses,
   reopenWindowMs,
   dayMs,
-  type RequestKind,
-  type RequestRecord,
+  isIsolationOver,
+  type Day,
+  type TaggedRequest,
 } from '@covid-health/domain';
 import {useIsFocused} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
@@ -29,14 +30,20 @@ import {
 } from './myRequestsSlice';
 import {useGetRequestQuery} from './requestsApi';
 import {Card} from '../../components/ui/Card';
+import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
 import {QueryFallback} from '../../components/ui/States';
 import {useAppDispatch, useAppSelector} from '../../utils/redux';
 import {useToday} from '../clock/useClock';
+import {DistrictNumbers} from '../contacts/DistrictNumbers';
 import {PlaceDetails} from '../facilities/PlaceDetails';
 import type {ScreenProps} from '../navigation/routes';
 
-function nextStepOf(kind: RequestKind, {status}: RequestRecord, t: TFunction): string {
+function nextStepOf({kind, record}: TaggedRequest, today: Day, t: TFunction): string {
+  const {status} = record;
+  if (kind === 'test' && record.changeRequest) return t('change.next');
+  if (kind === 'declaration' && status !== 'referred' && isIsolationOver(record, today))
+    return t(status === 'submitted' ? 'next.declaration.late' : 'next.declaration.completed');
   const steps: Partial<Record<typeof status, string>> = t(`next.${kind}`, {
     returnObjects: true,
     days: reopenWindowMs / dayMs,
@@ -68,8 +75,7 @@ export function RequestScreen({route}: ScreenProps<'Request'>): ReactElement {
   const test = request.kind === 'test' ? request.record : null;
   const awaited = test && waitingStatuses.includes(test.status);
   const warning = test && testWarningOf(test, today);
-  const text = test?.changeRequest ? t('change.next') : nextStepOf(kind, record, t);
-  const next = {title: t('timeline.next'), text};
+  const next = {title: t('timeline.next'), text: nextStepOf(request, today, t)};
   return (
     <Screen>
       {test?.status === 'scheduled' && test.slotDate ? (
@@ -77,6 +83,11 @@ export function RequestScreen({route}: ScreenProps<'Request'>): ReactElement {
       ) : (
         <RequestHeadline request={request}>
           {test && <TestNotices test={test} entries={entries ?? []} />}
+          {record.status === 'referred' && (
+            <Notice tone="error" icon="hospital-building" text={t('request.referred')}>
+              <DistrictNumbers districtId={record.districtId} />
+            </Notice>
+          )}
         </RequestHeadline>
       )}
       {test && <TestChangeButton test={test} />}

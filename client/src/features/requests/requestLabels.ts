@@ -1,4 +1,4 @@
-import type {Registration, TaggedRequest} from '@covid-health/domain';
+import {isIsolationOver, type Registration, type TaggedRequest} from '@covid-health/domain';
 import type {TFunction} from 'i18next';
 
 import type {DateFormats} from '../clock/useDates';
@@ -15,7 +15,12 @@ export function symptomsOf({symptoms}: Registration, t: TFunction): string {
 
 /** The day that matters most for this request. */
 export function whenOf({kind, record}: TaggedRequest, t: TFunction, dates: DateFormats): string {
-  if (kind === 'declaration') return t('request.until', {day: dates.day(record.endDate)});
+  if (kind === 'declaration') {
+    if (record.status === 'referred')
+      return t('request.positiveOn', {day: dates.day(record.positiveDate)});
+    const day = dates.day(record.endDate);
+    return t(isIsolationOver(record, dates.today) ? 'request.ended' : 'request.until', {day});
+  }
   if (kind === 'ticket') return dates.instant(record.createdAt);
   return record.slotDate
     ? dates.day(record.slotDate)

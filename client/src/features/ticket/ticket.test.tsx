@@ -67,11 +67,11 @@ test('replies go both ways, and a resolved ticket is reopened', async () => {
   await tap('My requests', 'Tickets', ticket.ref);
   await see('We have mended it');
   await fill({'Add a message': 'It is broken again'});
-  await tap('Send');
-  await see('It is broken again');
-  await until(async () => expect(await valueOf('Add a message')).toBe(''));
+  expect(controls('Send')).toEqual([]);
   await tap('Reopen');
   await see('Reopened');
+  await see('It is broken again');
+  await until(async () => expect(await valueOf('Add a message')).toBe(''));
 });
 
 test('a ticket resolved 8 days ago is closed and cannot be reopened', async () => {
