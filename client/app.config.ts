@@ -3,6 +3,11 @@ import type {ExpoConfig} from 'expo/config';
 const ACCENT = '#1F3A8A';
 const appId = process.env.APP_ID || 'org.covidhealthservices.app';
 const androidMapsKey = process.env.ANDROID_MAPS_KEY || undefined;
+const buildNumber = process.env.BUILD_NUMBER?.trim() || '1';
+// Google Play's limit is 2,100,000,000.
+if (!/^[1-9]\d*$/.test(buildNumber) || Number(buildNumber) > 2.1e9) {
+  throw new Error('BUILD_NUMBER must be a whole number from 1 to 2100000000.');
+}
 // Gradle resolves this from android/app.
 const NOTIFEE_MAVEN_FOLDER = '../../../node_modules/@notifee/react-native/android/libs';
 
@@ -22,6 +27,7 @@ const config: ExpoConfig = {
   locales: {hi: './assets/ios-hi.json'},
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -43,6 +49,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     config: {usesNonExemptEncryption: false},
   },

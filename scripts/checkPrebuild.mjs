@@ -74,11 +74,12 @@ symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
 for (const input of ['app.config.ts', 'package.json', 'assets', 'tools']) {
   cpSync(join(root, 'client', input), join(client, input), {recursive: true});
 }
-runExpo(['prebuild', '--no-install'], {cwd: client});
+runExpo(['prebuild', '--no-install'], {cwd: client, env: {BUILD_NUMBER: '42'}});
 
 const android = join(client, 'android/app/src/main');
 const manifest = readFileSync(join(android, 'AndroidManifest.xml'), 'utf8');
 assert.deepEqual(mergedPermissions([manifest, ...libraryManifests()]), ANDROID_PERMISSIONS);
+assert.match(readFileSync(join(android, '../../build.gradle'), 'utf8'), /versionCode 42\n/);
 assert.match(manifest, /android:allowBackup="false"/);
 for (const [generated, asset] of Object.entries({
   'mipmap-xxxhdpi/ic_launcher_foreground.webp': 'adaptive-icon.png',
@@ -91,10 +92,13 @@ const ios = join(client, 'ios/CovidHealthServices');
 const usages = readFileSync(join(ios, 'Info.plist'), 'utf8').match(
   /(?<=NS)\w+(?=UsageDescription)/g,
 );
+assert.match(readFileSync(join(ios, 'Info.plist'), 'utf8'), /CFBundleVersion<\/key>\s*<string>42</);
 assert.deepEqual(usages?.sort(), IOS_PERMISSIONS);
 await assertDrawnFrom(
   join(ios, 'Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png'),
   'icon.png',
 );
 
-console.log('The native projects have only our permissions, no Android backup, and our icons.');
+console.log(
+  'The native projects have only our permissions, no Android backup, our icons and the build number.',
+);

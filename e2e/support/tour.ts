@@ -37,6 +37,7 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   };
 
   await see('sign-in', t.signIn.welcome);
+  await peek(t.title.Privacy, 'privacy', t.privacy.kept.title);
   await signIn(page, '9300000000');
   await see('welcome', t.account.why);
   await pressLast(t.account.signOut);
@@ -74,7 +75,10 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await open(t.tile.articles.hint, 'articles', /Get tested early/);
   await peek(/Get tested early/, 'article', /Get tested early/);
   await back();
-  await peek(t.title.Account, 'account', t.account.signOut);
+  await open(t.title.Account, 'account', t.account.signOut);
+  await open(t.title.DeleteAccount, 'delete-account', t.account.confirmDelete);
+  await close();
+  await back();
 
   await switchTo(mobiles.officer);
   await see('dashboard', t.queue.title.declaration);

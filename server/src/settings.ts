@@ -174,5 +174,9 @@ export function readDatabaseSettings(env: Environment): Settings {
 /** Reads nothing that could lead to real records or real phones. */
 export function readDemoSettings(env: Environment): Settings {
   const {PORT, HOST, STATE_TIME_ZONE, TRUST_PROXY, EXPO_PUBLIC_SENTRY_DSN} = env;
-  return settingsFrom({PORT, HOST, STATE_TIME_ZONE, TRUST_PROXY, EXPO_PUBLIC_SENTRY_DSN}, true);
+  const {STATE_NAME, PRIVACY_CONTACT} = env;
+  return settingsFrom(
+    {PORT, HOST, STATE_TIME_ZONE, TRUST_PROXY, EXPO_PUBLIC_SENTRY_DSN, STATE_NAME, PRIVACY_CONTACT},
+    true,
+  );
 }

@@ -67,7 +67,7 @@ export const network = {
       const response = await reachServer();
       reply.body = await response.text();
       await delivered;
-      return new Response(reply.body, response);
+      return new Response(reply.body || null, response);
     });
     return reply;
   },

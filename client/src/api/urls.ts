@@ -6,6 +6,7 @@ const request = (kind: RequestKind, id: string): string =>
 /** Every path that the app calls, relative to the server's address. */
 export const urls = {
   health: '/health',
+  operator: '/operator',
   sendCode: '/auth/code',
   verifyCode: '/auth/verify',
   signOut: '/auth/sign-out',

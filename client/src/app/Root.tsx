@@ -5,6 +5,7 @@ import {useStore} from 'react-redux';
 
 import {ErrorScreen} from './ErrorScreen';
 import {Navigation, Stack} from './Navigation';
+import {signedOutPaths} from './paths';
 import type {AppStore} from './store';
 import {useAutoRefresh} from './useAutoRefresh';
 import {Loading} from '../components/ui/States';
@@ -12,6 +13,7 @@ import {onForeground} from '../device/lifecycle/foreground';
 import {serverAddress} from '../device/network/serverAddress';
 import {syncClock} from '../features/clock/syncClock';
 import {ContactsScreen} from '../features/contacts/ContactsScreen';
+import {PrivacyScreen} from '../features/privacy/PrivacyScreen';
 import {SignInScreen} from '../features/session/SignInScreen';
 import {selectTokenStore, selectUser} from '../features/session/sessionSlice';
 import {selectIsTrial} from '../features/settings/settingsSlice';
@@ -41,9 +43,11 @@ function Restored(): ReactElement {
       <SignedInApp key={user.id} user={user} />
     </Suspense>
   ) : (
-    <Navigation first="SignIn" paths={{SignIn: 'sign-in', Contacts: 'numbers'}}>
+    <Navigation first="SignIn" paths={signedOutPaths}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Contacts" component={ContactsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="DeleteAccount" component={SignInScreen} />
     </Navigation>
   );
 }

@@ -25,6 +25,7 @@ import {FacilityScreen} from '../features/finder/FacilityScreen';
 import {FinderScreen} from '../features/finder/FinderScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import type {Routes} from '../features/navigation/routes';
+import {PrivacyScreen} from '../features/privacy/PrivacyScreen';
 import {pollingGateway} from '../features/push/pollingGateway';
 import {usePush} from '../features/push/usePush';
 import {QueueItemScreen} from '../features/queues/QueueItemScreen';
@@ -67,6 +68,7 @@ function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen name="CorrectTest" component={CorrectTestScreen} getId={byId} />
       <Stack.Screen name="ChangeRequest" component={ChangeRequestScreen} getId={byId} />
@@ -139,8 +141,9 @@ export default function SignedInApp({user}: {user: User}): ReactElement {
   useMyRequestsSync(gateway.deliver);
   if (user.role === 'citizen' && user.name === null) {
     return (
-      <Navigation first="Profile" paths={{Profile: 'welcome'}}>
+      <Navigation first="Profile" paths={{Profile: 'welcome', Privacy: residentPaths.Privacy}}>
         <Stack.Screen name="Profile" component={WelcomeScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Navigation>
     );
   }

@@ -8,7 +8,8 @@ export async function pollInBackground(store: AppStore): Promise<void> {
   await store.restore();
   if (!selectToken(store.getState())) return;
   const poll = syncMyRequests(push => store.dispatch(showPush(push)), 0);
-  // The second poll tells the server that the first one arrived, which spares a text message.
-  if ((await store.dispatch(poll)) === 'news') await store.dispatch(poll);
+  // Only the next poll's cursor tells the server that news arrived, which spares a text message.
+  let outcome = await store.dispatch(poll);
+  while (outcome === 'news') outcome = await store.dispatch(poll);
   await store.dispatch(prefetchTimelines());
 }

@@ -2,6 +2,7 @@ import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
 
 import {api} from '../api/api';
 import {networkChanged, selectOnline} from '../api/connectionSlice';
+import {sessionExpired} from '../api/request';
 import {refreshAccount} from '../features/account/accountApi';
 import {syncClock} from '../features/clock/syncClock';
 import {sendArrived} from '../features/drafts/draftsSlice';
@@ -9,6 +10,8 @@ import {sync} from '../features/offlineLists/sync';
 import {myRequestsReceived} from '../features/requests/myRequestsSlice';
 import {requestsApi} from '../features/requests/requestsApi';
 import {selectUser} from '../features/session/sessionSlice';
+import {selectDeletion} from '../features/session/signInSlice';
+import {wipeAccount} from '../features/session/signOut';
 import type {AppDispatch, RootState} from '../utils/redux';
 
 const {createRequest, correctTest} = requestsApi.endpoints;
@@ -61,4 +64,10 @@ listeners.startListening({
     (action.payload as {code?: string} | undefined)?.code === 'forbidden' ||
     (myRequestsReceived.match(action) && selectUser(state)?.role === 'officer'),
   effect: (_action, {dispatch}) => dispatch(refreshAccount()).catch(() => undefined),
+});
+
+// The session may have ended because a deletion went through, so nothing is kept for a next sign-in.
+listeners.startListening({
+  predicate: (action, state) => sessionExpired.match(action) && selectDeletion(state) !== null,
+  effect: (_action, {dispatch}) => dispatch(wipeAccount()),
 });

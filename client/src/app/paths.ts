@@ -9,9 +9,18 @@ const oneOf = (name: string, values: readonly string[]): string => `:${name}(${v
 const kind = oneOf('kind', requestKinds);
 const resource = oneOf('resource', adminResources);
 
+/** App stores list the last two, so they must not change. */
+export const signedOutPaths = {
+  SignIn: 'sign-in',
+  Contacts: 'numbers',
+  Privacy: 'privacy',
+  DeleteAccount: 'delete-account',
+};
+
 export const residentPaths: Paths = {
   Home: 'home',
-  Account: 'account',
+  Account: {path: 'account', alias: [signedOutPaths.DeleteAccount]},
+  Privacy: signedOutPaths.Privacy,
   Profile: 'account/profile',
   Register: 'register',
   Declare: 'isolation',

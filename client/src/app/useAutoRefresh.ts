@@ -1,5 +1,6 @@
 import {minuteMs} from '@covid-health/domain';
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {networkChanged, selectOnline} from '../api/connectionSlice';
 import {urlOf} from '../api/fetchFromServer';
@@ -7,7 +8,7 @@ import {urls} from '../api/urls';
 import {setCrashUser} from '../device/crashReports/crashReports';
 import {onForeground} from '../device/lifecycle/foreground';
 import {watchNetwork, configureNetworkProbe} from '../device/network/network';
-import {refreshAccount} from '../features/account/accountApi';
+import {refreshAccount, sendLanguage} from '../features/account/accountApi';
 import {syncClock} from '../features/clock/syncClock';
 import {sync} from '../features/offlineLists/sync';
 import {introduceDevice} from '../features/session/deviceKey';
@@ -25,10 +26,15 @@ const listsOnceSignedIn = [...listsForAnyone, 'facilities', 'faqs', 'articles'] 
 export function useAutoRefresh(): void {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
-  const {id, role} = useAppSelector(selectUser) ?? {};
+  const {id, role, language: accountLanguage} = useAppSelector(selectUser) ?? {};
+  const {language} = useTranslation().i18n;
 
   useEffect(() => watchNetwork(connected => dispatch(networkChanged(connected))), [dispatch]);
   useEffect(() => setCrashUser(id && role ? {id, role} : null), [id, role]);
+
+  useEffect(() => {
+    if (online) dispatch(sendLanguage()).catch(() => undefined);
+  }, [dispatch, online, id, language, accountLanguage]);
 
   useEffect(() => {
     if (!online) return;
@@ -37,7 +43,10 @@ export function useAutoRefresh(): void {
       for (const name of id ? listsOnceSignedIn : listsForAnyone) void dispatch(sync(name));
       if (id) void dispatch(introduceDevice());
       // The stored account serves until the next try.
-      if (id) dispatch(refreshAccount()).catch(() => undefined);
+      if (id)
+        dispatch(refreshAccount())
+          .then(() => dispatch(sendLanguage()))
+          .catch(() => undefined);
     };
     refresh();
     const timer = setInterval(refresh, refreshEveryMs);

@@ -1,13 +1,15 @@
-import {fieldErrorMessages, type FieldErrorCode} from '@covid-health/domain';
+import {
+  fieldErrorMessages,
+  languages,
+  type FieldErrorCode,
+  type Language,
+} from '@covid-health/domain';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
 import {deviceLanguages} from '../device/system/language';
 import en from '../locales/en.json';
 import hi from '../locales/hi.json';
-
-export const languages = ['en', 'hi'] as const;
-export type Language = (typeof languages)[number];
 
 // English field messages are the server's own, so the two never disagree.
 const english = {...en, fieldError: fieldErrorMessages as Record<FieldErrorCode, string>};
@@ -27,8 +29,13 @@ export function phoneLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: {en: {translation: catalogues.en}, hi: {translation: catalogues.hi}},
+  resources: Object.fromEntries(languages.map(code => [code, {translation: catalogues[code]}])),
+  fallbackLng: 'en',
   lng: phoneLanguage(),
   initAsync: false,
   interpolation: {escapeValue: false},
 });
+
+export function currentLanguage(): Language {
+  return i18n.language as Language;
+}

@@ -1,14 +1,17 @@
+import {mayDeleteAccount} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {DeleteAccountButton} from './DeleteAccountButton';
 import {LinkCard} from '../../components/ui/LinkCard';
 import {Screen} from '../../components/ui/Screen';
-import {Heading} from '../../components/ui/Text';
+import {Heading, Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import type {ScreenProps} from '../navigation/routes';
 import {selectDistrictName} from '../offlineLists/offlineListsSlice';
+import {PrivacyLink} from '../privacy/PrivacyLink';
 import {NotificationPrompt} from '../push/NotificationPrompt';
 import {SignOutButton} from '../session/SignOutButton';
 import {selectUser} from '../session/sessionSlice';
@@ -32,6 +35,12 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>): ReactElemen
       </View>
       <NotificationPrompt />
       <SignOutButton />
+      <PrivacyLink />
+      {user && mayDeleteAccount(user) ? (
+        <DeleteAccountButton />
+      ) : (
+        <Muted style={layout.centred}>{t('account.staffCannotDelete')}</Muted>
+      )}
     </Screen>
   );
 }

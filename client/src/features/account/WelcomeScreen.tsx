@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {DeleteAccountButton} from './DeleteAccountButton';
 import {ProfileFields, profileOf, useProfileSchema} from './ProfileFields';
 import {updateAccount} from './accountApi';
 import {useSubmit} from '../../components/form/useSubmit';
@@ -11,6 +12,7 @@ import {Screen} from '../../components/ui/Screen';
 import {Body} from '../../components/ui/Text';
 import {useAppDispatch} from '../../utils/redux';
 import {useStoredForm} from '../drafts/useStoredForm';
+import {PrivacyLink} from '../privacy/PrivacyLink';
 import {SignOutButton} from '../session/SignOutButton';
 
 export function WelcomeScreen(): ReactElement {
@@ -33,6 +35,8 @@ export function WelcomeScreen(): ReactElement {
         <ErrorNotice error={error} />
         <Button variant="primary" label={t('common.continue')} loading={loading} onPress={submit} />
         <SignOutButton />
+        <PrivacyLink />
+        <DeleteAccountButton />
       </Screen>
     </FormProvider>
   );

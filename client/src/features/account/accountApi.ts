@@ -3,6 +3,7 @@ import type {AccountChange, User} from '@covid-health/domain';
 import type {RequestOptions} from '../../api/fetchFromServer';
 import {requestOrThrow} from '../../api/request';
 import {urls} from '../../api/urls';
+import {currentLanguage} from '../../utils/i18n';
 import type {AppThunk} from '../../utils/redux';
 import {selectUser, userUpdated} from '../session/sessionSlice';
 
@@ -24,4 +25,14 @@ export function refreshAccount(): AppThunk<Promise<void>> {
 
 export function updateAccount(body: AccountChange): AppThunk<Promise<void>> {
   return requestAccount({method: 'PATCH', body});
+}
+
+/** So that text messages come in the language that the app is in. */
+export function sendLanguage(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // An account stored by 0.1.0 has none until it is refreshed.
+    const {language: ofAccount} = selectUser(getState()) ?? {};
+    const language = currentLanguage();
+    if (ofAccount && ofAccount !== language) await dispatch(updateAccount({language}));
+  };
 }

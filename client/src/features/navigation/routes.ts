@@ -13,6 +13,8 @@ export type AdminResource = Exclude<Resource, 'facilities'>;
 /** Parameters show in the browser's address bar and history, so they hold nothing personal. */
 export type Routes = {
   SignIn: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
   Profile: undefined;
   Account: undefined;
   Home: undefined;

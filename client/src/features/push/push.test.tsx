@@ -128,6 +128,24 @@ test('the background task notifies in Hindi, and a tap opens the timeline offlin
   await see(town.centre.addressText);
 });
 
+test('the background task tells the server of all that it received, so nothing is texted', async () => {
+  const later = await town.submit('test');
+  await openApp(town.citizen);
+  await killApp();
+  await town.move(request, 'scheduled');
+  const told = () =>
+    Promise.all([request, later].map(async ({path}) => (await town.officer.read(path)).told));
+  const firstReply = network.delayReply(/requests\/mine/);
+  wakeApp();
+  const task = device.runBackgroundTask();
+  while (!firstReply.body) await told();
+  await town.move(later, 'scheduled');
+  expect(await told()).toEqual([false, false]);
+  firstReply.deliver();
+  await task;
+  expect(await told()).toEqual([true, true]);
+});
+
 test('a timeline that failed to come with its push is fetched later, and then opens offline', async () => {
   await openApp(town.citizen);
   network.answer502(/GET \/test-registrations\//);

@@ -7,22 +7,27 @@ import {CodeStep} from './CodeStep';
 import {MobileStep} from './MobileStep';
 import {StandInNotice} from './StandInNotice';
 import {selectLastUser} from './sessionSlice';
-import {codeAbandoned, selectChallenge} from './signInSlice';
+import {codeAbandoned, selectChallenge, selectDeletion} from './signInSlice';
 import {Card} from '../../components/ui/Card';
 import {LinkCard} from '../../components/ui/LinkCard';
 import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
-import {Heading, Muted} from '../../components/ui/Text';
+import {Body, Heading, Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {useAppDispatch, useAppSelector} from '../../utils/redux';
 import type {ScreenProps} from '../navigation/routes';
+import {PrivacyLink} from '../privacy/PrivacyLink';
 import {LanguagePicker} from '../settings/LanguagePicker';
 
-export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen({
+  navigation,
+  route,
+}: ScreenProps<'SignIn' | 'DeleteAccount'>): ReactElement {
   const {t} = useTranslation();
   const expired = useAppSelector(selectLastUser) !== null;
   const dispatch = useAppDispatch();
   const challenge = useAppSelector(selectChallenge);
+  const deletion = useAppSelector(selectDeletion);
   const [lastMobile, setLastMobile] = useState('');
   const changeNumber = (): void => {
     setLastMobile(challenge?.mobile ?? '');
@@ -36,10 +41,16 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
     <Screen>
       <View style={styles.narrow}>
         <LanguagePicker />
-        <View style={layout.snug}>
-          <Heading variant="headlineSmall">{t('signIn.welcome')}</Heading>
-          <Muted variant="bodyLarge">{t('signIn.purpose')}</Muted>
-        </View>
+        {route.name === 'DeleteAccount' ? (
+          <Body>{t('signIn.toDelete')}</Body>
+        ) : (
+          <View style={layout.snug}>
+            <Heading variant="headlineSmall">{t('signIn.welcome')}</Heading>
+            <Muted variant="bodyLarge">{t('signIn.purpose')}</Muted>
+          </View>
+        )}
+        {deletion === 'done' && <Notice tone="success" live text={t('signIn.deleted')} />}
+        {deletion === 'unsure' && <Notice tone="warning" live text={t('signIn.maybeDeleted')} />}
         {expired && <Notice tone="warning" live text={t('signIn.expired')} />}
         <StandInNotice />
         <Card>
@@ -57,6 +68,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
           detail={t('signIn.contactsHint')}
           onPress={() => navigation.navigate('Contacts')}
         />
+        <PrivacyLink />
       </View>
     </Screen>
   );

@@ -8,6 +8,7 @@ import {requestOrThrow} from '../../api/request';
 import {urls} from '../../api/urls';
 import {serverAddress} from '../../device/network/serverAddress';
 import {saveToken} from '../../device/storage/tokenStore';
+import {currentLanguage} from '../../utils/i18n';
 import type {AppThunk} from '../../utils/redux';
 
 function postWithDeviceKey<Data>(path: string, fields: object): AppThunk<Promise<Data>> {
@@ -22,7 +23,7 @@ function postWithDeviceKey<Data>(path: string, fields: object): AppThunk<Promise
 export function sendCode(mobile: string): AppThunk<Promise<void>> {
   return async dispatch => {
     const {resendsLeft, unsure} = await dispatch(
-      postWithDeviceKey<CodeSent>(urls.sendCode, {mobile}),
+      postWithDeviceKey<CodeSent>(urls.sendCode, {mobile, language: currentLanguage()}),
     );
     dispatch(codeAwaited({mobile, resendsLeft, unsure}));
   };

@@ -1,9 +1,9 @@
+import {languages} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {languageChosen} from './settingsSlice';
 import {RadioGroup} from '../../components/ui/Chip';
-import {languages} from '../../utils/i18n';
 import {useAppDispatch} from '../../utils/redux';
 
 export function LanguagePicker(): ReactElement {

@@ -1,7 +1,5 @@
-import type {Health} from '@covid-health/domain';
+import type {Health, Language} from '@covid-health/domain';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-
-import type {Language} from '../../utils/i18n';
 
 interface SettingsState {
   /** Null follows the phone's language. */
