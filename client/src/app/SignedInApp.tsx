@@ -8,6 +8,7 @@ import {adminPaths, residentPaths, staffPaths, unconfirmedPaths} from './paths';
 import {onNotificationOpened} from '../device/notifications/notifications';
 import {AccountScreen} from '../features/account/AccountScreen';
 import {ProfileScreen} from '../features/account/ProfileScreen';
+import {ToAccount} from '../features/account/ToAccount';
 import {WelcomeScreen} from '../features/account/WelcomeScreen';
 import {AdminFormScreen} from '../features/admin/AdminFormScreen';
 import {AdminListScreen} from '../features/admin/AdminListScreen';
@@ -67,6 +68,7 @@ function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean
       onReady={() => setReady(true)}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="DeleteAccount" component={ToAccount} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />

@@ -19,7 +19,8 @@ export const signedOutPaths = {
 
 export const residentPaths: Paths = {
   Home: 'home',
-  Account: {path: 'account', alias: [signedOutPaths.DeleteAccount]},
+  Account: 'account',
+  DeleteAccount: signedOutPaths.DeleteAccount,
   Privacy: signedOutPaths.Privacy,
   Profile: 'account/profile',
   Register: 'register',
