@@ -99,6 +99,20 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await back();
   await peek(t.queue.title.declaration, 'declaration-queue', /^D-/);
   await peek(t.queue.title.ticket, 'ticket-queue', /^Q-/);
+  await open(t.title.Gate, 'gate-centre', t.gate.chooseCentre);
+  await press(`${t.field.centre}:`);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /Town Hall/})
+    .click();
+  await see('gate', t.gate.dueHere);
+  await page.getByRole('searchbox').fill(mobiles.citizen.slice(-4));
+  await see('gate-search', t.gate.showEnded);
+  await open(t.transition.sampled, 'gate-question', t.gate.askTitle);
+  await close();
+  await peek(t.gate.walkIn, 'walk-in', t.walkIn.sampledNow);
+  await back();
+  await peek(t.walkIn.link, 'helpline', t.queue.slot);
   await pressLast(t.resource.facilities.title);
   await see('facilities', t.manage.seeWaiting);
   await open(t.manage.deactivate, 'deactivate', t.manage.keepActive);

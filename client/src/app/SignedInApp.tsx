@@ -24,6 +24,8 @@ import {FacilityFormScreen} from '../features/facilities/FacilityFormScreen';
 import {FaqsScreen} from '../features/faqs/FaqsScreen';
 import {FacilityScreen} from '../features/finder/FacilityScreen';
 import {FinderScreen} from '../features/finder/FinderScreen';
+import {GateScreen} from '../features/gate/GateScreen';
+import {WalkInScreen} from '../features/gate/WalkInScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import type {Routes} from '../features/navigation/routes';
 import {PrivacyScreen} from '../features/privacy/PrivacyScreen';
@@ -113,6 +115,12 @@ function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean
             options={({route}) => (route.params?.id ? {} : {title: t('resource.facilities.add')})}
           />
           <Stack.Screen name="Beds" component={BedsScreen} />
+          <Stack.Screen name="Gate" component={GateScreen} />
+          <Stack.Screen
+            name="WalkIn"
+            component={WalkInScreen}
+            options={({route}) => (route.params?.atCentreId ? {} : {title: t('walkIn.link')})}
+          />
         </>
       )}
       {isAdmin && (

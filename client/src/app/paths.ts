@@ -48,6 +48,8 @@ export const staffPaths: Paths = {
   Facilities: 'facilities',
   FacilityForm: 'facilities/form',
   Beds: 'facilities/:id/beds',
+  Gate: 'gate',
+  WalkIn: 'walk-in',
 };
 
 export const adminPaths: Paths = {

@@ -1,9 +1,12 @@
 /** The icon font is cut down to these. After adding one, restart Metro. */
 export const iconNames = [
   'account',
+  'account-check',
+  'account-plus',
   'account-tie',
   'alert',
   'alert-circle',
+  'alphabetical-variant',
   'ambulance',
   'arrow-left',
   'bed',
@@ -19,6 +22,7 @@ export const iconNames = [
   'checkbox-blank-outline',
   'checkbox-marked',
   'chevron-down',
+  'chevron-left',
   'chevron-right',
   'chevron-up',
   'circle-outline',
@@ -30,6 +34,7 @@ export const iconNames = [
   'comment-question',
   'comment-text',
   'delete',
+  'dialpad',
   'directions',
   'download',
   'filter-variant',

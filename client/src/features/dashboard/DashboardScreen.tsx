@@ -14,10 +14,12 @@ import {Heading} from '../../components/ui/Text';
 import type {IconName} from '../../device/icons/Icon';
 import {useAppSelector} from '../../utils/redux';
 import {ConfirmOfficers} from '../admin/ConfirmOfficers';
+import {GateLink, HelplineLink} from '../gate/GateLinks';
 import {useAppNavigation, type ScreenProps} from '../navigation/routes';
 import {selectDistrictName} from '../offlineLists/offlineListsSlice';
 import {RefreshError} from '../queues/RefreshError';
 import {queueRefreshMs} from '../queues/queueCountsApi';
+import {DayNumbers} from '../reports/DayNumbers';
 import type {Resource} from '../resources/resourcesApi';
 import {selectUser} from '../session/sessionSlice';
 
@@ -87,7 +89,16 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
         {isAdmin ? t('dashboard.statewide') : (district ?? t('dashboard.yourDistrict'))}
       </Heading>
       {isAdmin && <ConfirmOfficers />}
+      <View style={styles.links}>
+        <View style={styles.link}>
+          <GateLink />
+        </View>
+        <View style={styles.link}>
+          <HelplineLink />
+        </View>
+      </View>
       {counts.data ? <OpenCounts counts={counts.data} /> : <QueryFallback {...counts} />}
+      <DayNumbers />
       <Heading>{t(isAdmin ? 'dashboard.console' : 'dashboard.more')}</Heading>
       <View style={styles.links}>
         {resources.map(resource => (

@@ -14,6 +14,8 @@ const labels: Record<string, ParseKeys> = {
   relation: 'request.relation',
   onsetDate: 'request.onset',
   contactWithPositive: 'request.contact',
+  slotDate: 'queue.slot',
+  sampled: 'walkIn.sampledNow',
   separateRoom: 'request.separateRoom',
   facilityId: 'request.facility',
   districtId: 'field.district',

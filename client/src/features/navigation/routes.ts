@@ -37,6 +37,9 @@ export type Routes = {
   Facilities: undefined;
   FacilityForm: {id?: string} | undefined;
   Beds: {id: string};
+  Gate: undefined;
+  /** With no centre, it is for a caller on the helpline. */
+  WalkIn: {atCentreId?: string} | undefined;
   AdminList: {resource: AdminResource};
   AdminForm: {resource: AdminResource; id?: string};
 };

@@ -1,0 +1,161 @@
+import {isDueAt, isTooFewDigits, type Facility} from '@covid-health/domain';
+import {useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type TextInput} from 'react-native';
+
+import {CheckInBar} from './CheckInBar';
+import {GateCounts} from './GateCounts';
+import {Matches, StillToCome} from './GateLists';
+import type {GateRowProps} from './GateRow';
+import {GateSearch} from './GateSearch';
+import {SampleQuestion} from './SampleQuestion';
+import type {TestRow} from './gateApi';
+import {useCheckIns} from './useCheckIns';
+import {useGateCentre} from './useGateCentre';
+import {api} from '../../api/api';
+import {Button} from '../../components/ui/Button';
+import {doubleTapMs} from '../../components/ui/GuardedButton';
+import {Picker} from '../../components/ui/Picker';
+import {Screen, ScreenContainer} from '../../components/ui/Screen';
+import {EmptyState, QueryFallback} from '../../components/ui/States';
+import {Muted} from '../../components/ui/Text';
+import {layout} from '../../components/ui/layout';
+import {useAppDispatch} from '../../utils/redux';
+import {useDates} from '../clock/useDates';
+import {useAppNavigation} from '../navigation/routes';
+import {useCentres} from '../queues/useCentres';
+import {useRowLayout} from '../queues/useRowLayout';
+import {gateCentreChosen} from '../settings/settingsSlice';
+
+function CentrePicker({centre}: {centre?: Facility}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Picker
+      compact
+      label={t('field.centre')}
+      options={useCentres()}
+      value={centre?.id}
+      onChange={id => dispatch(gateCentreChosen(id))}
+    />
+  );
+}
+
+function AtCentre({centre}: {centre: Facility}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {navigate} = useAppNavigation();
+  const dates = useDates();
+  const stacked = useRowLayout() === 'stacked';
+  const gate = {facilityId: centre.id, today: dates.today};
+  const checkIns = useCheckIns();
+  const input = useRef<TextInput>(null);
+  const [typed, setTyped] = useState('');
+  // A check-in empties the box but leaves its matches, so a second tap finds the same row.
+  const [q, setQ] = useState('');
+  const [refreshes, setRefreshes] = useState(0);
+  const [asked, setAsked] = useState<TestRow | null>(null);
+  const isUncovering = useRef(false);
+
+  const search = (text: string): void => {
+    isUncovering.current = false;
+    setTyped(text);
+    setQ(text.trim());
+  };
+  const refresh = (): void => {
+    search(typed);
+    setRefreshes(refreshes + 1);
+    dispatch(api.util.invalidateTags(['Queue']));
+  };
+  const checkIn = (test: TestRow): void => {
+    void checkIns.take({step: 'sample', test, gate});
+    setTyped('');
+    if (q) input.current?.focus();
+  };
+  const checkInAsked = (test: TestRow): void => {
+    // The question's button may have stood over another person's.
+    isUncovering.current = true;
+    setTimeout(() => (isUncovering.current = false), doubleTapMs);
+    checkIn(test);
+    // A sheet holds on to the focus until it has gone.
+    if (q) setTimeout(() => input.current?.focus());
+  };
+  const rowProps: GateRowProps = {
+    ...{gate, q, checkIns, dates, stacked},
+    onOpen: ({id}) => navigate('QueueItem', {kind: 'test', id}),
+    onSample: test => {
+      if (isUncovering.current) return;
+      if (isDueAt(test, gate)) checkIn(test);
+      else setAsked(test);
+    },
+    onUndo: test => void checkIns.take({step: 'undo', test, gate}),
+  };
+
+  const listKey = JSON.stringify([gate, q, refreshes]);
+  return (
+    <ScreenContainer footer={<CheckInBar checkIns={checkIns} onUndo={rowProps.onUndo} />}>
+      <View style={[layout.column, styles.controls]}>
+        <View style={[layout.row, layout.snug]}>
+          <View style={layout.fill}>
+            <CentrePicker centre={centre} />
+          </View>
+          <Button
+            icon={stacked ? undefined : 'account-plus'}
+            label={t('gate.walkIn')}
+            onPress={() => navigate('WalkIn', {atCentreId: centre.id})}
+          />
+        </View>
+        <GateCounts centre={centre} today={gate.today} />
+        <GateSearch input={input} value={typed} onChange={search} onRefresh={refresh} />
+      </View>
+      {q === '' ? (
+        <StillToCome key={listKey} {...rowProps} />
+      ) : isTooFewDigits(q) ? (
+        <Muted style={[layout.column, layout.fill, styles.hint]}>{t('gate.moreDigits')}</Muted>
+      ) : (
+        <Matches
+          key={listKey}
+          {...rowProps}
+          districtId={centre.districtId}
+          onShowAll={() => search('')}
+        />
+      )}
+      {asked && (
+        <SampleQuestion
+          test={asked}
+          gate={gate}
+          onConfirm={() => checkInAsked(asked)}
+          onClose={() => setAsked(null)}
+        />
+      )}
+    </ScreenContainer>
+  );
+}
+
+export function GateScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {centre, ...centres} = useGateCentre();
+  if (centre) return <AtCentre centre={centre} />;
+  if (!centres.data) return <QueryFallback {...centres} />;
+  return (
+    <Screen>
+      {centres.data.length === 0 ? (
+        <EmptyState icon="map-marker" title={t('finder.none')} />
+      ) : (
+        <>
+          <EmptyState
+            icon="map-marker"
+            title={t('gate.chooseCentre')}
+            hint={t('gate.chooseHint')}
+          />
+          <CentrePicker />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {gap: 6, paddingTop: 8},
+  hint: {paddingTop: 16},
+});
