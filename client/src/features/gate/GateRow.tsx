@@ -9,7 +9,7 @@ import {
 } from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text} from 'react-native';
+import {Pressable, Text} from 'react-native';
 
 import {RowUndo} from './UndoButtons';
 import type {TestRow} from './gateApi';
@@ -31,6 +31,8 @@ export interface GateRowProps {
   onOpen: (test: {id: string}) => void;
   onSample: (test: TestRow) => void;
   onUndo: (test: TestRow) => void;
+  /** A tap on none of a row's buttons, as the second of a double tap is. */
+  onMiss: () => void;
 }
 
 type Props = GateRowProps & {test: TestRow};
@@ -82,7 +84,7 @@ function GateFacts({
 }
 
 export function GateRow(props: Props): ReactElement {
-  const {checkIns, dates, stacked, onOpen, onSample, onUndo} = props;
+  const {checkIns, dates, stacked, onOpen, onSample, onUndo, onMiss} = props;
   const {t} = useTranslation();
   const {colors, fonts} = useAppTheme();
   const test = checkIns.latest(props.test);
@@ -96,17 +98,19 @@ export function GateRow(props: Props): ReactElement {
   );
   const progress = unsettled && t(isSending ? 'gate.sending' : 'gate.notConfirmed');
   return (
-    <QueueRowItem
-      kind="test"
-      row={test}
-      listedStatus={isWaiting ? test.status : 'scheduled'}
-      dates={dates}
-      rowLayout={stacked ? 'stacked' : 'compact'}
-      leading={<RowUndo test={test} onUndo={onUndo} otherwise={ending} />}
-      facts={<GateFacts {...props} {...{test, progress}} />}
-      step={isWaiting && !isSending ? 'sampled' : null}
-      onOpen={onOpen}
-      onTransition={() => onSample(test)}
-    />
+    <Pressable accessible={false} tabIndex={-1} onPress={onMiss}>
+      <QueueRowItem
+        kind="test"
+        row={test}
+        listedStatus={isWaiting ? test.status : 'scheduled'}
+        dates={dates}
+        rowLayout={stacked ? 'stacked' : 'compact'}
+        leading={<RowUndo test={test} onUndo={onUndo} otherwise={ending} />}
+        facts={<GateFacts {...props} {...{test, progress}} />}
+        step={isWaiting && !isSending ? 'sampled' : null}
+        onOpen={onOpen}
+        onTransition={() => onSample(test)}
+      />
+    </Pressable>
   );
 }

@@ -67,10 +67,14 @@ function AtCentre({centre}: {centre: Facility}): ReactElement {
     setRefreshes(refreshes + 1);
     dispatch(api.util.invalidateTags(['Queue']));
   };
+  const focusBox = (): void => {
+    // Someone who is tapping down the whole list has no use for a keyboard.
+    if (q) input.current?.focus();
+  };
   const checkIn = (test: TestRow): void => {
     void checkIns.take({step: 'sample', test, gate});
     setTyped('');
-    if (q) input.current?.focus();
+    focusBox();
   };
   const checkInAsked = (test: TestRow): void => {
     // The question's button may have stood over another person's.
@@ -78,7 +82,7 @@ function AtCentre({centre}: {centre: Facility}): ReactElement {
     setTimeout(() => (isUncovering.current = false), doubleTapMs);
     checkIn(test);
     // A sheet holds on to the focus until it has gone.
-    if (q) setTimeout(() => input.current?.focus());
+    setTimeout(focusBox);
   };
   const rowProps: GateRowProps = {
     ...{gate, q, checkIns, dates, stacked},
@@ -89,6 +93,7 @@ function AtCentre({centre}: {centre: Facility}): ReactElement {
       else setAsked(test);
     },
     onUndo: test => void checkIns.take({step: 'undo', test, gate}),
+    onMiss: focusBox,
   };
 
   const listKey = JSON.stringify([gate, q, refreshes]);
