@@ -11,6 +11,7 @@ const toFriday = entry('status', 'scheduled', '2021-05-14');
 const toSaturday = entry('status', 'scheduled', '2021-05-15');
 const cancelled = entry('status', 'cancelled');
 const sampled = entry('status', 'sampled');
+const undone = {...toSaturday, from: 'sampled'};
 const reply = entry('reply');
 
 test.each([
@@ -24,6 +25,8 @@ test.each([
   [[forFriday, notNeeded, cancelled], 'cancelledAsAsked'],
   [[forFriday, reply], 'answered'],
   [[forFriday, sampled], undefined],
+  [[forFriday, sampled, undone, toFriday], 'granted'],
+  [[forFriday, toFriday, sampled, undone, sampled], undefined],
   [[forFriday, reply, toSaturday], undefined],
   [[forFriday, toFriday, notNeeded], undefined],
 ])('the outcome of a request for a change: %#', (timeline, type) => {

@@ -40,11 +40,27 @@ export interface ChangeOutcome {
   note: string | null;
 }
 
+type Entry = Pick<TimelineEntry, 'kind'> & Partial<Pick<TimelineEntry, 'from' | 'to' | 'slotDate'>>;
+
+/** The latest request for a change, and all since that could settle it. An undone sampling cannot. */
+function fromChangeRequestOn<Each extends Entry>(timeline: readonly Each[]): Each[] {
+  const index = timeline.map(({kind}) => kind).lastIndexOf('change_request');
+  const entries = index < 0 ? [] : timeline.slice(index);
+  const undos = entries.map(({from, to}) => from === 'sampled' && to === 'scheduled');
+  return entries.filter(
+    ({kind, to}, at) =>
+      kind !== 'correction' && !undos[at] && !(to === 'sampled' && undos.includes(true, at)),
+  );
+}
+
+export function openChangeRequestOf(timeline: readonly Entry[]): Registration['changeRequest'] {
+  const [asked, answer] = fromChangeRequestOn(timeline);
+  return asked && !answer ? {preferredDate: asked.slotDate ?? null} : null;
+}
+
 /** How staff settled the latest request for a change, until the test moves on from there. */
 export function changeOutcomeOf(timeline: readonly TimelineEntry[]): ChangeOutcome | null {
-  const index = timeline.map(({kind}) => kind).lastIndexOf('change_request');
-  const asked = timeline[index];
-  const [answer, ...later] = timeline.slice(index + 1).filter(({kind}) => kind !== 'correction');
+  const [asked, answer, ...later] = fromChangeRequestOn(timeline);
   if (!asked || !answer || later.some(({kind}) => kind === 'status')) return null;
   const {kind, to, slotDate, note} = answer;
   if (kind === 'reply') return {type: 'answered', note};

@@ -99,6 +99,33 @@ describe('undoing "sampled"', () => {
     await server.advance(15 * minuteMs + 1);
     expect(await outcomeOf(here.officer.post(`${test.path}/undo`))).toBe('wrong_state');
   });
+
+  test("never takes back a colleague's later sampling", async () => {
+    const test = await here.move(await here.submit('test'), 'scheduled', 'sampled');
+    const undo = () => outcomeOf(here.officer.post(`${test.path}/undo`, {ifVersion: 3}));
+    expect(await undo()).toBe(200);
+    await here.move(test, 'sampled');
+    expect(await undo()).toBe('wrong_state');
+  });
+
+  test('leaves the wrong person as they were: not yet told, and asking for another day', async () => {
+    const test = await here.move(await here.submit('test'), 'scheduled');
+    const changeRequest = {preferredDate: tomorrow};
+    await here.citizen.create(`${test.path}/change-request`, changeRequest);
+    const slip = async () => {
+      expect(await here.officer.change(test.path, {status: 'sampled'})).toMatchObject({
+        told: true,
+        changeRequest: null,
+      });
+      return (await here.officer.post(`${test.path}/undo`)).body;
+    };
+    expect(await slip()).toMatchObject({told: false, changeRequest});
+    expect(await slip()).toMatchObject({told: false, changeRequest});
+
+    await here.officer.create(`${test.path}/replies`, {text: 'Please come'});
+    await here.officer.post(`${test.path}/told`);
+    expect(await slip()).toMatchObject({told: true, changeRequest: null});
+  });
 });
 
 describe('a walk-in', () => {

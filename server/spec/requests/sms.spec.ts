@@ -175,3 +175,15 @@ test('the log records refusals and failures, and nothing personal', async () => 
     expect(written).not.toContain(secret);
   }
 });
+
+test('a sampled test is not texted about, unless the sampling is undone', async () => {
+  const {path, ref} = await here.move(await here.submit('test'), 'scheduled', 'sampled');
+  const textsAboutIt = async () => {
+    await server.advance(minuteMs);
+    await sendDueAlerts(server.context);
+    return gateway.accepted.filter(({text}) => text.includes(ref));
+  };
+  expect(await textsAboutIt()).toEqual([]);
+  await here.officer.post(`${path}/undo`);
+  expect(await textsAboutIt()).toHaveLength(1);
+});

@@ -138,9 +138,16 @@ export function registrationRoutes(api: Api, {store}: Context): void {
     `${path}/:id/undo`,
     {
       config: staff,
-      schema: {summary: 'Undo "sampled", within 15 minutes', body: z.object({}), ...oneTest},
+      schema: {
+        summary: 'Undo "sampled", within 15 minutes',
+        body: z.object(ifVersionField),
+        ...oneTest,
+      },
     },
-    request => once(request, within => undoSampling(within, request.caller, request.params.id)),
+    request =>
+      once(request, within =>
+        undoSampling(within, request.caller, request.params.id, request.body),
+      ),
   );
 
   api.post(

@@ -1,5 +1,5 @@
 // An alert is staff's latest change to a test that its resident has not been told of.
-import {and, eq, gt, gte, inArray, lt, lte, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gt, gte, inArray, lt, lte, ne, sql, type SQL} from 'drizzle-orm';
 
 import type {TestRow} from './registrations';
 import type {UserRow} from './users';
@@ -17,6 +17,11 @@ export type DueAlert = Pick<AlertRow, 'registrationId' | 'accountVersion' | 'kin
   Pick<UserRow, 'mobile' | 'language' | 'reviewer'>;
 
 const {registrationId, accountVersion, userId, dueAt, tries, lastDay} = alerts;
+
+const isItsTest = eq(registrations.id, registrationId);
+
+/** A sampled test keeps its alert, which counts again if the sampling is undone. */
+const isUnsampled = ne(registrations.status, 'sampled');
 
 /** A newer change replaces an alert, but does not put off a text that was already due. */
 export function upsertAlerts(tx: Db, rows: AlertRow[]): Promise<void> {
@@ -45,12 +50,14 @@ export async function findUntoldIds(
   const rows = await db
     .select({registrationId})
     .from(alerts)
-    .where(and(anyOf(registrationId, testIds), gte(lastDay, today)));
+    .innerJoin(registrations, isItsTest)
+    .where(and(anyOf(registrationId, testIds), gte(lastDay, today), isUnsampled));
   return new Set(rows.map(row => row.registrationId));
 }
 
 export function isUntold(today: string): SQL {
-  return sql`${registrations.id} in (select ${registrationId} from ${alerts} where ${lastDay} >= ${today})`;
+  return sql`${isUnsampled} and ${registrations.id} in (
+    select ${registrationId} from ${alerts} where ${lastDay} >= ${today})`;
 }
 
 /** A locked alert is being sent or renewed, and waiting for it could deadlock a bulk change. */
@@ -83,10 +90,13 @@ export function claimDueAlerts(
   const due = db
     .select({registrationId})
     .from(alerts)
-    .where(and(lte(dueAt, now.iso), gt(alerts.giveUpAt, now.iso), gte(lastDay, now.today)))
+    .innerJoin(registrations, isItsTest)
+    .where(
+      and(lte(dueAt, now.iso), gt(alerts.giveUpAt, now.iso), gte(lastDay, now.today), isUnsampled),
+    )
     .orderBy(dueAt)
     .limit(count)
-    .for('update', {skipLocked: true});
+    .for('update', {of: alerts, skipLocked: true});
   // The first wait outlasts the gateway's timeout. It doubles up to four minutes.
   const nextTry = sql`${now.iso}::timestamptz + interval '15 seconds' * (2 ^ least(${tries}, 4))`;
   const {ref, status, slotDate, preferredDate, facilityId} = registrations;
@@ -95,7 +105,7 @@ export function claimDueAlerts(
     .set({tries: sql`${tries} + 1`, dueAt: nextTry})
     .from(registrations)
     .innerJoin(users, eq(users.id, registrations.userId))
-    .where(and(eq(registrations.id, registrationId), sql`${registrationId} = any(array${due})`))
+    .where(and(isItsTest, sql`${registrationId} = any(array${due})`))
     .returning({
       registrationId,
       accountVersion,

@@ -38,6 +38,7 @@ function changeFor(
   if (action.type === 'setStatus') {
     const {status} = action;
     const isCancelledByStaff = status === 'cancelled' && actorRoles.includes('staff');
+    const laterAlert = isCancelledByStaff ? 'cancelled' : 'drop';
     const facilityId = status === 'closed' ? null : test.facilityId;
     return [
       {
@@ -46,7 +47,7 @@ function changeFor(
         set: {status, changeRequest: null, sampledAt: status === 'sampled' ? at : test.sampledAt},
         event: {kind: 'status', from, to: status, facilityId, note, byUserId, byRole},
         push: 'status',
-        alert: isCancelledByStaff ? 'cancelled' : 'drop',
+        alert: status === 'sampled' ? undefined : laterAlert,
       },
     ];
   }
