@@ -171,6 +171,20 @@ describe('a walk-in', () => {
     ).toEqual([2, 1, 0]);
   });
 
+  test('is no reason to move those who were promised today', async () => {
+    const setPlaces = (dailyCapacity: number) =>
+      here.officer.change(`/facilities/${here.centre.id}`, {dailyCapacity});
+    await setPlaces(2);
+    for (let booked = 0; booked < 2; booked++)
+      await here.move(await here.submit('test'), 'scheduled');
+    await Promise.all([walkIn(), walkIn({sampled: true})]);
+    expect(await here.officer.items(`${tests}/displaced`)).toEqual([]);
+    await setPlaces(1);
+    expect(await here.officer.items(`${tests}/displaced`)).toMatchObject([
+      {reason: 'overbooked', slotDate: today},
+    ]);
+  });
+
   test('is worked on like any other test, one colleague at a time', async () => {
     const {body} = await walkIn({sampled: true});
     const path = `${tests}/${body.id}`;

@@ -1,6 +1,6 @@
 // How many tests each centre has on each day.
 import type {Day, SlotLoad} from '@covid-health/domain';
-import {and, between, count, eq, ne, sql} from 'drizzle-orm';
+import {and, between, count, eq, isNull, ne, sql} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
 import {registrations} from '../db/schema/requests';
@@ -27,6 +27,28 @@ export function countLoads(
     .where(and(anyOf(facilityId, centreIds), between(slotDate, ...days), ne(status, 'cancelled')))
     .groupBy(facilityId, slotDate)
     .orderBy(facilityId, slotDate);
+}
+
+/** The part of a day's load that is walk-ins, by centre. */
+export async function countWalkIns(
+  db: Db,
+  centreIds: string[],
+  day: Day,
+): Promise<Map<string, number>> {
+  if (centreIds.length === 0) return new Map();
+  const rows = await db
+    .select({facilityId, count: count()})
+    .from(registrations)
+    .where(
+      and(
+        anyOf(facilityId, centreIds),
+        eq(slotDate, day),
+        ne(status, 'cancelled'),
+        isNull(registrations.userId),
+      ),
+    )
+    .groupBy(facilityId);
+  return new Map(rows.map(row => [row.facilityId, row.count]));
 }
 
 /** Submitted tests, by the day that they prefer. */

@@ -7,14 +7,14 @@ import {
 } from '@covid-health/domain';
 
 import {districtInScope, type Place} from './permissions';
-import {countLoads} from '../models/centreLoads';
+import {countLoads, countWalkIns} from '../models/centreLoads';
 import {listCentres, type FacilityWithListing} from '../models/facilities';
 import {listWaitingTests} from '../models/registrations';
 import type {Store} from '../store';
 
 type Trouble = Omit<Displaced, 'versions'>;
 
-/** A day that is over its places only by walk-ins who have been sampled displaces nobody. */
+/** Today's walk-ins are never turned away, and are no reason to move those who were promised today. */
 async function troubledDays(
   {db, clock}: Store,
   centres: FacilityWithListing[],
@@ -22,13 +22,23 @@ async function troubledDays(
   const {today} = clock.now();
   const byId = new Map(centres.map(centre => [centre.id, centre]));
   const loads = await countLoads(db, [...byId.keys()], [today, lastSlotDay(today)]);
+  const excessOf = ({facilityId, load}: {facilityId: string; load: number}): number =>
+    load - (byId.get(facilityId)?.dailyCapacity ?? load);
+  const overToday = loads.filter(day => day.slotDate === today && excessOf(day) > 0);
+  const walkIns = await countWalkIns(
+    db,
+    overToday.map(({facilityId}) => facilityId),
+    today,
+  );
   return loads.flatMap(({facilityId, slotDate, load, scheduled}): Trouble[] => {
     const centre = byId.get(facilityId);
     if (!centre || scheduled === 0) return [];
     if (isClosedOn(centre, slotDate))
       return [{facilityId, slotDate, reason: 'closed', count: scheduled}];
-    const count = Math.min(scheduled, load - (centre.dailyCapacity ?? load));
-    return count > 0 ? [{facilityId, slotDate, reason: 'overbooked', count}] : [];
+    const excess = excessOf({facilityId, load});
+    const excused = slotDate === today ? (walkIns.get(facilityId) ?? 0) : 0;
+    const count = Math.min(scheduled, excess);
+    return excess > excused ? [{facilityId, slotDate, reason: 'overbooked', count}] : [];
   });
 }
 
