@@ -57,6 +57,7 @@ test.each([
 test.each([
   ['75.78, 26.91', '', 'position_swapped'],
   ['0, 0', '', 'position_zero'],
+  ['0,0', '', 'position_zero'],
   [0, 0, 'position_zero'],
   ['26,91', 75, 'latitude_range'],
   ['26 54', 75, 'latitude_range'],

@@ -23,6 +23,10 @@ const notNumbers = [
   /\b\d\d?[.:]\d\d ?(?:-|to|से) ?\d\d?[.:]\d\d\b/gi,
   // "9 am", "10 to 5", "10 lines"
   / \d\d?(?:[.:]\d\d)?(?:-\d\d?)? ?(?:(?:[ap]\.?m|hours|hrs|lines|to)\b|बजे|घंटे|से)/gi,
+  // "PIN 302001"
+  /(?:\bpin|पिन)(?:[ .:-]|code|कोड)*\d{3} ?\d{3}\b/gi,
+  // What a spreadsheet leaves of a long number: "9.87654E+09"
+  /\b\d\.\d+e\+?\d+/gi,
   // The "2." of a numbered list
   /(?:^|\s)[1-9][.)]\s/g,
 ];

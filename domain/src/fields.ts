@@ -64,7 +64,7 @@ function typedNumber(shape: RegExp, min: number, max: number, code: FieldErrorCo
 
 /** A JSON number, or one as typed in any Indian script. Empty is never 0. */
 export function wholeNumber(min: number, max: number, code: FieldErrorCode): TypedNumber {
-  return typedNumber(/^(\d+|[1-9],\d{3})$/, min, max, code);
+  return typedNumber(/^(\d+|[1-9]\d?,\d{3})$/, min, max, code);
 }
 
 export function decimalNumber(min: number, max: number, code: FieldErrorCode): TypedNumber {

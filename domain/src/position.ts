@@ -37,8 +37,9 @@ export const longitudeField = degreesField(180, ['E', 'W'], 'longitude_range');
 export function splitPosition(typed: unknown): {lat: string; lng: string} | null {
   const [, first, gap = '', second] = (typeof typed === 'string' && pair.exec(plain(typed))) || [];
   if (!first || !second) return null;
-  // "26,91" may be one decimal, and "26 54" degrees and minutes.
-  if (!(first.includes('.') && second.includes('.')) && !/[,;]\s/.test(gap)) return null;
+  // "26,91" may be one decimal, and "26 54" degrees and minutes. "0,0" is zero however it is read.
+  const isClear = [first, second].every(half => half.includes('.')) || Number(first + second) === 0;
+  if (!isClear && !/[,;]\s/.test(gap)) return null;
   const [lat, lng] = /[EW]/.test(first) ? [second, first] : [first, second];
   return {lat: lat.trim(), lng: lng.trim()};
 }

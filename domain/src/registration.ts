@@ -79,13 +79,14 @@ export const registrationDayRules: DayRule<'preferredDate' | 'onsetDate'>[] = [
   ...onsetDayRules,
 ];
 
-/** A full day may be preferred, since the officer decides. A closed one may not. */
+/** A full day may be preferred, since the officer decides. A closed one that is still to come may not. */
 export function closedDayErrors(
   centre: Partial<CentreCalendar> | undefined,
   preferredDate: Day | null | undefined,
   now: LocalTime,
 ): FieldError[] {
-  const isClosed = centre && preferredDate && !isOpenOn(centre, preferredDate, now);
+  const isClosed =
+    centre && preferredDate && preferredDate >= now.today && !isOpenOn(centre, preferredDate, now);
   return isClosed ? [fieldError('preferredDate', 'centre_closed')] : [];
 }
 

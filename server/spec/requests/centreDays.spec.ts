@@ -44,6 +44,7 @@ describe('a calendar', () => {
       closedDates: [today, tomorrow],
       closesAt: '17:00',
     });
+    expect((await setCalendar({dailyCapacity: '10,000'})).dailyCapacity).toBe(10_000);
     expect(await setCalendar({dailyCapacity: null})).toMatchObject({
       dailyCapacity: null,
       closesAt: '17:00',
@@ -95,6 +96,8 @@ describe('a calendar', () => {
     expect(await fieldErrorsIn(here.register({preferredDate: sunday}))).toEqual({
       preferredDate: 'centre_closed',
     });
+    const {errors} = (await here.register({preferredDate: '2021-05-23'})).body;
+    expect(pluck(errors, 'code')).toEqual(['preferred_too_far']);
     const {id} = await here.submit('test');
     expect((await scheduleAll({slotDate: sunday, overbook: true})).refused).toEqual([
       {id, code: 'centre_closed'},

@@ -144,6 +144,11 @@ describe('a correction', () => {
     await server.advance(dayMs, here.admin);
     expect(await outcomeOf(test.put({age: 7}))).toBe(200);
     expect((await test.put({age: 5})).body).toMatchObject({code: 'duplicate', ref: twin.ref});
+    const closedThen = await here.admin.create(
+      '/facilities',
+      facilityForm(here.district.id, {closedDates: [today]}),
+    );
+    expect(await outcomeOf(test.put({facilityId: closedThen.id}))).toBe(200);
     const facilityId = (await aDistrict(here.admin)).centre.id;
     expect(
       await fieldErrorsIn(test.put({age: 200, preferredDate: '2021-05-09', facilityId})),

@@ -6,10 +6,11 @@ export function errorIf(isWrong: unknown, field: string, code: FieldErrorCode): 
   return isWrong ? [fieldError(field, code)] : [];
 }
 
-/** Refuses with the form's own errors, and those `others` that are at other fields. */
+/** Refuses with the first error of each field, taking the form's own before the `others`. */
 export function requireValid<Input>(form: Form<Input>, others: FieldError[] = []): Input {
-  const isNew = ({field}: FieldError): boolean => !form.errors.some(own => own.field === field);
-  const errors = [...form.errors, ...others.filter(isNew)];
+  const errors = [...form.errors, ...others].filter(
+    (error, index, all) => all.findIndex(({field}) => field === error.field) === index,
+  );
   if (errors.length > 0) throw invalid(errors);
   return form.values as Input;
 }
