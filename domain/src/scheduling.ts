@@ -33,10 +33,6 @@ const testTransitionFields = transitionFields
     withCodeAt('slotDate', 'slot_unwanted', ['status']),
   )
   .refine(
-    ({status, facilityId}) => !facilityId || !status || status === 'scheduled',
-    withCodeAt('facilityId', 'not_together', ['status']),
-  )
-  .refine(
     ({replan, status, slotDate}) => !replan || !(slotDate || (status && status !== 'scheduled')),
     withCodeAt('replan', 'not_together', ['status', 'slotDate']),
   )
@@ -49,7 +45,10 @@ const testTransitionFields = transitionFields
     ({changeRequest, note}) => changeRequest !== 'decline' || note,
     withCodeAt('note', 'required', ['changeRequest']),
   );
-export type TestTransition = z.output<typeof testTransitionFields>;
+export type TestTransition = z.output<typeof testTransitionFields> & {
+  /** Scheduling is refused without a day, rather than given the first with room. */
+  needsDay?: boolean;
+};
 
 export const testTransitionInput = testTransitionFields.refine(
   ({dryRun}) => !dryRun,
@@ -74,6 +73,10 @@ export const bulkTransitionInput = testTransitionFields
       .refine(versions => Object.keys(versions).length <= bulkLimit, withCode('too_many'))
       .nullish(),
   })
+  .refine(
+    ({status, facilityId}) => !facilityId || !status || status === 'scheduled',
+    withCodeAt('facilityId', 'not_together', ['status']),
+  )
   .refine(bulk => bulkIdsOf(bulk).length > 0, withCodeAt('ids', 'required', ['ifVersions']));
 export type BulkTransition = z.output<typeof bulkTransitionInput>;
 

@@ -61,18 +61,23 @@ export function decideTestAction(
   const status = asked.replan ? null : asked.status;
   const code = status ? checkTransition('test', test.status, status, actorRoles) : null;
   if (code) return {type: 'refuse', code};
-  if (status && status !== 'scheduled') return {type: 'setStatus', status};
+  const facilityId = asked.facilityId ?? test.facilityId;
+  const isSameCentre = facilityId === test.facilityId;
+  if (status && status !== 'scheduled') {
+    return isSameCentre
+      ? {type: 'setStatus', status}
+      : refuseField(fieldError('facilityId', 'not_together'));
+  }
   if (!actorRoles.includes('staff')) return {type: 'refuse', code: 'forbidden'};
   if (!waitingStatuses.includes(test.status)) return wrongState;
   if (asked.changeRequest) return answer(test, asked.changeRequest, today);
 
-  const facilityId = asked.facilityId ?? test.facilityId;
-  const isSameCentre = facilityId === test.facilityId;
   if (!status && !isMovable(test.status)) {
     if (asked.slotDate || asked.replan) return wrongState;
     return isSameCentre ? {type: 'keep'} : {type: 'changeCentre', facilityId};
   }
   if (asked.slotDate) return onExactly(facilityId, asked.slotDate, test, today);
+  if (status && asked.needsDay) return refuseField(fieldError('slotDate', 'choose'));
   if (asked.replan && test.changeRequest) {
     const {preferredDate} = test.changeRequest;
     return preferredDate ? onExactly(facilityId, preferredDate, test, today) : wrongState;

@@ -178,15 +178,31 @@ describe('scheduling', () => {
     expect(await slotsIn()).toEqual(['2021-07-09']);
   });
 
+  test('a whole record may be sent back with its new status', async () => {
+    const test = await here.submit('test');
+    expect(await outcomeOf(here.citizen.patch(test.path, {...test, status: 'cancelled'}))).toBe(
+      200,
+    );
+  });
+
+  test('one test with no day is asked for one, whatever the state of its centre', async () => {
+    const {path} = await here.submit('test');
+    await setCalendar({active: false});
+    expect(await fieldErrorsIn(here.officer.patch(path, schedule))).toEqual({slotDate: 'choose'});
+  });
+
   test('what a route will not do is refused, never dropped', async () => {
     const {id, path} = await here.move(await here.submit('test'), 'scheduled');
+    const other = await here.officer.create('/facilities', facilityForm(here.district.id));
     const refusals = [
-      here.officer.patch(path, {status: 'sampled', facilityId: here.centre.id}),
+      here.officer.patch(path, {status: 'sampled', facilityId: other.id}),
+      here.officer.patch(tests, {ids: [id], status: 'sampled', facilityId: other.id}),
       here.officer.patch(path, {slotDate: tomorrow, dryRun: true}),
       here.officer.patch(tests, {ids: [id], replan: true, slotDate: tomorrow}),
       here.officer.patch(tests, {ids: [id], changeRequest: 'decline'}),
     ];
     expect(await Promise.all(refusals.map(fieldErrorsIn))).toEqual([
+      {facilityId: 'not_together'},
       {facilityId: 'not_together'},
       {dryRun: 'invalid'},
       {replan: 'not_together'},

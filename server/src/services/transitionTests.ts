@@ -2,7 +2,6 @@ import {
   actorRolesOf,
   bulkIdsOf,
   dayErrors,
-  fieldError,
   slotDayRules,
   type Actor,
   type BulkResult,
@@ -107,25 +106,21 @@ function planAndSave(
   });
 }
 
-export function transitionTest(
-  outer: Store,
+/** Only a bulk change picks a submitted test's day by itself. */
+export async function transitionTest(
+  store: Store,
   actor: Actor,
   id: string,
   asked: TestTransition,
 ): Promise<RequestDetail<'test'>> {
-  return inOneTransaction(outer, async store => {
-    const {planned} = await planAndSave(store, actor, [id], {
-      asked,
-      versionSeen: () => asked.ifVersion,
-    });
-    const {action} = found(planned[0]);
-    // Only a bulk change picks days by itself. Refusing here rolls back what was saved.
-    const isDayMissing = asked.status === 'scheduled' && !asked.slotDate && !asked.replan;
-    if (isDayMissing && action.type === 'place') throw invalid([fieldError('slotDate', 'choose')]);
-    if (action.type === 'refuse')
-      throw action.error ? invalid([action.error]) : new HttpError(action.code);
-    return readRequest(store, actor, 'test', id);
+  const {planned} = await planAndSave(store, actor, [id], {
+    asked: {...asked, needsDay: true},
+    versionSeen: () => asked.ifVersion,
   });
+  const {action} = found(planned[0]);
+  if (action.type === 'refuse')
+    throw action.error ? invalid([action.error]) : new HttpError(action.code);
+  return readRequest(store, actor, 'test', id);
 }
 
 function refusalCodeOf(action: TestAction | undefined): string | null {
