@@ -2,6 +2,8 @@ import {dayMs} from '@covid-health/domain';
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
+import {pushes as pushTable} from '../../src/db/schema/history';
+import {copyRequest} from '../factories/copies';
 import {aDistrict, setUpDistrict, tests} from '../factories/state';
 import {fieldErrorsIn, pluck, times} from '../support/client';
 import {setUpServer, today, tomorrow} from '../support/testServer';
@@ -57,6 +59,18 @@ describe('many at once', () => {
         .flat()
         .sort(),
     ).toEqual(ids.sort());
+  });
+
+  test('more than one statement takes are all saved, each with its own push', async () => {
+    const {id} = await here.submit('test');
+    await copyRequest(server, 'test_registrations', id, 2000);
+    const {versions} = await here.officer.read(`${tests}/selection`);
+    await here.officer.change(tests, {ifVersions: versions, status: 'scheduled'});
+    expect(await here.officer.read('/dashboard/tests')).toMatchObject({
+      toSchedule: 0,
+      untold: 2001,
+    });
+    expect(await server.context.store.db.$count(pushTable)).toBe(2001);
   });
 
   test('more than 10,000, or a day that has passed, is refused whole', async () => {

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 
 import {districtForm, facilityForm} from '../factories/forms';
 import {routesOf, routeTable, send} from '../factories/routes';
@@ -75,6 +75,19 @@ test('a repeated step gets the record as it now stands, and a refused one uses u
     status: 'sampled',
     version: 3,
   });
+});
+
+test('a dry run ignores its key, and a repeated bulk change locks nothing', async () => {
+  const {id} = await here.submit('test');
+  const bulk = async (dryRun: boolean) =>
+    (await here.officer.patch(tests, {ids: [id], status: 'scheduled', dryRun}, key)).body;
+  const preview = await bulk(true);
+  expect(await bulk(false)).toEqual(preview);
+  expect((await bulk(true)).refused).toEqual([{id, code: 'wrong_state'}]);
+  const transaction = vi.spyOn(server.context.store, 'transaction');
+  expect(await bulk(false)).toEqual(preview);
+  expect(transaction).not.toHaveBeenCalled();
+  transaction.mockRestore();
 });
 
 test('a repeat is authorised afresh', async () => {

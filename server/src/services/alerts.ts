@@ -8,14 +8,15 @@ import type {Store} from '../store';
 /** How long phones have to receive a push before it is texted. */
 const textAfterMs = 30_000;
 const giveUpAfterMs = dayMs;
+/** A statement has a time limit, and closing a district changes any number of tests. */
+const changesAtOnce = 2000;
 
 export interface TestChange extends RequestChange<'test'> {
   /** `drop` is for a change after which an earlier alert would be false or useless. */
   alert?: AlertRow['kind'] | 'drop';
 }
 
-/** Saves changes to tests, and keeps track of which their residents have yet to be told of. */
-export async function saveTestChanges(
+async function saveWithAlerts(
   store: Store,
   {tx, save}: LockedRequests<'test'>,
   changes: TestChange[],
@@ -51,6 +52,17 @@ export async function saveTestChanges(
     tx,
     changes.flatMap(({request, alert}) => (alert === 'drop' ? [request.id] : [])),
   );
+}
+
+/** Saves changes to tests, and keeps track of which their residents have yet to be told of. */
+export async function saveTestChanges(
+  store: Store,
+  locked: LockedRequests<'test'>,
+  changes: TestChange[],
+): Promise<void> {
+  for (let start = 0; start < changes.length; start += changesAtOnce) {
+    await saveWithAlerts(store, locked, changes.slice(start, start + changesAtOnce));
+  }
 }
 
 export function forgetLapsedAlerts({db, clock}: Store): Promise<void> {

@@ -54,6 +54,11 @@ export function withSend<Result>(
   });
 }
 
+/** For a write that is too costly to try only to find its key taken. Call it in `unlessRepeat`. */
+export async function requireUnusedKey({db}: Store, send: Send | undefined): Promise<void> {
+  if (send && (await findSend(db, send.userId, send.key))) throw new HttpError('key_reused');
+}
+
 /** A write to one record, done once per key. A repeat gets the record as it now stands. */
 export function writeOnce<Result extends {id: string; ref?: string}>(
   store: Store,

@@ -17,7 +17,7 @@ import type {VersionSeen} from './outdatedTests';
 import {authorOf, requireActorRoles} from './permissions';
 import {planTests, type PlannedTest, type TestPlan} from './planTests';
 import {readRequest} from './readRequest';
-import {unlessRepeat, withSend, type Send} from './sends';
+import {requireUnusedKey, unlessRepeat, withSend, type Send} from './sends';
 import {HttpError, found, invalid} from '../httpError';
 import {lockDistrictsOfTests} from '../models/districts';
 import {findRequests} from '../models/requests';
@@ -166,7 +166,10 @@ export function transitionTestsOnce(
   return unlessRepeat(
     store,
     send,
-    () => withSend(store, send, write, bulkResult => ({bulkResult})),
+    async () => {
+      await requireUnusedKey(store, send);
+      return withSend(store, send, write, bulkResult => ({bulkResult}));
+    },
     async earlier => {
       const result = found(earlier.bulkResult);
       const changed = await findRequests(store.db, 'test', result.changed);
