@@ -1,11 +1,12 @@
 // What release 0.1.0 stored and replied is in ./0.1.0. Later replies may add fields, and that is all.
+import {reportTotals} from '@covid-health/domain';
 import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {describe, expect, test, vi} from 'vitest';
 
 import {clockFrom} from './command';
-import {Client, outcomeOf} from '../support/client';
+import {Client, outcomeOf, pluck} from '../support/client';
 import {aPlace} from '../support/databases';
 import {runCommand, startProcess} from '../support/processes';
 import {setUpSmsGateway} from '../support/smsStandIn';
@@ -45,12 +46,36 @@ async function expectReleasedReplies({released, as}: Awaited<ReturnType<typeof u
   }
 }
 
+async function expectSearchAndNumbers(admin: Client) {
+  const searches = {
+    '/test-registrations?q=teja+rav': ['T-192-280-483'],
+    '/test-registrations?q=dsouza+मीरा': ['T-542-852-208'],
+    '/test-registrations?q=1874': ['T-417-671-874'],
+    '/test-registrations?q=0003&status=cancelled': ['T-475-980-732'],
+    '/test-registrations?q=eja': [],
+    '/declarations?q=gupta': ['D-139-650-839', 'D-076-655-242'],
+    '/tickets?q=283-377': ['Q-854-283-377'],
+  };
+  for (const [path, refs] of Object.entries(searches)) {
+    expect(pluck(await admin.items(path), 'ref'), path).toEqual(refs);
+  }
+  const totalsOn = async (date: string) =>
+    reportTotals(await admin.items(`/reports/tests?date=${date}`));
+  expect(await Promise.all(['2021-04-20', '2021-05-10', '2021-05-12'].map(totalsOn))).toEqual([
+    {registered: 1, due: 1, sampled: 1, cancelled: 0},
+    {registered: 4, due: 0, sampled: 0, cancelled: 1},
+    {registered: 0, due: 1, sampled: 0, cancelled: 0},
+  ]);
+}
+
 describe(`the released ${source}`, () => {
   test('of a trial has every record, session, key and cursor, and carries on', slow, async () => {
     const trial = await upgrade('trial');
     const {sends, cursor, waitingTest} = trial.released;
     const [asha, officer] = [trial.as('asha'), trial.as('officer')];
     await expectReleasedReplies(trial);
+
+    await expectSearchAndNumbers(trial.as('admin'));
 
     for (const {path, key, body, id} of sends) {
       const repeat = await asha.post(path, body, {'idempotency-key': key});
