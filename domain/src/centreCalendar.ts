@@ -56,6 +56,18 @@ export function hasCalendar(centre: Partial<CentreCalendar>): boolean {
   return calendarFieldNames.some(name => isCalendarValueSet(centre[name]));
 }
 
+/** Whether an edit closes a day or lowers the places, so that someone may have to be moved. */
+export function mayDisplace(
+  before: Partial<CentreCalendar>,
+  after: Partial<CentreCalendar>,
+): boolean {
+  return Boolean(
+    (after.dailyCapacity ?? Infinity) < (before.dailyCapacity ?? Infinity) ||
+    after.closedWeekdays?.some(weekday => !before.closedWeekdays?.includes(weekday)) ||
+    after.closedDates?.some(day => !isClosedOn(before, day)),
+  );
+}
+
 export function weekdayOf(day: Day): Weekday {
   return weekdays[(partsOf(day).weekday + 6) % 7] as Weekday;
 }

@@ -29,6 +29,8 @@ export const queueFilters = {
     ...searchFilter,
     preferredDate: blankable(dayField),
     slotDate: blankable(dayField),
+    /** The day that a submitted test prefers, and the test day of any other. */
+    day: blankable(dayField),
     overdue: flagField,
     changeRequested: flagField,
     untold: flagField,

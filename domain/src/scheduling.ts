@@ -91,6 +91,13 @@ export const bulkResultSchema = z.object({
   loads: z.array(slotSchema.extend({load: z.number(), capacity: z.number().nullable()})),
   /** How many were given a later day than they asked for or had. */
   delayed: z.number(),
+  /** Of the changed tests: those whose new day is not the one that they asked for, or had. */
+  otherDay: z.number(),
+  /** Those that stay on their day at their centre. */
+  kept: z.number(),
+  /** Those that go to another centre and still wait for a day. */
+  withoutDay: z.number(),
+  cancelled: z.number(),
 });
 export type BulkResult = z.infer<typeof bulkResultSchema>;
 
@@ -138,6 +145,9 @@ export const dueDayFields: Partial<Record<Status, 'preferredDate' | 'slotDate'>>
 
 /** A test in one of these has yet to be sampled. */
 export const waitingStatuses = Object.keys(dueDayFields) as Status[];
+
+/** A resident must hear of a cancellation too. */
+export const untoldStatuses: Status[] = [...waitingStatuses, 'cancelled'];
 
 export function isOverdue(test: Scheduled, today: Day): boolean {
   const field = dueDayFields[test.status];

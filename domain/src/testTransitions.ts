@@ -6,6 +6,7 @@ import {
   isMovable,
   slotDayRules,
   waitingStatuses,
+  type BulkResult,
   type Scheduled,
   type TestTransition,
 } from './scheduling';
@@ -84,6 +85,23 @@ export function decideTestAction(
   }
   if (!status && !asked.replan && isSameCentre) return {type: 'keep'};
   return {type: 'place', facilityId, day: defaultSlot(test, today), isExact: false};
+}
+
+export type ActionTally = Pick<BulkResult, 'otherDay' | 'kept' | 'withoutDay' | 'cancelled'>;
+
+/** What actions come to, once the planner has given each `place` its day. */
+export function tallyActions(decided: {test: TestState; action: TestAction}[]): ActionTally {
+  const tally = {otherDay: 0, kept: 0, withoutDay: 0, cancelled: 0};
+  for (const {test, action} of decided) {
+    if (action.type === 'keep') tally.kept++;
+    if (action.type === 'changeCentre') tally.withoutDay++;
+    if (action.type === 'setStatus' && action.status === 'cancelled') tally.cancelled++;
+    if (action.type !== 'place') continue;
+    const wanted = test.changeRequest?.preferredDate ?? test.slotDate ?? test.preferredDate;
+    if (action.facilityId === test.facilityId && action.day === test.slotDate) tally.kept++;
+    else if (action.day !== wanted) tally.otherDay++;
+  }
+  return tally;
 }
 
 export interface CentreState {

@@ -46,7 +46,12 @@ export async function setUpState(url: string) {
     homeDistrictId: district.id,
   });
   const {today} = await admin('GET', '/health');
-  const register = (personName: string, by = citizen, preferredDate = today) =>
+  const register = (
+    personName: string,
+    by = citizen,
+    preferredDate = today,
+    facilityId = centre.id,
+  ) =>
     by('POST', '/test-registrations', {
       personName,
       age: 30,
@@ -54,7 +59,7 @@ export async function setUpState(url: string) {
       relation: 'family',
       symptoms: ['fever'],
       contactWithPositive: false,
-      facilityId: centre.id,
+      facilityId,
       preferredDate,
     });
   return {admin, citizen, centre, today, register};
@@ -66,14 +71,16 @@ export async function fillQueue(
   state: Awaited<ReturnType<typeof setUpState>>,
   count: number,
   preferredDate: string = state.today,
+  centres: {id: string}[] = [state.centre],
 ) {
   const familiesAtOnce = 200;
   for (let first = 0; first < count / 2; first += familiesAtOnce) {
     await Promise.all(
       Array.from({length: familiesAtOnce}, async (_, index) => {
         const family = await apiAs(server.url, String(9_200_000_000 + first + index));
-        await state.register('Anu Namuna', family, preferredDate);
-        await state.register('Manu Namuna', family, preferredDate);
+        const {id} = centres[(first + index) % centres.length]!;
+        await state.register('Anu Namuna', family, preferredDate, id);
+        await state.register('Manu Namuna', family, preferredDate, id);
       }),
     );
     // Past the limit on sign-ins a minute from one address.

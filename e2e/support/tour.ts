@@ -89,13 +89,25 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
     t.transition.cancelled,
   );
   await pressLast(t.transition.scheduled);
-  await see('schedule', t.queue.eachPreferred);
+  await see('schedule', t.plan.tableHint);
+  await open(t.plan.choose, 'schedule-choices', t.plan.firstWithRoom);
   await close();
   await open(t.queue.dayList, 'day-list', t.queue.dayListHint);
   await close();
   await open(t.status.submitted, 'queue-item', t.queue.reply);
   await peek(t.correct.staff, 'correct-test', t.register.health);
   await back();
+  await back();
+  await peek(t.title.Week, 'week', /Riverside/);
+  await open(t.tasks.changeRequested, 'change-requests', /^T-/);
+  await open(t.transition.grant, 'grant', t.plan.tableHint);
+  await close();
+  await peek(/T-\d/, 'change-request', t.transition.decline);
+  await back();
+  await peek(t.tasks.untold, 'untold', t.transition.told);
+  await open(t.tasks.displaced, 'displaced', t.displaced.advice.newDay);
+  await open(new RegExp(t.displaced.move.replace('{{number}}', '\\d+')), 'move', t.plan.tableHint);
+  await close();
   await back();
   await peek(t.queue.title.declaration, 'declaration-queue', /^D-/);
   await peek(t.queue.title.ticket, 'ticket-queue', /^Q-/);

@@ -13,6 +13,7 @@ export const urls = {
   account: '/me',
   send: (key: string): string => `/sends/${encodeURIComponent(key)}`,
   dashboard: '/dashboard',
+  testTasks: '/dashboard/tests',
 
   myRequests: '/requests/mine',
   olderRequests: '/requests/mine/older',
@@ -23,7 +24,8 @@ export const urls = {
   ticketPhoto: (id: string): string => `${request('ticket', id)}/photo`,
   changeRequest: (id: string): string => `${request('test', id)}/change-request`,
   testSelection: `${requestPaths.test}/selection`,
-  dueTests: `${requestPaths.test}/due`,
+  displacedTests: `${requestPaths.test}/displaced`,
+  told: (id: string): string => `${request('test', id)}/told`,
   dayList: `${requestPaths.test}/day-list.csv`,
 
   undoSampling: (id: string): string => `${request('test', id)}/undo`,

@@ -39,6 +39,8 @@ import {RegisterScreen} from '../features/registration/RegisterScreen';
 import {MyRequestsScreen} from '../features/requests/MyRequestsScreen';
 import {RequestScreen} from '../features/requests/RequestScreen';
 import {useMyRequestsSync} from '../features/requests/useMyRequestsSync';
+import {DisplacedScreen} from '../features/scheduling/DisplacedScreen';
+import {WeekScreen} from '../features/scheduling/WeekScreen';
 import {TicketScreen} from '../features/ticket/TicketScreen';
 import {useAppDispatch} from '../utils/redux';
 
@@ -108,6 +110,8 @@ function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean
             component={QueueItemScreen}
             options={({route}) => ({title: t(`request.title.${route.params.kind}`)})}
           />
+          <Stack.Screen name="Week" component={WeekScreen} />
+          <Stack.Screen name="Displaced" component={DisplacedScreen} />
           <Stack.Screen name="Facilities" component={FacilitiesScreen} />
           <Stack.Screen
             name="FacilityForm"

@@ -45,6 +45,8 @@ export const staffPaths: Paths = {
   Dashboard: 'dashboard',
   Queue: `queue/${kind}`,
   QueueItem: `queue/${kind}/:id`,
+  Week: 'week',
+  Displaced: 'affected',
   Facilities: 'facilities',
   FacilityForm: 'facilities/form',
   Beds: 'facilities/:id/beds',

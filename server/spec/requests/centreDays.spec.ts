@@ -122,7 +122,7 @@ describe('scheduling', () => {
       ['17', 100],
       ['18', 2],
     ]);
-    expect(preview).toMatchObject({refused: [], delayed: 302});
+    expect(preview).toMatchObject({refused: [], delayed: 302, otherDay: 302, kept: 0});
     expect(preview.loads.at(-1)).toMatchObject({load: 2, capacity: 100});
     const slots = await slotsIn('limit=200');
     expect(slots).toEqual(times(200, index => (index < 100 ? '2021-05-13' : '2021-05-14')));

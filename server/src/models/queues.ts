@@ -43,6 +43,7 @@ function matches(match: QueueMatch, status: Status): SQL | undefined {
   return and(
     ...equalities,
     match.ids ? anyOf(requestTables[kind].id, match.ids) : undefined,
+    match.day ? eq(registrations[dueDayFields[status] ?? 'slotDate'], match.day) : undefined,
     match.changeRequested ? isNotNull(registrations.changeRequest) : undefined,
     match.untold ? isUntold(today) : undefined,
     overdue ? isOverdue(status, today) : undefined,

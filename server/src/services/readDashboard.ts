@@ -1,5 +1,6 @@
 import {
   openStatuses,
+  untoldStatuses,
   waitingStatuses,
   type Actor,
   type Dashboard,
@@ -40,7 +41,7 @@ export async function readTestTasks(store: Store, actor: Actor, place: Place): P
     totalOf(['submitted']),
     totalOf(['scheduled'], {changeRequested: true}),
     totalOf(waitingStatuses, {overdue: true}),
-    totalOf([...waitingStatuses, 'cancelled'], {untold: true}),
+    totalOf(untoldStatuses, {untold: true}),
     readDisplacedTests(store, actor, place).then(groups => sum(groups.map(({count}) => count))),
   ]);
   return {toSchedule, changeRequested, overdue, untold, displaced};

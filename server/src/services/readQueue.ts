@@ -4,6 +4,7 @@ import {
   openStatuses,
   parseSearch,
   statuses,
+  untoldStatuses,
   type Actor,
   type QueueCounts,
   type QueueFilters,
@@ -67,7 +68,7 @@ export async function selectTests(
   return {versions: Object.fromEntries(versions), more: rows.length > bulkLimit};
 }
 
-/** How many match in each status; by default, in each open one. */
+/** How many match in each status; by default, in each that can still need staff. */
 export async function countRequests(
   store: Store,
   actor: Actor,
@@ -75,7 +76,7 @@ export async function countRequests(
   query: QueueQuery,
 ): Promise<QueueCounts> {
   const match = await matchFor(store, actor, kind, query);
-  const counts = (query.status ?? openStatuses[kind]).map(
+  const counts = (query.status ?? (query.untold ? untoldStatuses : openStatuses[kind])).map(
     async status => [status, await countQueue(store.db, match, status)] as const,
   );
   return Object.fromEntries(await Promise.all(counts));

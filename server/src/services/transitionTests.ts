@@ -3,6 +3,7 @@ import {
   bulkIdsOf,
   dayErrors,
   slotDayRules,
+  tallyActions,
   type Actor,
   type BulkResult,
   type BulkTransition,
@@ -151,6 +152,7 @@ export async function transitionTests(
     changed: outcomes.flatMap(({id, code}) => (code ? [] : [id])),
     refused: outcomes.flatMap(({id, code}) => (code ? [{id, code}] : [])),
     ...summary,
+    ...tallyActions(planned),
   };
 }
 

@@ -25,6 +25,7 @@ export const iconNames = [
   'chevron-left',
   'chevron-right',
   'chevron-up',
+  'circle',
   'circle-outline',
   'clipboard-list',
   'clock-outline',

@@ -1,3 +1,4 @@
+import {StackActions} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -57,6 +58,11 @@ function RecordForm<Name extends AdminResource>({
       prepare={replaceImage}
       save={(body, key) => dispatch(saveResource({resource, id, body, key}))}
       reload={resource === 'officers' ? undefined : () => dispatch(reloadResource(resource, id))}
+      leadsTo={(before, after) =>
+        resource === 'districts' && before.active && !after.active
+          ? StackActions.replace('Displaced', {districtId: id})
+          : undefined
+      }
       deleted={deleted}>
       {fields(t, record)}
       <DeleteButton

@@ -12,6 +12,7 @@ import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import * as z from 'zod';
 
+import {DistrictWarning} from './DistrictWarning';
 import {urls} from '../../api/urls';
 import {CheckboxField} from '../../components/form/ChoiceFields';
 import {PhotoField} from '../../components/form/PhotoField';
@@ -61,12 +62,13 @@ export const resources: {[Name in AdminResource]: ResourceConfig<ResourceRecords
       title: name,
       details: [code, !active && t('manage.inactive')],
     }),
-    fields: t => (
+    fields: (t, district) => (
       <>
         <TextField name="name" label={t('field.name')} inputType="name" />
         <TextField name="code" label={t('field.districtCode')} inputType="code" />
         <TextField name="isolationDays" label={t('field.isolationDays')} inputType="number" />
         <CheckboxField name="active" label={t('field.active')} />
+        {district?.active && <DistrictWarning districtId={district.id} />}
       </>
     ),
   },

@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {OpenCounts} from './OpenCounts';
-import {useDashboardQuery} from './dashboardApi';
+import {Tasks} from './Tasks';
+import {useDashboardQuery, useTestTasksQuery} from './dashboardApi';
 import {useSetupStep, type SetupStep} from './useSetupStep';
 import {Button} from '../../components/ui/Button';
 import {LinkCard} from '../../components/ui/LinkCard';
@@ -63,9 +64,11 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
   const district = useAppSelector(state => selectDistrictName(state, user?.officerDistrictId));
   const setup = useSetupStep(isAdmin);
   const [skipped, setSkipped] = useState(false);
-  const counts = useDashboardQuery(undefined, {
-    pollingInterval: useIsFocused() ? queueRefreshMs : 0,
-  });
+  const polling = {pollingInterval: useIsFocused() ? queueRefreshMs : 0};
+  const counts = useDashboardQuery(undefined, polling);
+  const tasks = useTestTasksQuery(undefined, polling);
+  const stale = [counts, tasks].find(({data, error}) => data && error);
+  const retry = (): unknown => [counts.refetch(), tasks.refetch()];
 
   const hasWork = Object.values(counts.data ?? {}).some(count => count > 0);
   if (!setup.data && !setup.error) return <QueryFallback {...setup} />;
@@ -79,25 +82,32 @@ export function DashboardScreen({navigation}: ScreenProps<'Dashboard'>): ReactEl
       ? navigation.navigate('Facilities')
       : navigation.navigate('AdminList', {resource});
   return (
-    <Screen
-      wide
-      footer={
-        counts.data &&
-        counts.error && <RefreshError error={counts.error} onRetry={counts.refetch} />
-      }>
+    <Screen wide footer={stale && <RefreshError error={stale.error} onRetry={retry} />}>
       <Heading variant="titleLarge">
         {isAdmin ? t('dashboard.statewide') : (district ?? t('dashboard.yourDistrict'))}
       </Heading>
       {isAdmin && <ConfirmOfficers />}
+      {tasks.data && <Tasks tasks={tasks.data} />}
+      {!(tasks.data && counts.data) && (
+        <QueryFallback error={tasks.error ?? counts.error} refetch={retry} />
+      )}
       <View style={styles.links}>
         <View style={styles.link}>
           <GateLink />
         </View>
         <View style={styles.link}>
+          <LinkCard
+            icon="calendar"
+            title={t('title.Week')}
+            detail={t('week.hint')}
+            onPress={() => navigation.navigate('Week')}
+          />
+        </View>
+        <View style={styles.link}>
           <HelplineLink />
         </View>
       </View>
-      {counts.data ? <OpenCounts counts={counts.data} /> : <QueryFallback {...counts} />}
+      {counts.data && <OpenCounts counts={counts.data} />}
       <DayNumbers />
       <Heading>{t(isAdmin ? 'dashboard.console' : 'dashboard.more')}</Heading>
       <View style={styles.links}>

@@ -1,3 +1,4 @@
+import type {NavigationAction} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState, type ReactElement, type ReactNode} from 'react';
 import {useWatch, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -30,6 +31,8 @@ interface Props<Item> {
   /** Work that must succeed for the save to go ahead. */
   prepare?: (values: FieldValues) => Promise<unknown>;
   deleted?: boolean;
+  /** Where a save that changed these values leads, if not back. */
+  leadsTo?: (before: FieldValues, after: FieldValues) => NavigationAction | undefined;
   children: ReactNode;
 }
 
@@ -75,6 +78,7 @@ export function EditForm<Item extends object>(props: Props<Item>): ReactElement 
     ...props,
     emptyValues: {...valuesOf(record), seen: seenOf(record)},
     deliver,
+    leadsTo: saved => props.leadsTo?.(saved.seen.values[0], saved),
   });
 
   // The author's own earlier save is no clash, and their later edits are a new save.

@@ -19,32 +19,39 @@ interface SaveDraft<Values extends FieldValues, Body> extends DraftForm<Values, 
   stay: () => void;
 }
 
+interface SaveOptions {
+  deleted?: boolean;
+  /** Where these saved values lead, if not back. */
+  leadsTo?: (saved: FieldValues) => NavigationAction | undefined;
+}
+
 /** A draft that outlives a restart but not going back, which asks first. It goes back once saved. */
 export function useSaveForm<Values extends FieldValues, Body extends FieldValues>(
-  options: DraftFormOptions<Values, Body> & {deleted?: boolean},
+  options: DraftFormOptions<Values, Body> & SaveOptions,
 ): SaveDraft<Values, Body> {
   const {name, emptyValues, deleted} = options;
   const {t} = useTranslation();
   const toast = useToast();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [saved, setSaved] = useState(false);
+  const [saved, setSaved] = useState<{next?: NavigationAction} | null>(null);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const draft = useDraftForm({
     ...options,
-    onSent: () => {
+    onSent: (_arrival, values) => {
       toast.show(t('common.saved'));
-      setSaved(true);
+      setSaved({next: options.leadsTo?.(values)});
     },
   });
   const edited = useAppSelector(
     state => !isSame(selectDraft(state, name) ?? emptyValues, emptyValues),
   );
-  const done = saved || deleted;
+  const done = saved !== null || deleted;
   usePreventRemove(edited && !done, ({data}) => setLeaving(data.action));
   useEffect(() => {
-    if (done && navigation.canGoBack()) navigation.goBack();
-  }, [done, navigation]);
+    if (saved?.next) navigation.dispatch(saved.next);
+    else if (done && navigation.canGoBack()) navigation.goBack();
+  }, [saved, done, navigation]);
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {

@@ -32,6 +32,7 @@ const choices: Record<string, string> = {
   symptoms: 'symptom',
   comorbidities: 'comorbidity',
   type: 'facilityType',
+  closedWeekdays: 'weekday',
 };
 
 type Bed = {bedType: BedType; total: unknown; occupied: unknown};
@@ -53,7 +54,7 @@ export function useAnswers(): (values: FieldValues) => Map<string, string> {
     if (!text) return '';
     if (field === 'facilityId') return selectFacility(store.getState(), text)?.name ?? text;
     if (field === 'districtId') return selectDistrictName(store.getState(), text) ?? text;
-    if (field.endsWith('Date')) return dates.day(text);
+    if (/Dates?$/.test(field)) return dates.day(text);
     const isCategory = field === 'category' && ticketCategories.some(known => known === text);
     const section = isCategory ? field : choices[field];
     return section ? String(t(`${section}.${text}` as ParseKeys)) : text;

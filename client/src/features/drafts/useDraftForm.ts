@@ -15,7 +15,7 @@ import {useAppDispatch, useAppSelector, type RootState} from '../../utils/redux'
 export interface DraftFormOptions<Values, Body> extends StoredFormOptions<Values, Body> {
   deliver: (body: Body, key: string, values: Values) => Promise<Arrival | void>;
   /** What is on the screen has arrived, as told by a reply or by asking later. */
-  onSent?: (arrival: Arrival) => void;
+  onSent?: (arrival: Arrival, values: FieldValues) => void;
 }
 
 export interface DraftForm<Values extends FieldValues, Body>
@@ -54,10 +54,11 @@ export function useDraftForm<Values extends FieldValues, Body extends FieldValue
   const finish = useEffectEvent(({key, tries, arrival}: Send) => {
     // Another browser tab may have sent answers of its own from this form.
     if (!arrival || !isSame(tries[0], form.getValues())) return;
+    const values = copyOf(form.getValues());
     clear();
     if (!navigation.isFocused()) return;
     dispatch(sendForgotten(key));
-    onSent?.(arrival);
+    onSent?.(arrival, values);
   });
 
   // Straight from the store, so that the banner for untold arrivals is never drawn in between.

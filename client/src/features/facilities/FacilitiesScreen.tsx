@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {BedSummary} from './BedSummary';
+import {CalendarSummary} from './CalendarSummary';
 import {DeactivateConfirm} from './DeactivateConfirm';
 import {Badge} from '../../components/ui/Badge';
 import {Button} from '../../components/ui/Button';
@@ -49,7 +50,7 @@ function FacilityRow({
         <Muted>{[t(`facilityType.${type}`), district].filter(Boolean).join(' · ')}</Muted>
       </View>
       {!active && <Badge tone="neutral" icon="cancel" label={t('manage.inactive')} />}
-      <BedSummary beds={beds} />
+      {type === 'test' ? <CalendarSummary centre={facility} /> : <BedSummary beds={beds} />}
       <View style={layout.wrap}>
         {type === 'test'
           ? button(t('manage.seeWaiting'), () => navigate('Queue', {kind: 'test', facilityId: id}))

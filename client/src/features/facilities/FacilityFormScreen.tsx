@@ -1,21 +1,27 @@
 import {
+  calendarFields,
   facilityFields,
   facilityInput,
   facilityTypes,
+  mayDisplace,
   positionChecks,
   withPastedPosition,
+  type Facility,
   type FacilityType,
 } from '@covid-health/domain';
+import {StackActions} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useFormContext, useWatch, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
 
 import {BedFields} from './BedFields';
+import {CalendarFields, emptyCalendar} from './CalendarFields';
 import {PositionFields} from './PositionFields';
 import {RadioGroupField} from '../../components/form/ChoiceFields';
 import {TextField} from '../../components/form/TextField';
 import {useAppDispatch, useAppSelector} from '../../utils/redux';
+import {useToday} from '../clock/useClock';
 import {EditForm} from '../drafts/EditForm';
 import type {ScreenProps} from '../navigation/routes';
 import {DistrictField} from '../offlineLists/DistrictField';
@@ -25,7 +31,13 @@ import {formValuesOf} from '../resources/formValuesOf';
 import {reloadResource, saveResource} from '../resources/resourcesApi';
 import {selectUser} from '../session/sessionSlice';
 
-const newInput = z.preprocess(withPastedPosition<FieldValues>, facilityInput);
+const newInput = z.preprocess(
+  // A calendar that was filled in before the type was changed is out of sight.
+  (values: FieldValues) =>
+    withPastedPosition({...values, ...(values.type !== 'test' && emptyCalendar)}),
+  facilityInput,
+);
+const calendarInput = z.object(calendarFields);
 const editableInput = z.preprocess(
   withPastedPosition<FieldValues>,
   facilityFields
@@ -67,28 +79,55 @@ function NewFacilityFields({askDistrict}: {askDistrict: boolean}): ReactElement 
         onValueChange={chosen => chosen === 'test' && setValue('beds', [])}
       />
       <PlaceFields />
-      {type !== 'test' && <BedFields />}
+      {type === 'test' ? <CalendarFields /> : <BedFields />}
     </>
+  );
+}
+
+function EditFacility({
+  facility,
+  calendarFirst,
+}: {
+  facility: Facility;
+  calendarFirst: boolean;
+}): ReactElement {
+  const {id, type} = facility;
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const calendar = type === 'test' && <CalendarFields />;
+  const valuesOf = (record: Facility): FieldValues =>
+    formValuesOf(
+      {...record, closedDates: record.closedDates.filter(day => day >= today)},
+      {...emptyPlace, ...emptyCalendar},
+    );
+  return (
+    <EditForm
+      name={`facilities:${id}`}
+      schema={editableInput}
+      record={facility}
+      valuesOf={valuesOf}
+      reload={() => dispatch(reloadResource('facilities', id))}
+      save={(body, key) => dispatch(saveResource({resource: 'facilities', id, body, key}))}
+      leadsTo={(before, after) =>
+        mayDisplace(calendarInput.parse(before), calendarInput.parse(after))
+          ? StackActions.replace('Displaced', {facilityId: id})
+          : undefined
+      }>
+      {calendarFirst && calendar}
+      <PlaceFields />
+      {!calendarFirst && calendar}
+    </EditForm>
   );
 }
 
 export function FacilityFormScreen({route}: ScreenProps<'FacilityForm'>): ReactElement {
   const id = route.params?.id;
   const districtId = useAppSelector(selectUser)?.officerDistrictId ?? null;
-  const dispatch = useAppDispatch();
   if (id) {
     return (
       <ResourceLoader resource="facilities" id={id}>
         {facility => (
-          <EditForm
-            name={`facilities:${id}`}
-            schema={editableInput}
-            record={facility}
-            valuesOf={record => formValuesOf(record, emptyPlace)}
-            reload={() => dispatch(reloadResource('facilities', id))}
-            save={(body, key) => dispatch(saveResource({resource: 'facilities', id, body, key}))}>
-            <PlaceFields />
-          </EditForm>
+          <EditFacility facility={facility} calendarFirst={route.params?.first === 'calendar'} />
         )}
       </ResourceLoader>
     );
@@ -97,7 +136,7 @@ export function FacilityFormScreen({route}: ScreenProps<'FacilityForm'>): ReactE
     <NewResourceForm
       resource="facilities"
       schema={newInput}
-      emptyValues={{districtId, type: 'test', ...emptyPlace, beds: []}}>
+      emptyValues={{districtId, type: 'test', ...emptyPlace, ...emptyCalendar, beds: []}}>
       <NewFacilityFields askDistrict={!districtId} />
     </NewResourceForm>
   );

@@ -1,4 +1,4 @@
-import type {FacilityType, RequestKind, TicketKind} from '@covid-health/domain';
+import type {Day, FacilityType, RequestKind, Status, TicketKind} from '@covid-health/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -9,6 +9,14 @@ import type {RequestKey} from '../requests/requestsApi';
 import type {Resource} from '../resources/resourcesApi';
 
 export type AdminResource = Exclude<Resource, 'facilities'>;
+
+export const testNeeds = ['overdue', 'changeRequested', 'untold'] as const;
+export type TestNeed = (typeof testNeeds)[number];
+
+export interface Place {
+  districtId?: string;
+  facilityId?: string;
+}
 
 /** Parameters show in the browser's address bar and history, so they hold nothing personal. */
 export type Routes = {
@@ -32,10 +40,12 @@ export type Routes = {
   Articles: undefined;
   Article: {id: string};
   Dashboard: undefined;
-  Queue: {kind: RequestKind; facilityId?: string};
+  Queue: {kind: RequestKind; status?: Status; day?: Day; only?: TestNeed} & Place;
+  Week: Pick<Place, 'districtId'> | undefined;
+  Displaced: Place | undefined;
   QueueItem: RequestKey;
   Facilities: undefined;
-  FacilityForm: {id?: string} | undefined;
+  FacilityForm: {id?: string; first?: 'calendar'} | undefined;
   Beds: {id: string};
   Gate: undefined;
   /** With no centre, it is for a caller on the helpline. */

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {BulkOutcome} from './transitionMany';
+import {isPlanned, type StaffTransition} from './transitions';
 import {Button} from '../../components/ui/Button';
 import {List} from '../../components/ui/List';
 import {Notice} from '../../components/ui/Notice';
@@ -13,12 +14,20 @@ import {layout} from '../../components/ui/layout';
 import {useDates} from '../clock/useDates';
 import {standingOf, titleOf} from '../requests/requestLabels';
 import type {Sent} from '../requests/useSendTransition';
+import {PlanSummary, refusalCodeOf} from '../scheduling/PlanSummary';
+import {PlanTable} from '../scheduling/PlanTable';
+import {totalCount} from '../scheduling/plans';
+
+/** With `unforeseen`, it is not what the preview had shown. */
+export type ReportedOutcome = Sent<BulkOutcome> & {unforeseen: boolean};
 
 function RefusedRow({code, row}: BulkOutcome['refused'][number]): ReactElement {
   const {t} = useTranslation();
   const dates = useDates();
-  if (!row) return <Muted>{t('problem.forbidden')}</Muted>;
+  const reason = refusalCodeOf(code);
+  if (!row || reason === 'forbidden') return <Muted>{t('problem.forbidden')}</Muted>;
   const request = tagRequest('test', row);
+  const isUnwanted = reason === 'wrong_state' && row.changeRequest?.preferredDate === null;
   return (
     <View>
       <Body selectable style={layout.strong}>
@@ -26,44 +35,59 @@ function RefusedRow({code, row}: BulkOutcome['refused'][number]): ReactElement {
       </Body>
       <Body>{titleOf(request, t)}</Body>
       <Muted>
-        {code === 'wrong_state' || code === 'invalid'
-          ? t(`bulk.${code}`, {status: standingOf(request, t, dates)})
-          : t('problem.forbidden')}
+        {t(`bulk.${isUnwanted ? 'unwanted' : reason}`, {status: standingOf(request, t, dates)})}
       </Muted>
     </View>
   );
 }
 
 interface Props {
-  title: string;
-  outcome: Sent<BulkOutcome>;
+  transition: StaffTransition;
+  outcome: ReportedOutcome;
   onClose: () => void;
 }
 
-export function BulkOutcomeSheet({title, outcome, onClose}: Props): ReactElement {
-  const {changed, refused, earlier} = outcome;
+export function BulkOutcomeSheet({transition, outcome, onClose}: Props): ReactElement {
+  const {changed, refused, earlier, unforeseen} = outcome;
   const {t} = useTranslation();
   const summary = (
     <View style={layout.snug}>
       {earlier && <Notice tone="warning" text={t('bulk.earlierTry')} />}
-      <Notice
-        live
-        tone={refused.length === 0 ? 'success' : 'warning'}
-        text={t('bulk.result', {changed: changed.length, total: changed.length + refused.length})}
-      />
+      {unforeseen && !earlier && <Notice tone="warning" text={t('plan.unforeseen')} />}
+      {isPlanned(transition) ? (
+        <PlanSummary plan={outcome} isMove={transition === 'move'} />
+      ) : (
+        <Notice
+          live
+          tone={refused.length === 0 ? 'success' : 'warning'}
+          text={t(transition === 'decline' ? 'changeRequests.declinedMany' : 'bulk.result', {
+            changed: changed.length,
+            total: totalCount(outcome),
+          })}
+        />
+      )}
       {refused.length > 0 && <Body>{t('bulk.refused', {count: refused.length})}</Body>}
     </View>
   );
+  const table = <PlanTable plan={outcome} />;
   return (
     <SheetContent
-      title={title}
+      title={t(`transition.${transition}`)}
       tall={refused.length > 0}
       onClose={onClose}
       actions={<Button variant="primary" label={t('common.done')} onPress={onClose} />}>
       {refused.length === 0 ? (
-        summary
+        <>
+          {summary}
+          {table}
+        </>
       ) : (
-        <List items={refused} header={summary} renderItem={item => <RefusedRow {...item} />} />
+        <List
+          items={refused}
+          header={summary}
+          renderItem={item => <RefusedRow {...item} />}
+          end={table}
+        />
       )}
     </SheetContent>
   );

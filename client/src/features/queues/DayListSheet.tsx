@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {FormProvider, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {SlotField} from './SlotField';
 import type {QueueFilter} from './queueCountsApi';
 import {useCentres} from './useCentres';
 import {downloadCsv} from '../../api/downloadCsv';
@@ -17,6 +16,8 @@ import {Sheet} from '../../components/ui/Sheet';
 import {Body} from '../../components/ui/Text';
 import {useAppDispatch} from '../../utils/redux';
 import {useToday} from '../clock/useClock';
+import {SlotField} from '../scheduling/SlotField';
+import {useTestCentres} from '../scheduling/useTestCentres';
 
 export function DayListSheet({
   filter,
@@ -31,9 +32,10 @@ export function DayListSheet({
   const centres = useCentres(filter.districtId);
   const form = useSchemaForm(dayListQuery, {
     facilityId: filter.facilityId ?? (centres.length === 1 ? centres[0]?.id : null),
-    slotDate: filter.slotDate ?? today,
+    slotDate: filter.day ?? today,
   });
   const facilityId = useWatch({control: form.control, name: 'facilityId'});
+  const centre = useTestCentres().get(facilityId ?? '');
   const {submit, loading, error} = useSubmit(
     form,
     form.handleSubmit(async query => {
@@ -60,13 +62,7 @@ export function DayListSheet({
         }>
         <Body>{t('queue.dayListHint')}</Body>
         <PickerField name="facilityId" label={t('field.centre')} options={centres} />
-        <SlotField
-          centres={{
-            facilityIds: facilityId ? [facilityId] : undefined,
-            districtId: filter.districtId,
-          }}
-          offerPreferred={false}
-        />
+        <SlotField centre={centre} />
         <ErrorNotice error={error} />
       </Sheet>
     </FormProvider>

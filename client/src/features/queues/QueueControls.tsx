@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {DayListSheet} from './DayListSheet';
-import {QueueFilters} from './QueueFilters';
+import {ActiveFilters, QueueFilters} from './QueueFilters';
 import type {FilterValues, QueueFilterState} from './useQueueFilter';
 import {useRowLayout} from './useRowLayout';
 import type {SelectionState} from './useSelection';
@@ -13,6 +13,7 @@ import {RadioGroup, type Option} from '../../components/ui/Chip';
 import {IconButton} from '../../components/ui/IconButton';
 import {SearchBox} from '../../components/ui/SearchBox';
 import {Sheet} from '../../components/ui/Sheet';
+import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import {selectUser} from '../session/sessionSlice';
@@ -40,9 +41,10 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
     value,
     label: [t(`status.${value}`), counts?.[value]].filter(part => part !== undefined).join(' · '),
   }));
-  if (openStatuses[kind].length > 1) options.unshift({value: 'allOpen', label: t('queue.allOpen')});
-  const {districtId, facilityId, day, overdue} = values;
-  const active = [districtId, facilityId, day, overdue].filter(Boolean).length;
+  if (openStatuses[kind].length > 1)
+    options.unshift({value: 'allOpen', label: t(filter.untold ? 'queue.all' : 'queue.allOpen')});
+  const {districtId, facilityId, day, only} = values;
+  const active = [districtId, facilityId, day, only].filter(Boolean).length;
   const hasFilters = !filter.q && (statewide || kind === 'test');
   const filters = <QueueFilters {...filterState} statewide={statewide} />;
   const total = filterState.statuses.reduce((sum, status) => sum + (counts?.[status] ?? 0), 0);
@@ -69,10 +71,12 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
         />
       )}
       {hasFilters && desk && filters}
+      {hasFilters && !desk && active > 0 && <ActiveFilters {...filterState} />}
       {(kind === 'test' || (hasFilters && !desk)) && (
         <View style={[layout.wrap, styles.tools]}>
           <View style={styles.start}>
-            {kind === 'test' && total > 0 && (
+            {filter.untold && <Muted>{t('untold.queueHint')}</Muted>}
+            {kind === 'test' && !filter.untold && total > 0 && (
               <Button
                 variant="text"
                 icon={desk ? 'check-all' : undefined}

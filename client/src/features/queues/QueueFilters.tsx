@@ -3,15 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {useCentres} from './useCentres';
-import {dayFieldOf, type QueueFilterState} from './useQueueFilter';
+import type {QueueFilterState} from './useQueueFilter';
 import {Chip} from '../../components/ui/Chip';
+import {IconButton} from '../../components/ui/IconButton';
 import {Picker} from '../../components/ui/Picker';
-import {Muted} from '../../components/ui/Text';
+import {Body, Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {DayPicker} from '../../device/dayPicker/DayPicker';
 import {useAppSelector} from '../../utils/redux';
 import {useDates} from '../clock/useDates';
-import {selectDistricts} from '../offlineLists/offlineListsSlice';
+import {testNeeds} from '../navigation/routes';
+import {selectDistrictName, selectDistricts} from '../offlineLists/offlineListsSlice';
 
 function Filter({label, children}: {label: string; children: ReactNode}): ReactElement {
   return (
@@ -26,9 +28,7 @@ function TestFilters({values, updateValues}: QueueFilterState): ReactElement {
   const {t} = useTranslation();
   const dates = useDates();
   const centres = useCentres(values.districtId);
-  const dayLabel = t(
-    dayFieldOf(values.status) === 'preferredDate' ? 'field.preferredDate' : 'queue.slot',
-  );
+  const dayLabel = t(values.status === 'submitted' ? 'field.preferredDate' : 'queue.slot');
   return (
     <>
       <Filter label={t('field.centre')}>
@@ -50,12 +50,18 @@ function TestFilters({values, updateValues}: QueueFilterState): ReactElement {
           onChange={day => updateValues({day})}
         />
       </Filter>
-      <Chip
-        role="checkbox"
-        label={t('queue.onlyOverdue')}
-        checked={values.overdue}
-        onPress={() => updateValues({overdue: !values.overdue})}
-      />
+      {testNeeds.map(need => (
+        <Chip
+          key={need}
+          role="checkbox"
+          label={t(`tasks.${need}`)}
+          checked={values.only === need}
+          // Another status could hide some of them.
+          onPress={() =>
+            updateValues(values.only === need ? {only: null} : {only: need, status: 'allOpen'})
+          }
+        />
+      ))}
     </>
   );
 }
@@ -86,7 +92,29 @@ export function QueueFilters({
   );
 }
 
+/** Where the filters are in a sheet, this says what the list is narrowed to. */
+export function ActiveFilters({values, updateValues}: QueueFilterState): ReactElement {
+  const {districtId, facilityId, day, only} = values;
+  const {t} = useTranslation();
+  const dates = useDates();
+  const district = useAppSelector(state => selectDistrictName(state, districtId));
+  const centre = useCentres().find(({id}) => id === facilityId)?.name;
+  const parts = [only && t(`tasks.${only}`), centre ?? district, day && dates.day(day)];
+  return (
+    <View style={[layout.row, layout.tight]}>
+      <Body variant="titleSmall" style={layout.fill}>
+        {parts.filter(Boolean).join(' · ')}
+      </Body>
+      <IconButton
+        icon="close"
+        label={t('queue.clearFilters')}
+        onPress={() => updateValues({districtId: '', facilityId: '', day: null, only: null})}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   filters: {alignItems: 'flex-end'},
-  filter: {flexGrow: 1, flexShrink: 1, flexBasis: 240},
+  filter: {flexGrow: 1, flexShrink: 1, flexBasis: 200},
 });

@@ -6,12 +6,12 @@ import {View} from 'react-native';
 
 import {RefreshError} from './RefreshError';
 import {RowBadges} from './RowBadges';
+import {TestNeeds} from './TestNeeds';
 import {TransitionButtons} from './TransitionButtons';
-import type {PendingTransition} from './TransitionForm';
 import {TransitionSheet} from './TransitionSheet';
 import {queueRefreshMs} from './queueCountsApi';
 import {selectionOf} from './selection';
-import {transitionsFrom} from './transitions';
+import {transitionsFrom, type PendingTransition, type StaffTransition} from './transitions';
 import {toApiError, isClientError} from '../../api/ApiError';
 import {Button} from '../../components/ui/Button';
 import {CallButton} from '../../components/ui/CallButton';
@@ -41,22 +41,20 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
 
   const request = tagRequest(kind, record);
   const transitions = transitionsFrom(kind, [record.status]);
+  const start = (transition: StaffTransition): void =>
+    transition === 'sampled'
+      ? markSampled(record)
+      : setPending({transition, selected: selectionOf(record)});
   return (
     <Screen footer={error && <RefreshError error={error} onRetry={refetch} />}>
       <RequestHeadline request={request} badges={<RowBadges request={request} today={today} />}>
         <View style={layout.wrap}>
-          <TransitionButtons
-            transitions={transitions}
-            onTransition={transition =>
-              transition === 'sampled'
-                ? markSampled(record)
-                : setPending({transition, selected: selectionOf(record)})
-            }
-          />
+          <TransitionButtons transitions={transitions} onTransition={start} />
           <UndoButton test={record} onUndo={undo} />
           <CallButton phone={record.mobile} />
         </View>
       </RequestHeadline>
+      {'told' in record && <TestNeeds test={record} onTransition={start} />}
       <RequestFacts request={request} />
       {kind === 'test' && correctableFields(record.status, ['staff']).length > 0 && (
         <Button

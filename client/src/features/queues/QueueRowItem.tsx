@@ -3,10 +3,13 @@ import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 
+import {isUntold} from './RowBadges';
 import {DeskFacts, PhoneFacts} from './RowFacts';
 import type {QueueEntry} from './listing';
-import {transitionsFrom, type StaffTransition} from './transitions';
+import {changeRequestAnswers, transitionsFrom, type StaffTransition} from './transitions';
 import type {RowLayout} from './useRowLayout';
+import {Badge} from '../../components/ui/Badge';
+import {CallIconButton} from '../../components/ui/CallButton';
 import {layout, radius, touchTarget} from '../../components/ui/layout';
 import {pressedBySpaceBar} from '../../device/accessibility/spaceBar';
 import {Icon} from '../../device/icons/Icon';
@@ -27,21 +30,36 @@ interface Props extends Pick<QueueEntry, 'row' | 'listedStatus'> {
   facts?: ReactElement;
   step?: StaffTransition | null;
   onOpen: (row: QueueRow) => void;
+  /** Its button answers a request for a change. */
+  answering?: boolean;
+  /** With it, the row's buttons are to call the resident and tick them off. */
+  onTold?: (row: QueueRow) => unknown;
   onTransition: (row: QueueRow, transition: StaffTransition) => void;
+}
+
+/** The row's one button, if it has one. */
+function stepOf(props: Props): {name: StaffTransition | 'told'; take: () => unknown} | undefined {
+  const {kind, row, listedStatus, answering, onTold, onTransition} = props;
+  if (onTold) return isUntold(row) ? {name: 'told', take: () => onTold(row)} : undefined;
+  // A second tap on a step's button must not land on the next step's.
+  const isOffered = kind === 'test' && row.status === listedStatus;
+  const answers = 'changeRequest' in row && row.changeRequest ? changeRequestAnswers : [];
+  const [usual] = answering ? answers : transitionsFrom(kind, [row.status]);
+  const {step: name = isOffered && usual} = props;
+  return name ? {name, take: () => onTransition(row, name)} : undefined;
 }
 
 function Row(props: Props): ReactElement {
   const {kind, row, listedStatus, dates, rowLayout, selected = false} = props;
-  const {leading, facts, onToggle, onOpen, onTransition} = props;
+  const {leading, facts, onToggle, onOpen} = props;
+  const calling = props.onTold !== undefined;
   const {t} = useTranslation();
   const theme = useAppTheme();
   const {colors, fonts} = theme;
   const [desk, stacked] = [rowLayout === 'columns', rowLayout === 'stacked'];
-  // A second tap on a step's button must not land on the next step's.
   const asListed = row.status === listedStatus;
-  const [usual] = kind === 'test' && asListed ? transitionsFrom(kind, [row.status]) : [];
-  const {step: transition = usual} = props;
-  const tickable = selected || (asListed && isOpen(kind, row.status));
+  const step = stepOf(props);
+  const tickable = !calling && (selected || (asListed && isOpen(kind, row.status)));
   const toggle = (): void => onToggle?.(row);
   const resting = asListed ? colors.surface : colors.background;
   const backgroundColor = selected ? colors.primaryContainer : resting;
@@ -68,7 +86,9 @@ function Row(props: Props): ReactElement {
           />
         </Pressable>
       ) : (
-        <View style={onToggle || leading ? styles.checkbox : styles.inset}>{leading}</View>
+        <View style={onToggle || leading ? styles.checkbox : styles.inset}>
+          {calling ? <CallIconButton phone={row.mobile} /> : leading}
+        </View>
       )}
       <Pressable
         role="button"
@@ -78,7 +98,7 @@ function Row(props: Props): ReactElement {
           <Facts
             request={tagRequest(kind, row)}
             mobile={row.mobile}
-            {...{t, theme, dates, stacked}}
+            {...{t, theme, dates, stacked, calling}}
           />
         )}
         {desk && (
@@ -89,20 +109,22 @@ function Row(props: Props): ReactElement {
       </Pressable>
       {(kind === 'test' || !desk) && (
         <View style={[styles.step, desk && styles.deskStep, stacked && styles.stackedStep]}>
-          {transition ? (
+          {step ? (
             <Pressable
               role="button"
-              aria-label={`${t(`transition.${transition}`)} ${row.ref}`}
-              onPress={() => onTransition(row, transition)}
+              aria-label={`${t(`transition.${step.name}`)} ${row.ref}`}
+              onPress={() => void step.take()}
               style={({pressed}) => [
                 styles.button,
                 {borderColor: colors.outline},
                 pressed && styles.pressed,
               ]}>
               <Text style={[fonts.labelLarge, layout.centred, {color: colors.primary}]}>
-                {t(`transition.${transition}`)}
+                {t(`transition.${step.name}`)}
               </Text>
             </Pressable>
+          ) : calling ? (
+            <Badge tone="success" icon="check" label={t('untold.told')} />
           ) : (
             !desk && <StatusChip status={row.status} />
           )}

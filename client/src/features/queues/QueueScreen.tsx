@@ -7,12 +7,12 @@ import {QueueControls} from './QueueControls';
 import {QueueRowItem} from './QueueRowItem';
 import {RefreshError} from './RefreshError';
 import {SelectionBar} from './SelectionBar';
-import type {PendingTransition} from './TransitionForm';
 import {TransitionSheet} from './TransitionSheet';
 import type {QueueEntry} from './listing';
 import {queueRefreshMs, useQueueCountsQuery} from './queueCountsApi';
 import {selectionOf} from './selection';
-import type {StaffTransition} from './transitions';
+import type {PendingTransition, StaffTransition} from './transitions';
+import {useMarkTold} from './useMarkTold';
 import {useQueue} from './useQueue';
 import {useQueueFilter} from './useQueueFilter';
 import {useRowLayout} from './useRowLayout';
@@ -63,6 +63,7 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
         : setPending({transition, selected: selectionOf(row)}),
     [markSampled],
   );
+  const markTold = useMarkTold(showStep);
   const open = useCallback(
     (row: QueueRow) => navigation.navigate('QueueItem', {kind, id: row.id}),
     [navigation, kind],
@@ -72,6 +73,12 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
     if (counts) void recount();
   };
 
+  const scope = {
+    districtId: filter.districtId,
+    facilityId: filter.facilityId,
+    statuses: statuses.filter(status => statuses.length === 1 || counts?.[status]),
+  };
+  const answering = filter.changeRequested === true;
   const isStale = entries !== undefined && queue.error !== undefined;
   const footer = (isStale || selection.error !== undefined || selected.size > 0) && (
     <>
@@ -80,8 +87,9 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
       {selected.size > 0 && (
         <SelectionBar
           selection={selection}
-          statuses={statuses.filter(status => statuses.length === 1 || counts?.[status])}
-          onTransition={transition => setPending({transition, selected, filter})}
+          statuses={scope.statuses}
+          answering={answering}
+          onTransition={transition => setPending({transition, selected, scope})}
         />
       )}
     </>
@@ -99,11 +107,12 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
           header={<QueueControls {...{filterState, counts, selection}} onReload={reload} />}
           renderItem={({id, row, listedStatus}) => (
             <QueueRowItem
-              {...{kind, row, listedStatus, dates, rowLayout}}
+              {...{kind, row, listedStatus, dates, rowLayout, answering}}
               selected={selected.has(id)}
               onToggle={kind === 'test' ? selection.toggle : undefined}
               leading={row.status === 'sampled' && <RowUndo test={row} onUndo={undo} />}
               onOpen={open}
+              onTold={filter.untold ? markTold : undefined}
               onTransition={startTransition}
             />
           )}

@@ -6,7 +6,7 @@ import {Text} from 'react-native-paper';
 
 import {TransitionButtons} from './TransitionButtons';
 import {rowsOf} from './selection';
-import {transitionsFrom, type StaffTransition} from './transitions';
+import {changeRequestAnswers, transitionsFrom, type StaffTransition} from './transitions';
 import type {SelectionState} from './useSelection';
 import {IconButton} from '../../components/ui/IconButton';
 import {Muted} from '../../components/ui/Text';
@@ -16,10 +16,12 @@ interface Props {
   selection: SelectionState;
   /** Those that the queue holds, for when the selected rows are not all loaded. */
   statuses: readonly Status[];
+  /** The queue holds only requests for a change. */
+  answering: boolean;
   onTransition: (transition: StaffTransition) => void;
 }
 
-export function SelectionBar({selection, statuses, onTransition}: Props): ReactElement {
+export function SelectionBar({selection, statuses, answering, onTransition}: Props): ReactElement {
   const {selected, more, clear} = selection;
   const {t} = useTranslation();
   const selectedStatuses = rowsOf(selected)?.map(({status}) => status) ?? statuses;
@@ -31,7 +33,9 @@ export function SelectionBar({selection, statuses, onTransition}: Props): ReactE
         {more && <Muted style={layout.shrink}>{t('queue.oldestOnly', {bulkLimit})}</Muted>}
       </View>
       <TransitionButtons
-        transitions={transitionsFrom('test', selectedStatuses)}
+        transitions={
+          answering ? [...changeRequestAnswers, 'move'] : transitionsFrom('test', selectedStatuses)
+        }
         onTransition={onTransition}
       />
     </View>

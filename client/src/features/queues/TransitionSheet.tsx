@@ -1,23 +1,29 @@
-import type {RequestDetail, RequestKind} from '@covid-health/domain';
+import {tagRequest, type BulkResult, type QueueRow, type RequestKind} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {BulkOutcomeSheet} from './BulkOutcomeSheet';
-import {TransitionForm, type PendingTransition} from './TransitionForm';
+import {BulkOutcomeSheet, type ReportedOutcome} from './BulkOutcomeSheet';
+import {TransitionForm} from './TransitionForm';
+import {fetchRows} from './queuesApi';
 import {onlyRowOf, versionsOf} from './selection';
-import {transitionMany, type BulkOutcome} from './transitionMany';
+import {transitionMany} from './transitionMany';
+import {isPlanned, type PendingTransition} from './transitions';
 import {SheetModal} from '../../components/ui/Sheet';
 import {useToast} from '../../components/ui/Toast';
 import {useAppDispatch} from '../../utils/redux';
+import {useDates} from '../clock/useDates';
+import {standingOf, subjectOf} from '../requests/requestLabels';
 import type {TransitionInput} from '../requests/requestsApi';
-import {useRequestTransition} from '../requests/useRequestTransition';
-import {useSendTransition, type Sent} from '../requests/useSendTransition';
+import {useRequestTransition, type TransitionOutcome} from '../requests/useRequestTransition';
+import {useSendTransition} from '../requests/useSendTransition';
+import {PlanForm} from '../scheduling/PlanForm';
+import {isSamePlan} from '../scheduling/plans';
 
 interface Props {
   kind: RequestKind;
   pending: PendingTransition | null;
   /** One request as it stands after a step on it, done or refused. */
-  onRead?: (now: RequestDetail) => void;
+  onRead?: (now: QueueRow) => void;
   onBulkDone?: () => void;
   onClose: () => void;
 }
@@ -26,7 +32,7 @@ interface Shown {
   pending: PendingTransition;
   sending?: boolean;
   refusal?: string;
-  bulk?: Sent<BulkOutcome>;
+  bulk?: ReportedOutcome;
 }
 
 /**
@@ -37,6 +43,7 @@ export function TransitionSheet(props: Props): ReactElement | null {
   const {kind, pending, onRead, onBulkDone, onClose} = props;
   const {t} = useTranslation();
   const toast = useToast();
+  const dates = useDates();
   const dispatch = useAppDispatch();
   const {sendTransition} = useRequestTransition(kind, onRead);
   const send = useSendTransition();
@@ -48,45 +55,71 @@ export function TransitionSheet(props: Props): ReactElement | null {
   const {transition, selected} = pending;
   const ids = [...selected.keys()];
 
-  const deliver = async (input: TransitionInput): Promise<Omit<Shown, 'pending'>> => {
+  /** One test's plan needs no table, unless the preview did not foresee how it went. */
+  const inBrief = (outcome: ReportedOutcome, now: QueueRow): TransitionOutcome | undefined => {
+    const request = tagRequest(kind, now);
+    const standing = {
+      ref: now.ref,
+      status: `${standingOf(request, t, dates)} · ${subjectOf(request)}`,
+    };
+    const [refused] = outcome.refused;
+    if (outcome.earlier) return;
+    if (refused?.code === 'wrong_state')
+      return {done: false, message: t('request.changedMeanwhile', standing)};
+    if (!refused && !outcome.unforeseen) return {done: true, message: t('request.nowIs', standing)};
+  };
+
+  const deliver = async (
+    input: TransitionInput,
+    previewed?: BulkResult,
+  ): Promise<Omit<Shown, 'pending'>> => {
     const keepNoteFor = (owed: string[]): void =>
       setUndelivered({note: input.note ?? '', ids: new Set(owed)});
-    keepNoteFor(ids);
-    const row = onlyRowOf(selected);
-    if (row) {
-      const {done, message} = await sendTransition(row, input);
+    const finish = ({done, message}: TransitionOutcome): Pick<Shown, 'refusal'> => {
       if (done) keepNoteFor([]);
       else if (input.note) return {refusal: message};
       toast.show(message);
       onClose();
       return {};
-    }
+    };
+    keepNoteFor(ids);
+    const row = onlyRowOf(selected);
+    if (row && !isPlanned(transition)) return finish(await sendTransition(row, input));
+
     const versions = versionsOf(selected);
-    const outcome = await send(versions, input, (tried, key) =>
-      dispatch(transitionMany(versions, tried, key)),
-    );
+    const {now, ...result} = await send(versions, input, async (tried, key) => ({
+      ...(await dispatch(transitionMany(versions, tried, key))),
+      now: row && (await dispatch(fetchRows(kind, ids)))[0],
+    }));
+    const outcome = {
+      ...result,
+      unforeseen: previewed !== undefined && !isSamePlan(previewed, result),
+    };
     if (!outcome.earlier) keepNoteFor(outcome.refused.map(({id}) => id));
-    onBulkDone?.();
-    return {bulk: outcome};
+    if (now) onRead?.(now);
+    else onBulkDone?.();
+    const brief = now && inBrief(outcome, now);
+    return brief ? finish(brief) : {bulk: outcome};
   };
-  const confirm = async (input: TransitionInput): Promise<void> => {
+  const onConfirm = async (input: TransitionInput, previewed?: BulkResult): Promise<void> => {
     setShown({pending, sending: true});
-    const outcome = await deliver(input).finally(() => setShown(null));
+    const outcome = await deliver(input, previewed).finally(() => setShown(null));
     setShown({pending, ...outcome});
   };
 
-  const title = t(`transition.${transition}`);
+  const startNote = ids.every(id => undelivered.ids.has(id)) ? undelivered.note : '';
+  const formProps = {kind, pending, refusal, startNote, onConfirm, onClose};
+  const form = isPlanned(transition) ? (
+    <PlanForm {...formProps} />
+  ) : (
+    <TransitionForm
+      {...formProps}
+      asked={transition === 'decline' ? {changeRequest: transition} : {status: transition}}
+    />
+  );
   return (
-    <SheetModal title={title} onClose={sending ? () => undefined : onClose}>
-      {bulk ? (
-        <BulkOutcomeSheet title={title} outcome={bulk} onClose={onClose} />
-      ) : (
-        <TransitionForm
-          {...{kind, pending, refusal, onClose}}
-          startNote={ids.every(id => undelivered.ids.has(id)) ? undelivered.note : ''}
-          onConfirm={confirm}
-        />
-      )}
+    <SheetModal title={t(`transition.${transition}`)} onClose={sending ? () => undefined : onClose}>
+      {bulk ? <BulkOutcomeSheet transition={transition} outcome={bulk} onClose={onClose} /> : form}
     </SheetModal>
   );
 }

@@ -51,12 +51,14 @@ test('"Select all" takes what matches at the tap, and names a row that changed u
   await see('102 selected');
   const latecomer = await town.move(await town.submit('test'), 'scheduled');
   await change([tests[103]], {slotDate: '2021-05-12'});
-  await tap('Move day', /^Fri, 14 May/, 'Confirm');
+  await tap('Move', /^Fri, 14 May/, 'Confirm');
 
   await see('101 of 102 changed');
   await see(tests[103].ref);
   await see(/It is now: Scheduled, Wed, 12 May/);
-  expect(network.calls(/PATCH \/test/)).toHaveLength(1);
+  expect(network.calls(/PATCH \/test/).filter(({body}) => !body.includes('dryRun'))).toHaveLength(
+    1,
+  );
   const left = await town.officer.items('/test-registrations?status=scheduled&limit=200');
   expect(left.filter(({slotDate}) => slotDate !== '2021-05-14')).toMatchObject([
     {id: tests[103].id, slotDate: '2021-05-12'},
@@ -72,7 +74,7 @@ test('a ticked row keeps the version that the officer saw, through a refresh and
   await see('Wed, 12 May');
   await tap('Select all 2');
   await see('2 selected');
-  await tap('Move day', /^Fri, 14 May/, 'Confirm');
+  await tap('Move', /^Fri, 14 May/, 'Confirm');
   await see('1 of 2 changed');
   await see(first.ref);
 });

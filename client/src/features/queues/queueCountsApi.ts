@@ -8,9 +8,11 @@ export interface QueueFilter {
   status?: string;
   districtId?: string;
   facilityId?: string;
-  preferredDate?: Day;
+  day?: Day;
   slotDate?: Day;
   overdue?: true;
+  changeRequested?: true;
+  untold?: true;
   q?: string;
 }
 

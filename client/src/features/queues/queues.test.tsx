@@ -5,7 +5,6 @@ import {
   aDistrict,
   allText,
   aTown,
-  control,
   controls,
   device,
   fill,
@@ -41,8 +40,8 @@ test('a bulk run shows who is due, can be tried again, and names the item that w
   await tap('Select all 3');
   await see('3 selected');
   fireEvent.press(controls('Schedule').at(-1));
-  await control('Today, 10 May, 1 due');
-  await control('Tomorrow, 11 May, 0 due');
+  await see('Today, 10 May: 2');
+  await see('3 due');
   const dialog = screen.UNSAFE_getByType(Modal);
   await citizen.change(withdrawn.path, {status: 'cancelled'});
   network.answer502(/PATCH/);
@@ -64,7 +63,8 @@ test("a stale screen does not overwrite a colleague's move, and cancelling needs
   const {officer, admin, submit, move} = await aTown();
   const test = await move(await submit('test'), 'scheduled');
   await openApp(officer);
-  await tap('Test registrations', /^Scheduled/, test.ref, 'Move day', /^Fri, 14 May/);
+  await tap('Test registrations', /^Scheduled/, test.ref, 'Move', /^Fri, 14 May/);
+  await see('1 of 1 will change');
   await admin.change(test.path, {slotDate: '2021-05-12'});
   await tap('Confirm');
   await see(/had already changed, so nothing was done/);

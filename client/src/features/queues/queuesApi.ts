@@ -1,7 +1,6 @@
 import {
   maxIdsPerQuery,
   type BulkResult,
-  type DueCount,
   type QueuePage,
   type QueueRow,
   type RequestKind,
@@ -34,9 +33,9 @@ export const queuesApi = api.injectEndpoints({
     selection: build.mutation<Selection, QueueFilter>({
       query: ({kind: _kind, ...query}) => ({path: urls.testSelection, query}),
     }),
-    dueCounts: build.query<{items: DueCount[]}, {facilityId?: string; districtId?: string}>({
-      query: query => ({path: urls.dueTests, query}),
-      providesTags: ['Queue'],
+    markTold: build.mutation<QueueRow<'test'>, {id: string; ifVersion: number}>({
+      query: ({id, ...body}) => ({path: urls.told(id), method: 'POST', body}),
+      invalidatesTags: ['Request', 'Queue'],
     }),
     transitionMany: build.mutation<
       BulkResult,
@@ -53,8 +52,6 @@ export const queuesApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const {useDueCountsQuery} = queuesApi;
 
 export function fetchPage(query: PageQuery): AppThunk<Promise<QueuePage>> {
   return dispatch => dispatch(queuesApi.endpoints.queuePage.initiate(query, uncached)).unwrap();

@@ -58,6 +58,7 @@ test('a note outlasts no network, a closed sheet and a lost reply, and is sent o
   const test = await town.submit('test');
   await openQueue(`Schedule ${test.ref}`);
   await fill({[note]: 'Bring a mask'});
+  await see('1 of 1 will change');
   await setOnline(false);
   await tap('Confirm');
   await see(/nothing was sent/);
@@ -65,26 +66,28 @@ test('a note outlasts no network, a closed sheet and a lost reply, and is sent o
   await setOnline(true);
   await tap(`Schedule ${test.ref}`);
   expect(await valueOf(note)).toBe('Bring a mask');
+  await see('1 of 1 will change');
   network.loseReply(/PATCH \/test/);
   await tap('Confirm');
   await see(unreachable);
   await tap('Confirm');
-  await see(`${test.ref} is now: Scheduled`);
+  await see(`${test.ref} is now: Scheduled, Today, 10 May · ${town.centre.name}`);
   expect((await eventsOf(test)).map(event => event.note)).toEqual([null, 'Bring a mask']);
 });
 
 test('a refused step keeps its note for the next one', async () => {
   const test = await aScheduledTest();
-  await openQueue(/^Scheduled/, test.ref, 'Move day', /^Fri, 14 May/);
+  await openQueue(/^Scheduled/, test.ref, 'Move', /^Fri, 14 May/);
   await fill({[note]: 'Kits come on Friday'});
+  await see('1 of 1 will change');
   await town.admin.change(test.path, {slotDate: '2021-05-12'});
   await tap('Confirm');
   await see(/nothing was done. It is now: Scheduled, Wed, 12 May/);
   expect(await valueOf(note)).toBe('Kits come on Friday');
   await tap('Back');
   await see('Moved to Wed, 12 May');
-  await tap('Move day', /^Fri, 14 May/, 'Confirm');
-  await see(`${test.ref} has moved to Fri, 14 May`);
+  await tap('Move', /^Fri, 14 May/, 'Confirm');
+  await see(`${test.ref} is now: Scheduled, Fri, 14 May · ${town.centre.name}`);
   await see('Kits come on Friday');
   expect((await town.officer.read(test.path)).slotDate).toBe('2021-05-14');
 });
@@ -113,7 +116,8 @@ test.each([
   ['with another day', [/^Fri, 14 May/], true],
 ])('a bulk step that lost its reply gives its result when retried %s', async (_, edits, warns) => {
   const tests = [await aScheduledTest(), await aScheduledTest()];
-  await openQueue(/^Scheduled/, 'Select all 2', 'Move day', /^Wed, 12 May/);
+  await openQueue(/^Scheduled/, 'Select all 2', 'Move', /^Wed, 12 May/);
+  await see('2 of 2 will change');
   network.loseReply(/PATCH \/test/);
   await tap('Confirm');
   await see(unreachable);

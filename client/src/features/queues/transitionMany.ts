@@ -1,11 +1,10 @@
-import type {QueueRow, Selection} from '@covid-health/domain';
+import type {BulkResult, QueueRow, Selection} from '@covid-health/domain';
 
 import {fetchRows, queuesApi} from './queuesApi';
 import type {AppThunk} from '../../utils/redux';
 import type {TransitionInput} from '../requests/requestsApi';
 
-export interface BulkOutcome {
-  changed: string[];
+export interface BulkOutcome extends BulkResult {
   /** Each as it stands now, unless it is no longer this officer's to see. */
   refused: {id: string; code: string; row?: QueueRow<'test'>}[];
 }
@@ -17,12 +16,12 @@ export function transitionMany(
   key: string,
 ): AppThunk<Promise<BulkOutcome>> {
   return async dispatch => {
-    const {changed, refused} = await dispatch(
+    const {refused, ...result} = await dispatch(
       queuesApi.endpoints.transitionMany.initiate({...input, ifVersions, key}, {track: false}),
     ).unwrap();
     const ids = refused.map(({id}) => id);
     const tests = (await dispatch(fetchRows('test', ids))) as QueueRow<'test'>[];
     const rows = new Map(tests.map(row => [row.id, row]));
-    return {changed, refused: refused.map(item => ({...item, row: rows.get(item.id)}))};
+    return {...result, refused: refused.map(item => ({...item, row: rows.get(item.id)}))};
   };
 }

@@ -1,6 +1,8 @@
 import {
+  dayField,
   openStatuses,
-  dueDayFields,
+  statuses as allStatuses,
+  untoldStatuses,
   type Day,
   type RequestKind,
   type Status,
@@ -9,7 +11,7 @@ import {useMemo, useState} from 'react';
 
 import type {QueueFilter} from './queueCountsApi';
 import {useDebounced} from '../../utils/useDebounced';
-import type {Routes} from '../navigation/routes';
+import {testNeeds, type Routes, type TestNeed} from '../navigation/routes';
 
 export interface FilterValues {
   search: string;
@@ -17,7 +19,7 @@ export interface FilterValues {
   districtId: string;
   facilityId: string;
   day: Day | null;
-  overdue: boolean;
+  only: TestNeed | null;
 }
 
 export interface QueueFilterState {
@@ -28,38 +30,53 @@ export interface QueueFilterState {
   statuses: readonly Status[];
 }
 
-function statusesOf(kind: RequestKind, status: FilterValues['status']): readonly Status[] {
-  return status === 'allOpen' ? openStatuses[kind] : [status];
+function statusesOf(
+  kind: RequestKind,
+  status: FilterValues['status'],
+  only: FilterValues['only'],
+): readonly Status[] {
+  if (status !== 'allOpen') return [status];
+  return only === 'untold' ? untoldStatuses : openStatuses[kind];
 }
 
-export function dayFieldOf(status: FilterValues['status']): 'preferredDate' | 'slotDate' {
-  return (status !== 'allOpen' && dueDayFields[status]) || 'slotDate';
-}
-
-export function useQueueFilter({kind, facilityId = ''}: Routes['Queue']): QueueFilterState {
-  const [values, setValues] = useState<FilterValues>({
+/** A browser's address may hold anything. */
+function startValues({
+  kind,
+  districtId = '',
+  facilityId = '',
+  ...params
+}: Routes['Queue']): FilterValues {
+  const ofKind: readonly Status[] = allStatuses[kind];
+  const only = testNeeds.find(need => need === params.only) ?? null;
+  const usualStatus = kind === 'ticket' || facilityId || only ? 'allOpen' : 'submitted';
+  return {
     search: '',
-    status: kind === 'ticket' || facilityId ? 'allOpen' : 'submitted',
-    districtId: '',
+    status: ofKind.find(status => status === params.status) ?? usualStatus,
+    districtId,
     facilityId,
-    day: null,
-    overdue: false,
-  });
+    day: dayField.safeParse(params.day).data ?? null,
+    only,
+  };
+}
+
+export function useQueueFilter(params: Routes['Queue']): QueueFilterState {
+  const {kind} = params;
+  const [values, setValues] = useState(() => startValues(params));
   const q = useDebounced(values.search.trim(), 250);
-  const {status, districtId, facilityId: centreId, day, overdue} = values;
+  const {status, districtId, facilityId, day, only} = values;
   const settled = useMemo(() => {
     // Someone at the gate must be found whatever the filters were left at.
     if (q) return {filter: {kind, q}, statuses: []};
-    const statuses = statusesOf(kind, status);
+    const statuses = statusesOf(kind, status, only);
     const filter: QueueFilter = {
       kind,
       status: statuses.join(),
       ...(districtId && {districtId}),
-      ...(centreId && {facilityId: centreId}),
-      ...(day && {[dayFieldOf(status)]: day}),
-      ...(overdue && {overdue}),
+      ...(facilityId && {facilityId}),
+      ...(day && {day}),
+      ...(only && {[only]: true}),
     };
     return {filter, statuses};
-  }, [kind, q, status, districtId, centreId, day, overdue]);
+  }, [kind, q, status, districtId, facilityId, day, only]);
   return {...settled, values, updateValues: change => setValues({...values, ...change})};
 }

@@ -17,7 +17,11 @@ export interface RequestKey {
 
 export interface TransitionInput {
   status?: Status;
-  slotDate?: Day;
+  slotDate?: Day | null;
+  facilityId?: string | null;
+  replan?: boolean;
+  overbook?: boolean;
+  changeRequest?: 'grant' | 'decline';
   note?: string | null;
 }
 

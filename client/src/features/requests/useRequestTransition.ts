@@ -65,8 +65,8 @@ export function useRequestTransition(
       onRead?.(now);
       if (!refused && !earlier) {
         const message =
-          !input.status && input.slotDate
-            ? t('push.moved', {ref, day: dates.day(input.slotDate)})
+          input.changeRequest === 'decline'
+            ? t('changeRequests.declined', {ref})
             : t('request.nowIs', {ref, status: t(`status.${now.status}`)});
         return {done: true, message};
       }

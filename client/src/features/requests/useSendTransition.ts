@@ -36,7 +36,7 @@ export function useSendTransition(): SendTransition {
   const [triesByKey] = useState(() => new Map<string, TransitionInput[]>());
   return useCallback(
     (versions, input, deliver) =>
-      sendOnce(JSON.stringify([input.status, versions]), async key => {
+      sendOnce(JSON.stringify([input.status, input.changeRequest, versions]), async key => {
         const older = triesByKey.get(key) ?? [];
         triesByKey.set(key, [input, ...older]);
         const sent = await deliverLatest([input, ...older], key, deliver);
