@@ -146,6 +146,16 @@ test('the background task tells the server of all that it received, so nothing i
   expect(await told()).toEqual([true, true]);
 });
 
+test('a phone that may not notify leaves the change untold, so that it is texted', async () => {
+  device.notifications.setAllowed(false);
+  await openApp(town.citizen);
+  await killApp();
+  await town.move(request, 'scheduled');
+  wakeApp();
+  await device.runBackgroundTask();
+  expect((await town.officer.read(request.path)).told).toBe(false);
+});
+
 test('a timeline that failed to come with its push is fetched later, and then opens offline', async () => {
   await openApp(town.citizen);
   network.answer502(/GET \/test-registrations\//);
