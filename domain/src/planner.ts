@@ -30,7 +30,7 @@ export interface SlotRequest {
   held: Slot | null;
 }
 
-export type Placement = {slotDate: Day} | {refusal: 'day_full' | 'centre_closed'};
+export type Placement = {slotDate: Day} | {code: 'day_full' | 'centre_closed'};
 
 export interface PlanningInput {
   /** Oldest first. */
@@ -86,8 +86,9 @@ function familiesOf({requests, calendars}: PlanningInput): SlotRequest[][] {
     userId && !isExact ? `${userId} ${facilityId} ${day}` : id;
   const families = new Map<string, SlotRequest[]>();
   for (const request of requests) {
-    const key = keyOf(request);
-    families.set(key, [...(families.get(key) ?? []), request]);
+    const family = families.get(keyOf(request));
+    if (family) family.push(request);
+    else families.set(keyOf(request), [request]);
   }
   return requests.flatMap(request => {
     const family = families.get(keyOf(request)) ?? [];
@@ -136,7 +137,7 @@ export function planSlots(input: PlanningInput): Plan {
     if (placeOnFirst(family, choices)) continue;
     countHeld(family, 1);
     for (const {id, isExact} of family) {
-      placements.set(id, {refusal: isExact && !choices[0]?.isOpen ? 'centre_closed' : 'day_full'});
+      placements.set(id, {code: isExact && !choices[0]?.isOpen ? 'centre_closed' : 'day_full'});
     }
   }
   return {placements, loadAfter: slot => days.at(slot)?.load ?? 0};

@@ -2,7 +2,7 @@ import {addDays, type Day} from './calendar';
 import {reopenWindowMs} from './ticket';
 import type {Status} from './transitions';
 
-/** When the clock will move on a request that has just reached this status; null if it never will. */
+/** When the clock will give its next status to a request that has just reached this one, if ever. */
 export function timedTransitionDueMs(
   {status, endDate}: {status: Status; endDate?: Day},
   nowMs: number,

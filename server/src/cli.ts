@@ -141,7 +141,7 @@ const commands = new Map<string, [(...args: string[]) => Promise<void>, number[]
 // Node's own report would print the error's message, which can hold health data.
 process.on('uncaughtException', error => {
   if (error instanceof ConfigError) process.stderr.write(`${error.message}\n`);
-  else createLog(process.stderr).fatal({error}, 'Stopped by a fault');
+  else createLog(process.stderr).fatal({error}, 'Stopped by an unexpected error');
   process.exit(1);
 });
 

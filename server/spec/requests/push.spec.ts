@@ -3,7 +3,7 @@ import {PassThrough} from 'node:stream';
 import {describe, expect, onTestFinished, test} from 'vitest';
 
 import {holdPoll} from '../../src/http/holdPoll';
-import {hasNews, parseCursor} from '../../src/services/readMyRequests';
+import {hasNews, parseCursor} from '../../src/services/pollCursors';
 import {findCaller} from '../../src/services/sessions';
 import {setUpDistrict} from '../factories/state';
 import {fieldErrorsIn, outcomeOf, pluck} from '../support/client';

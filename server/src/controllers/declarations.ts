@@ -25,7 +25,6 @@ export function declarationRoutes(api: Api, {store}: Context): void {
       attachValidation: true,
       schema: {
         summary: 'Submit a declaration',
-
         body: declarationFields,
         response: {201: declarationSchema},
       },

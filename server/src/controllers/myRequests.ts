@@ -17,13 +17,8 @@ import {noContent, pageOf, type Api} from '../http/api';
 import {authenticate} from '../http/auth';
 import {holdPoll} from '../http/holdPoll';
 import {writerFor} from '../http/schemas';
-import {
-  hasNews,
-  noteReceived,
-  parseCursor,
-  readMyRequests,
-  readOlderRequests,
-} from '../services/readMyRequests';
+import {hasNews, noteReceived, parseCursor} from '../services/pollCursors';
+import {readMyRequests, readOlderRequests} from '../services/readMyRequests';
 
 const pollQuery = z.object({
   since: blankable(typedText()),

@@ -46,7 +46,6 @@ export function requestRoutes(api: Api, {store}: Context): void {
         schema: {
           summary: `Reply to a ${requestNouns[kind]}`,
           params: idParams,
-
           body: replyInput,
           response: {201: detail},
         },

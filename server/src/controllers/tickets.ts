@@ -25,7 +25,6 @@ export function ticketRoutes(api: Api, {store}: Context): void {
       attachValidation: true,
       schema: {
         summary: 'Submit a ticket',
-
         body: ticketInput,
         response: {201: ticketSchema},
       },

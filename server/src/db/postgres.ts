@@ -31,21 +31,23 @@ const servingSettings = [
 function ignore(): void {}
 
 function throwUnreachable(error: NodeJS.ErrnoException): never {
-  const refusal = 'The database at DATABASE_URL cannot be reached';
+  const unreachable = 'The database at DATABASE_URL cannot be reached';
   // The only files that connecting reads are certificates and keys.
   if (error.syscall === 'open') {
-    throwConfigError(`${refusal}, because the TLS file ${error.path} cannot be read`, error);
+    throwConfigError(`${unreachable}, because the TLS file ${error.path} cannot be read`, error);
   }
   if (/CERT|SIGNATURE/.test(error.code ?? '')) {
     throwConfigError(
-      `${refusal}, because its TLS certificate is not trusted: check its name and dates, and give its authority's file as sslrootcert`,
+      `${unreachable}, because its TLS certificate is not trusted: check its name and dates, and give its authority's file as sslrootcert`,
       error,
     );
   }
   if (error.message.includes('does not support SSL')) {
-    throw new ConfigError(`${refusal}, because it does not offer the TLS that sslmode asks for.`);
+    throw new ConfigError(
+      `${unreachable}, because it does not offer the TLS that sslmode asks for.`,
+    );
   }
-  return throwConfigError(refusal, error);
+  return throwConfigError(unreachable, error);
 }
 
 /** One connection with no time limit on its queries, for migrating, backing up and restoring. */

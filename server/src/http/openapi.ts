@@ -14,7 +14,7 @@ const whoMayCall: Record<Access, string> = {
 };
 
 const problem = {
-  description: 'A refusal or a failure, told apart by `code`.',
+  description: 'An error, told apart by `code`.',
   content: {'application/problem+json': {schema: problemSchema}},
 };
 

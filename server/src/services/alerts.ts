@@ -1,6 +1,6 @@
 import {dayMs} from '@covid-health/domain';
 
-import type {LockedRequests, RequestChange} from './changeRequests';
+import type {LockedRequests, RequestChange} from './lockedRequests';
 import {toIso} from '../db/columns';
 import {deleteAlertsOf, deleteLapsedAlerts, upsertAlerts, type AlertRow} from '../models/alerts';
 import type {Store} from '../store';

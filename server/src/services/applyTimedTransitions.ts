@@ -1,7 +1,7 @@
 import {nextStatuses, type RequestKind} from '@covid-health/domain';
 import {setTimeout as sleep} from 'node:timers/promises';
 
-import {withLockedRequests, type RequestChange} from './changeRequests';
+import {withLockedRequests, type RequestChange} from './lockedRequests';
 import {findTimedOutIds, type RequestRow, type RequestScope} from '../models/requests';
 import type {Store} from '../store';
 

@@ -16,9 +16,9 @@ import {
 } from '@covid-health/domain';
 
 import {saveTestChanges} from './alerts';
-import {withLockedRequests} from './changeRequests';
 import {countOwnerAction} from './dailyCaps';
 import {requireValid} from './forms';
+import {withLockedRequests} from './lockedRequests';
 import {findOutdatedIds} from './outdatedTests';
 import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
@@ -28,7 +28,6 @@ import {findFacility} from '../models/facilities';
 import {listCurrentTests, type TestRow} from '../models/registrations';
 import {inOneTransaction, type Store} from '../store';
 
-/** The form's rules apply only to what has changed: a preferred day may since have passed. */
 async function errorsInChanges(
   {db, clock}: Store,
   test: TestRow,

@@ -1,6 +1,6 @@
 import type {Actor, RequestDetail} from '@covid-health/domain';
 
-import {withLockedRequests} from './changeRequests';
+import {withLockedRequests} from './lockedRequests';
 import {requireDistrict} from './permissions';
 import {readRequest} from './readRequest';
 import {HttpError, found} from '../httpError';

@@ -2,7 +2,7 @@ import {centreChangeFor, centreSchema, waitingStatuses, type Centre} from '@covi
 import {isDeepStrictEqual} from 'node:util';
 
 import {saveTestChanges, type TestChange} from './alerts';
-import {withLockedRequests} from './changeRequests';
+import {withLockedRequests} from './lockedRequests';
 import {lockOwnersWaitingAt, listWaitingTests, type TestRow} from '../models/registrations';
 import {raiseAccountVersions} from '../models/users';
 import type {Store} from '../store';

@@ -56,7 +56,7 @@ function withPlacement(planned: PlannedTest, {placements}: Plan): PlannedTest {
   const placement = placements.get(test.id);
   if (!placement || action.type !== 'place') return planned;
   if ('slotDate' in placement) return {...planned, action: {...action, day: placement.slotDate}};
-  const isFull = placement.refusal === 'day_full';
+  const isFull = placement.code === 'day_full';
   return {
     test,
     action: isFull
@@ -74,7 +74,7 @@ function summarise(
   let delayed = 0;
   for (const {id, facilityId, day} of requests) {
     const placement = plan.placements.get(id);
-    if (!placement || 'refusal' in placement) continue;
+    if (!placement || 'code' in placement) continue;
     const {slotDate} = placement;
     const key = `${facilityId} ${slotDate}`;
     bySlot.set(key, {facilityId, slotDate, count: (bySlot.get(key)?.count ?? 0) + 1});

@@ -8,8 +8,8 @@ import {
 } from '@covid-health/domain';
 
 import {applyTimedTransitions} from './applyTimedTransitions';
-import {withLockedRequests, type RequestChange} from './changeRequests';
 import {countOwnerAction} from './dailyCaps';
+import {withLockedRequests, type RequestChange} from './lockedRequests';
 import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
 import {HttpError, found} from '../httpError';

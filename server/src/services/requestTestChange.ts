@@ -9,9 +9,9 @@ import {
   type RequestDetail,
 } from '@covid-health/domain';
 
-import {withLockedRequests} from './changeRequests';
 import {countAction} from './dailyCaps';
 import {errorIf, requireValid} from './forms';
+import {withLockedRequests} from './lockedRequests';
 import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
 import {HttpError, found} from '../httpError';

@@ -16,8 +16,8 @@ export function bodyDigestOf(target: string, input: unknown): string {
 
 /**
  * `write` stores its send with what it writes. A repeat is then either refused by a rule, or waits
- * for the first and finds its key taken. So the key is looked up only when the write fails, and a
- * refused call uses up none.
+ * for the first and finds its key taken. So the key need only be looked up when the write fails, and
+ * a refused call uses up none.
  */
 export async function unlessRepeat<Result>(
   store: Store,

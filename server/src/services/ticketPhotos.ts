@@ -1,7 +1,7 @@
 import {takesAdditions, type Actor, type RequestDetail, type Ticket} from '@covid-health/domain';
 
-import {withLockedRequests} from './changeRequests';
 import {countAction} from './dailyCaps';
+import {withLockedRequests} from './lockedRequests';
 import {requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
 import {HttpError, found} from '../httpError';

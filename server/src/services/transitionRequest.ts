@@ -8,9 +8,10 @@ import {
 } from '@covid-health/domain';
 
 import {applyTimedTransitions} from './applyTimedTransitions';
-import {withLockedRequests} from './changeRequests';
+import {withLockedRequests} from './lockedRequests';
 import {authorOf} from './permissions';
 import {readRequest} from './readRequest';
+import {requireVersion} from './versions';
 import {toIso} from '../db/columns';
 import {HttpError, found} from '../httpError';
 import type {RequestRow} from '../models/requests';
@@ -37,7 +38,7 @@ export async function transitionRequest<Kind extends PlainKind>(
     const actorRoles = actorRolesOf(actor, request);
     const code = checkTransition(kind, request.status, status, actorRoles);
     if (code) throw new HttpError(code);
-    if ((ifVersion ?? request.version) !== request.version) throw new HttpError('wrong_state');
+    requireVersion(request, ifVersion);
 
     const now = store.clock.now();
     const dueMs = timedTransitionDueMs({...request, status}, now.ms, store.clock.startOfDayMs);

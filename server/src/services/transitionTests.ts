@@ -1,5 +1,4 @@
 import {
-  actorRolesOf,
   bulkIdsOf,
   dayErrors,
   slotDayRules,
@@ -12,77 +11,18 @@ import {
   type TestTransition,
 } from '@covid-health/domain';
 
-import {saveTestChanges, type TestChange} from './alerts';
-import {withLockedRequests} from './changeRequests';
+import {saveTestChanges} from './alerts';
+import {withLockedRequests} from './lockedRequests';
 import type {VersionSeen} from './outdatedTests';
-import {authorOf, requireActorRoles} from './permissions';
-import {planTests, type PlannedTest, type TestPlan} from './planTests';
+import {requireActorRoles} from './permissions';
+import {planTests, type TestPlan} from './planTests';
 import {readRequest} from './readRequest';
 import {requireUnusedKey, unlessRepeat, withSend, type Send} from './sends';
+import {changesFor} from './testChanges';
 import {HttpError, found, invalid} from '../httpError';
 import {lockDistrictsOfTests} from '../models/districts';
 import {findRequests} from '../models/requests';
 import {inOneTransaction, type Store} from '../store';
-
-/** Anything that staff do to a test, or say about it, settles its resident's request for a change. */
-function changeFor(
-  {test, action, isCentreClosed}: PlannedTest,
-  actor: Actor,
-  {note, at}: {note?: string | null; at: string},
-): TestChange[] {
-  if (action.type === 'refuse') return [];
-  const actorRoles = actorRolesOf(actor, test);
-  const {byUserId, byRole} = authorOf(actor, actorRoles);
-  const from = test.status;
-
-  if (action.type === 'setStatus') {
-    const {status} = action;
-    const isCancelledByStaff = status === 'cancelled' && actorRoles.includes('staff');
-    const laterAlert = isCancelledByStaff ? 'cancelled' : 'drop';
-    const facilityId = status === 'closed' ? null : test.facilityId;
-    return [
-      {
-        request: test,
-        at,
-        set: {status, changeRequest: null, sampledAt: status === 'sampled' ? at : test.sampledAt},
-        event: {kind: 'status', from, to: status, facilityId, note, byUserId, byRole},
-        push: 'status',
-        alert: status === 'sampled' ? undefined : laterAlert,
-      },
-    ];
-  }
-
-  const facilityId = action.type === 'keep' ? test.facilityId : action.facilityId;
-  const slotDate = action.type === 'place' ? action.day : test.slotDate;
-  const isSameCentre = facilityId === test.facilityId;
-  if (isSameCentre && slotDate === test.slotDate) {
-    const event = {kind: 'reply' as const, note, byUserId, byRole};
-    return note ? [{request: test, at, set: {changeRequest: null}, event, push: 'reply'}] : [];
-  }
-  const status = slotDate ? 'scheduled' : from;
-  const isMove = status === from;
-  return [
-    {
-      request: test,
-      at,
-      set: {status, facilityId, slotDate, changeRequest: null},
-      event: {
-        kind: 'status',
-        from,
-        to: status,
-        slotDate,
-        facilityId: isSameCentre ? null : facilityId,
-        note,
-        byUserId,
-        byRole,
-      },
-      push: isMove ? 'moved' : 'status',
-      alert: isMove ? 'moved' : 'scheduled',
-      ...(!isSameCentre && {news: {centreChange: 'another'}}),
-      ...(isCentreClosed && {news: {centreChange: 'closed'}, alert: 'centre'}),
-    },
-  ];
-}
 
 function planAndSave(
   outer: Store,
@@ -100,7 +40,7 @@ function planAndSave(
       await saveTestChanges(
         store,
         locked,
-        plan.planned.flatMap(each => changeFor(each, actor, {note, at})),
+        plan.planned.flatMap(each => changesFor(each, actor, {note, at})),
       );
       return plan;
     });
@@ -124,7 +64,7 @@ export async function transitionTest(
   return readRequest(store, actor, 'test', id);
 }
 
-function refusalCodeOf(action: TestAction | undefined): string | null {
+function errorCodeOf(action: TestAction | undefined): string | null {
   if (!action) return 'not_found';
   if (action.type !== 'refuse') return null;
   return action.error?.code === 'centre_closed' ? 'centre_closed' : action.code;
@@ -147,7 +87,7 @@ export async function transitionTests(
     : await planAndSave(store, actor, ids, change);
 
   const actions = new Map(planned.map(({test, action}) => [test.id, action]));
-  const outcomes = ids.map(id => ({id, code: refusalCodeOf(actions.get(id))}));
+  const outcomes = ids.map(id => ({id, code: errorCodeOf(actions.get(id))}));
   return {
     changed: outcomes.flatMap(({id, code}) => (code ? [] : [id])),
     refused: outcomes.flatMap(({id, code}) => (code ? [{id, code}] : [])),

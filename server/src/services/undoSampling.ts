@@ -5,7 +5,7 @@ import {
   type RequestDetail,
 } from '@covid-health/domain';
 
-import {withLockedRequests} from './changeRequests';
+import {withLockedRequests} from './lockedRequests';
 import {findOutdatedIds} from './outdatedTests';
 import {authorOf, requireDistrict} from './permissions';
 import {readRequest} from './readRequest';
