@@ -156,13 +156,13 @@ export async function findTimedOutIds(
     .from(table)
     .where(
       and(
-        lte(table.clockMoveAt, now),
+        lte(table.timedTransitionAt, now),
         id ? eq(table.id, id) : undefined,
         userId ? eq(table.userId, userId) : undefined,
         districtId ? eq(table.districtId, districtId) : undefined,
       ),
     )
-    .orderBy(table.clockMoveAt)
+    .orderBy(table.timedTransitionAt)
     .limit(limit);
   return rows.map(row => row.id);
 }
@@ -171,7 +171,7 @@ export async function findTimedOutIds(
 export const nextTimerOfAccount: SQL<string | null> = sql`least(${sql.join(
   [requestTables.declaration, requestTables.ticket].map(
     table =>
-      sql`(select min(${table.clockMoveAt}) from ${table} where ${table.userId} = ${users.id})`,
+      sql`(select min(${table.timedTransitionAt}) from ${table} where ${table.userId} = ${users.id})`,
   ),
   sql`, `,
-)})`.mapWith(requestTables.ticket.clockMoveAt);
+)})`.mapWith(requestTables.ticket.timedTransitionAt);

@@ -15,11 +15,11 @@ function dueTransition(
   request: RequestRow,
   now: string,
 ): RequestChange<RequestKind>[] {
-  const {status: from, clockMoveAt: at} = request;
+  const {status: from, timedTransitionAt: at} = request;
   const [to] = nextStatuses(kind, from, ['clock']);
   // Another server may have applied it since it was found.
   if (!to || !at || at > now) return [];
-  const set = {status: to, clockMoveAt: null} as Partial<RequestRow>;
+  const set = {status: to, timedTransitionAt: null} as Partial<RequestRow>;
   return [{request, at, set, event: {kind: 'status', from, to}, push: 'status'}];
 }
 

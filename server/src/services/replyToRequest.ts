@@ -35,7 +35,7 @@ export async function replyToRequest(
       actorRoles,
     )
       ? {
-          set: {status: 'open', clockMoveAt: null},
+          set: {status: 'open', timedTransitionAt: null},
           event: {kind: 'status', from: request.status, to: 'open', ...message},
           push: 'status',
         }

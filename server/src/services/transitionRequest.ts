@@ -42,13 +42,13 @@ export async function transitionRequest<Kind extends PlainKind>(
 
     const now = store.clock.now();
     const dueMs = timedTransitionDueMs({...request, status}, now.ms, store.clock.startOfDayMs);
-    const clockMoveAt = dueMs === null ? null : toIso(dueMs);
+    const timedTransitionAt = dueMs === null ? null : toIso(dueMs);
     const author = authorOf(actor, actorRoles);
     await save([
       {
         request,
         at: now.iso,
-        set: {status, clockMoveAt} as Partial<RequestRow<PlainKind>>,
+        set: {status, timedTransitionAt} as Partial<RequestRow<PlainKind>>,
         event: {kind: 'status', from: request.status, to: status, note, ...author},
         push: 'status',
       },

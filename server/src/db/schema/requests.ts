@@ -49,7 +49,7 @@ const requestColumns = {
   createdAt: instant().notNull(),
   createdOn: date().notNull(),
   /** When the clock will give the request its next status. */
-  clockMoveAt: instant(),
+  timedTransitionAt: instant(),
 };
 
 type Indexed = Record<keyof typeof requestColumns | 'status', ExtraConfigColumn>;
@@ -80,10 +80,12 @@ function queueIndexes(
   ];
 }
 
-function clockIndexes(name: string, {userId, clockMoveAt}: Indexed): IndexBuilder[] {
+function clockIndexes(name: string, {userId, timedTransitionAt}: Indexed): IndexBuilder[] {
   return [
-    index(`${name}_by_clock`).on(clockMoveAt).where(isNotNull(clockMoveAt)),
-    index(`${name}_by_account_clock`).on(userId, clockMoveAt).where(isNotNull(clockMoveAt)),
+    index(`${name}_by_clock`).on(timedTransitionAt).where(isNotNull(timedTransitionAt)),
+    index(`${name}_by_account_clock`)
+      .on(userId, timedTransitionAt)
+      .where(isNotNull(timedTransitionAt)),
   ];
 }
 
