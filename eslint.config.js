@@ -51,6 +51,15 @@ function forbidImports(files, regex, message) {
   };
 }
 
+// Node and browsers have these, so no test would notice that the phones' engine does not.
+const notInHermes = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Intl"][property.name=/^(PluralRules|ListFormat|RelativeTimeFormat|Segmenter)$/]',
+  'MemberExpression[object.name="Iterator"]',
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]',
+].map(selector => ({selector, message: 'Hermes, which runs the phone app, lacks this.'}));
+
 export default defineConfig(
   globalIgnores(['**/{dist,.expo}/', '{data,test-results}/', 'client/{android,ios,generated}/']),
   universe,
@@ -99,11 +108,17 @@ export default defineConfig(
   ),
   forbidImports('domain/src/**', '^(?!\\.|zod$)', 'The domain imports nothing but zod.'),
   {
+    files: ['client/src/**/*.ts', 'client/index.ts'],
+    ignores: tests,
+    rules: {'no-restricted-syntax': ['error', ...notInHermes]},
+  },
+  {
     files: ['domain/src/**'],
     ignores: tests,
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...notInHermes,
         {
           selector: [
             'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
@@ -132,6 +147,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...notInHermes,
         {
           selector: [
             'JSXText[value=/[A-Za-z]/]',

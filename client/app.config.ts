@@ -1,5 +1,7 @@
 import type {ExpoConfig} from 'expo/config';
 
+import {manifestHasMapsKey} from './tools/manifestHasMapsKey';
+
 const ACCENT = '#1F3A8A';
 const appId = process.env.APP_ID || 'org.covidhealthservices.app';
 const androidMapsKey = process.env.ANDROID_MAPS_KEY || undefined;
@@ -55,7 +57,7 @@ const config: ExpoConfig = {
   },
   web: {output: 'single', favicon: './assets/favicon.png'},
   experiments: {baseUrl: '/app'},
-  extra: {hasAndroidMapsKey: androidMapsKey !== undefined},
+  extra: {hasAndroidMapsKey: manifestHasMapsKey()},
   plugins: [
     'expo-dev-client',
     'expo-background-task',

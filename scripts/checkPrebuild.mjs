@@ -9,6 +9,7 @@ import {
   rmSync,
   symlinkSync,
 } from 'node:fs';
+import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import sharp from 'sharp';
@@ -74,13 +75,28 @@ symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
 for (const input of ['app.config.ts', 'package.json', 'assets', 'tools']) {
   cpSync(join(root, 'client', input), join(client, input), {recursive: true});
 }
+const {getConfig} = createRequire(join(client, 'package.json'))('expo/config');
+const showsMap = () => getConfig(client).exp.extra?.hasAndroidMapsKey;
+process.env.ANDROID_MAPS_KEY = 'not-a-real-key';
+assert.equal(showsMap(), false, 'The map would show before its key is in the manifest.');
 runExpo(['prebuild', '--no-install'], {cwd: client, env: {BUILD_NUMBER: '42'}});
+assert.equal(showsMap(), true, 'The map would not show though its key is in the manifest.');
 
 const android = join(client, 'android/app/src/main');
 const manifest = readFileSync(join(android, 'AndroidManifest.xml'), 'utf8');
 assert.deepEqual(mergedPermissions([manifest, ...libraryManifests()]), ANDROID_PERMISSIONS);
 assert.match(readFileSync(join(android, '../../build.gradle'), 'utf8'), /versionCode 42\n/);
 assert.match(manifest, /android:allowBackup="false"/);
+const [application] = readdirSync(android, {recursive: true, encoding: 'utf8'}).filter(file =>
+  file.endsWith('MainApplication.kt'),
+);
+assert.match(
+  readFileSync(
+    join(android, application ?? assert.fail('There is no MainApplication.kt.')),
+    'utf8',
+  ),
+  /setOkHttpClientFactory[^]*HTTP_1_1[^]*loadReactNative\(this\)/,
+);
 for (const [generated, asset] of Object.entries({
   'mipmap-xxxhdpi/ic_launcher_foreground.webp': 'adaptive-icon.png',
   'drawable-xxxhdpi/notification_icon.png': 'notification-icon.png',

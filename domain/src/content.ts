@@ -13,6 +13,12 @@ import {
 } from './fields';
 
 export const maxImageBytes = 5 * 1024 * 1024;
+/** In pixels. A larger picture is shrunk to this. */
+export const longestImageSide = 1600;
+/** How long a picture may take to travel. Five megabytes take minutes on a weak signal. */
+export const maxTransferMs = 180_000;
+/** A file's length in bytes. `Content-Length` does not survive compression on the way. */
+export const bodyLengthHeader = 'body-length';
 
 export const districtInput = z.object({
   name: titleField,
@@ -75,6 +81,10 @@ export const articleInput = z.object({
 export type ArticleInput = z.output<typeof articleInput>;
 /** A null `imageKey` removes the image. Any other is ignored, as when a whole record is sent back. */
 export const articleChangeFields = {imageKey: z.string().nullish()};
+export const articleImageQuery = z.object({
+  ifVersion: blankable(wholeNumber(0, 2 ** 31 - 1, 'invalid')),
+});
+
 export const articleSchema = z.object({
   id: z.string(),
   version: z.number(),

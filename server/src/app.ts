@@ -1,3 +1,4 @@
+import {maxTransferMs} from '@covid-health/domain';
 import compress from '@fastify/compress';
 import Fastify, {type FastifyInstance} from 'fastify';
 
@@ -19,7 +20,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   // Fastify's own log stays off: its lines hold addresses, and so searches.
   const app = Fastify({
     bodyLimit: 256 * 1024,
-    requestTimeout: 120_000,
+    requestTimeout: maxTransferMs,
     trustProxy: context.settings.trustedProxies,
     // An Idempotency-Key, percent-encoded.
     routerOptions: {maxParamLength: 800},

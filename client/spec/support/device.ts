@@ -2,7 +2,8 @@
 import {EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 
-import {dropCallsUnderWay, networkState} from './fakes/network';
+import {nativeState} from './fakes/netInfo';
+import {dropCallsUnderWay} from './fakes/network';
 import {newAppHooks, phone} from './phone';
 
 function setAppState(state: 'active' | 'background') {
@@ -24,11 +25,21 @@ function openDatePicker() {
 
 const dayOf = (date?: Date) => date?.toLocaleDateString('sv');
 
+type Network = Pick<typeof phone, 'online' | 'networkType' | 'networkValidated'>;
+
+function setNetwork(network: Partial<Network>) {
+  Object.assign(phone, network);
+  if (!phone.online) dropCallsUnderWay();
+  for (const listener of [...phone.networkListeners]) listener(nativeState());
+}
+
 export const device = {
-  setOnline(online: boolean) {
-    phone.online = online;
-    if (!online) dropCallsUnderWay();
-    for (const listener of [...phone.networkListeners]) listener(networkState());
+  setNetwork,
+  setOnline: (online: boolean) => setNetwork({online}),
+  /** As when a data plan runs out: the phone stays connected, and the system says nothing. */
+  setDataFlows(flows: boolean) {
+    phone.dataFlows = flows;
+    if (!flows) dropCallsUnderWay();
   },
   setLanguages(...codes: string[]) {
     phone.languages = codes;

@@ -35,6 +35,7 @@ module.exports = class PhoneEnvironment extends TestEnvironment {
     this.global.hostNode = {
       webApis: Object.fromEntries(WEB_APIS.map(name => [name, globalThis[name]])),
       setTimeZone,
+      sharp: () => require('sharp'),
     };
     for (const name of ['setTimeout', 'setInterval']) {
       const start = this.global[name];

@@ -14,7 +14,10 @@ const fakes = {
   '@react-native-async-storage/async-storage': () =>
     defaultExport(require('./fakes/storage').asyncStorage),
   '@react-native-community/datetimepicker': () => require('./fakes/DateTimePicker'),
-  '@react-native-community/netinfo': () => defaultExport(require('./fakes/network').netInfo),
+  '@react-native-community/netinfo': () => ({
+    ...defaultExport(require('./fakes/netInfo').createNetInfo()),
+    ...require('@react-native-community/netinfo/src/internal/types'),
+  }),
   // FlashList's own jestSetup.js names an export that version 2.0 no longer has.
   '@shopify/flash-list/dist/recyclerview/utils/measureLayout': () => ({
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -26,7 +29,8 @@ const fakes = {
   'expo-crypto': () => ({randomUUID: require('node:crypto').randomUUID}),
   'expo-file-system': () => require('./fakes/files').fileSystem,
   'expo-font': () => ({isLoaded: () => true}),
-  'expo-image-picker': () => require('./fakes/files').imagePicker,
+  'expo-image-manipulator': () => require('./fakes/photos').imageManipulator,
+  'expo-image-picker': () => require('./fakes/photos').imagePicker,
   'expo-linking': () => require('./fakes/system').linking,
   'expo-localization': () => require('./fakes/system').localization,
   'expo-location': () => require('./fakes/system').location,

@@ -1,4 +1,6 @@
 // What lies between the app and the server, and the ways in which it goes wrong.
+import {Platform} from 'react-native';
+
 import {phoneFetch} from './fakes/network';
 
 type Interceptor = (reachServer: () => Promise<Response>, signal: AbortSignal) => Promise<Response>;
@@ -39,6 +41,20 @@ export const network = {
     plan(pattern, async reachServer => {
       await reachServer();
       throw new TypeError('Network request failed');
+    }),
+  /** Half of the body comes. Expo's `fetch` then fails on iOS, and on Android says that was all. */
+  cutOffReply: (pattern: RegExp) =>
+    plan(pattern, async reachServer => {
+      const response = await reachServer();
+      const whole = await response.arrayBuffer();
+      const headers = new Headers(response.headers);
+      // Expo takes it off any reply that it decompresses.
+      headers.delete('content-length');
+      async function* half() {
+        yield new Uint8Array(whole, 0, whole.byteLength >> 1);
+        if (Platform.OS === 'ios') throw new TypeError('The network connection was lost.');
+      }
+      return new Response(half(), {status: response.status, headers});
     }),
   dropCall: (pattern: RegExp) =>
     plan(pattern, () => Promise.reject(new TypeError('Network request failed'))),

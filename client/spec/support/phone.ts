@@ -2,6 +2,9 @@
 export function newPhoneState() {
   return {
     online: true,
+    networkType: 'wifi',
+    networkValidated: true,
+    dataFlows: true,
     screenHeight: 900,
     focused: null as any,
     languages: ['en'],

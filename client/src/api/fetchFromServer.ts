@@ -1,6 +1,8 @@
 import type {Problem} from '@covid-health/domain';
 
 import type {ApiError} from './ApiError';
+import {wholeReply, type Reply} from './wholeReply';
+import {reportCall} from '../device/network/network';
 import {serverAddress} from '../device/network/serverAddress';
 
 const timeoutMs = 15_000;
@@ -15,7 +17,7 @@ export interface RequestOptions {
   key?: string;
   /** Time allowed beyond the usual, for a held poll or an upload. */
   extraMs?: number;
-  read?: (response: Response) => Promise<unknown>;
+  read?: (response: Reply) => Promise<unknown>;
 }
 
 export function urlOf(path: string, query: RequestOptions['query'] = {}): string {
@@ -25,7 +27,7 @@ export function urlOf(path: string, query: RequestOptions['query'] = {}): string
   return serverAddress + path + (pairs.length > 0 ? `?${new URLSearchParams(pairs)}` : '');
 }
 
-function readJson(response: Response): Promise<unknown> {
+function readJson(response: Reply): Promise<unknown> {
   return response.status === 204 ? Promise.resolve(null) : response.json();
 }
 
@@ -55,11 +57,13 @@ export async function fetchFromServer(
       body: content,
       signal: controller.signal,
     });
-    if (response.status < 400) return {data: await read(response)};
+    reportCall(true);
+    if (response.status < 400) return {data: await read(wholeReply(response))};
     // A proxy's or a Wi-Fi portal's error page is not the server's answer.
     const isProblem = response.headers.get('Content-Type')?.includes('problem+json');
     return {error: isProblem ? ((await response.json()) as Problem) : {code: 'unreachable'}};
   } catch {
+    if (!signal?.aborted) reportCall(false);
     return {error: {code: controller.signal.aborted ? 'timeout' : 'unreachable'}};
   } finally {
     clearTimeout(timer);

@@ -162,6 +162,23 @@ describe('articles', () => {
     expect(pluck(await server.nobody.items('/articles'), 'id')).toEqual([draft.id, early.id]);
   });
 
+  test('keep an image that its replacer has not seen, and take a repeated upload once', async () => {
+    const {id, version} = await here.admin.create('/articles', article());
+    const upload = async (ifVersion: unknown, picture = aPicture()) =>
+      here.admin.upload(
+        `/articles/${id}/image?ifVersion=${ifVersion}`,
+        'image',
+        await picture.png().toBuffer(),
+      );
+    const {body: first} = await upload(version);
+    expect(first).toMatchObject({version: version + 1, imageKey: expect.any(String)});
+    expect((await upload(version)).body).toEqual(first);
+    expect(await outcomeOf(upload(version, aPicture().negate()))).toBe('wrong_state');
+    expect(await outcomeOf(upload('latest'))).toBe('invalid');
+    expect(await here.admin.items('/articles?all=true')).toEqual([first]);
+    expect((await upload(first.version, aPicture().negate())).body.version).toBe(version + 2);
+  });
+
   test('have an image that is public only once they are', async () => {
     const {id} = await here.admin.create('/articles', article({published: false}));
     const [path, png] = [`/articles/${id}/image`, await aPicture().png().toBuffer()];

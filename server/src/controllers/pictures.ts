@@ -1,8 +1,9 @@
-import {articleSchema, detailSchemas} from '@covid-health/domain';
+import {articleImageQuery, articleSchema, detailSchemas} from '@covid-health/domain';
 
 import type {Context} from '../context';
 import {fileOf, idParams, type Api} from '../http/api';
 import {viewerOf} from '../http/auth';
+import {sendFile} from '../http/files';
 import {acceptUploads, receivePicture} from '../http/uploads';
 import {readArticleImage, setArticleImage} from '../services/articleImages';
 import {attachPhoto, readPhoto} from '../services/ticketPhotos';
@@ -30,16 +31,22 @@ export async function pictureRoutes(api: Api, {store}: Context): Promise<void> {
     '/tickets/:id/photo',
     {config: {access: 'signedIn'}, schema: {summary: "A ticket's photo", ...onePicture}},
     async ({caller, params}, reply) =>
-      reply.type(jpeg).send(await readPhoto(store, caller, params.id)),
+      sendFile(reply, jpeg, await readPhoto(store, caller, params.id)),
   );
 
   api.post(
     '/articles/:id/image',
     {
       config: {access: 'admin', fileFields: ['image', 'photo']},
-      schema: {summary: "Set an article's image", params: idParams, response: {200: articleSchema}},
+      schema: {
+        summary: "Set an article's image",
+        params: idParams,
+        querystring: articleImageQuery,
+        response: {200: articleSchema},
+      },
     },
-    async request => setArticleImage(store, request.params.id, await receivePicture(request)),
+    async request =>
+      setArticleImage(store, request.params.id, await receivePicture(request), request.query),
   );
 
   api.get(
@@ -52,7 +59,7 @@ export async function pictureRoutes(api: Api, {store}: Context): Promise<void> {
       if (article.published && request.url.endsWith(`?v=${article.imageKey}`)) {
         reply.header('cache-control', 'public, max-age=2592000, immutable');
       }
-      return reply.type(jpeg).send(image);
+      return sendFile(reply, jpeg, image);
     },
   );
 }

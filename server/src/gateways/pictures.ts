@@ -1,4 +1,4 @@
-import {fieldError} from '@covid-health/domain';
+import {fieldError, longestImageSide} from '@covid-health/domain';
 import pLimit from 'p-limit';
 import sharp, {type Metadata} from 'sharp';
 
@@ -6,7 +6,6 @@ import {HttpError, tryAgainIn} from '../httpError';
 
 const maxSide = 65_535;
 const maxWaiting = 40;
-const longestSide = 1600;
 
 // Only what cameras and screenshots make is read. SVG above all is a program, not a picture.
 sharp.block({operation: ['VipsForeignLoad']});
@@ -46,7 +45,7 @@ export async function reducedPicture(upload: Buffer): Promise<Buffer> {
     return await decodeQueue(() =>
       picture
         .autoOrient()
-        .resize(longestSide, longestSide, {fit: 'inside', withoutEnlargement: true})
+        .resize(longestImageSide, longestImageSide, {fit: 'inside', withoutEnlargement: true})
         .flatten({background: 'white'})
         .jpeg()
         .toBuffer(),

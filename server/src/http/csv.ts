@@ -2,6 +2,8 @@ import {create as attachment} from 'content-disposition';
 import {stringify} from 'csv-stringify/sync';
 import type {FastifyReply} from 'fastify';
 
+import {sendFile} from './files';
+
 export type Cell = string | number | null;
 
 /** Excel reads a file as UTF-8 only when it starts with the byte order mark. */
@@ -13,8 +15,6 @@ export function sendCsv(reply: FastifyReply, fileName: string, rows: Cell[][]): 
     quoted_match: ';',
     record_delimiter: 'windows',
   });
-  return reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', attachment(fileName))
-    .send(csv);
+  reply.header('content-disposition', attachment(fileName));
+  return sendFile(reply, 'text/csv; charset=utf-8', csv);
 }

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {posix} from 'node:path';
 
 import {phone} from '../phone';
@@ -68,16 +67,6 @@ export const fileSystem = {
   Directory,
   File,
   Paths: {cache: 'file:///cache', document: 'file:///documents', basename: posix.basename},
-};
-
-export const imagePicker = {
-  UIImagePickerPreferredAssetRepresentationMode: {Compatible: 'compatible'},
-  async launchImageLibraryAsync() {
-    if (!phone.photoToPick) return {canceled: true, assets: null};
-    const uri = `file:///cache/${randomUUID()}.jpg`;
-    phone.files.set(uri, phone.photoToPick);
-    return {canceled: false, assets: [{uri}]};
-  },
 };
 
 export const sharing = {

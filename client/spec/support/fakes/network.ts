@@ -1,21 +1,8 @@
 import {phone} from '../phone';
 
-export function networkState() {
-  return {isConnected: phone.online, isInternetReachable: phone.online};
-}
-
-export const netInfo = {
-  configure() {},
-  addEventListener(listener) {
-    phone.networkListeners.add(listener);
-    listener(networkState());
-    return () => phone.networkListeners.delete(listener);
-  },
-};
-
 /** Node's real fetch, over a connection that a test can cut. */
 export async function phoneFetch(input, init) {
-  if (!phone.online) throw new TypeError('Network request failed');
+  if (!phone.online || !phone.dataFlows) throw new TypeError('Network request failed');
   const connection = new AbortController();
   const callerSignal = init?.signal ?? input.signal;
   if (callerSignal?.aborted) connection.abort(callerSignal.reason);

@@ -34,7 +34,8 @@ export default {
   },
   async getInitialNotification() {
     const notification = phone.launchNotification;
-    phone.launchNotification = null;
+    // Android reads it again from the launch intent, which even outlives the app's process.
+    if (Platform.OS === 'ios') phone.launchNotification = null;
     return notification && {notification};
   },
   onForegroundEvent(listener) {

@@ -1,22 +1,20 @@
 import {Directory, File, Paths} from 'expo-file-system';
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from 'expo-image-picker';
+import {launchImageLibraryAsync} from 'expo-image-picker';
+
+import {reducedCopy} from './reducedCopy';
 
 export type PickedPhoto = {uri: string; size: number};
 
-// The picker leaves its copy in the cache, which the system may empty under a draft.
+// The libraries leave their copies in the cache, which the system may empty under a draft.
 const folder = new Directory(Paths.document, 'picked-photos');
 
 export async function pickPhoto(): Promise<PickedPhoto | null> {
-  const {assets} = await launchImageLibraryAsync({
-    mediaTypes: 'images',
-    // JPEG in place of HEIC, which the server cannot decode.
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
-  if (!assets?.[0]) return null;
-  const picked = new File(assets[0].uri);
+  const {assets} = await launchImageLibraryAsync({mediaTypes: 'images'});
+  const original = assets?.[0];
+  if (!original) return null;
+  const picked = new File(
+    await reducedCopy(original).finally(() => new File(original.uri).delete()),
+  );
   const kept = new File(folder, picked.name);
   folder.create({idempotent: true});
   await picked.move(kept, {overwrite: true});

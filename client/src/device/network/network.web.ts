@@ -12,3 +12,5 @@ export function watchNetwork(handler: (online: boolean) => void): () => void {
 
 /** A browser needs no probe. */
 export function configureNetworkProbe(_url: string): void {}
+
+export function reportCall(_answered: boolean): void {}

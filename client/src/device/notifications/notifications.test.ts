@@ -68,6 +68,34 @@ describe('with permission', () => {
     expect(opened.mock.calls).toEqual([[target]]);
   });
 
+  test('the tap that started the app is not delivered again at a later start', async () => {
+    device.killApp();
+    await device.notifications.tap(push.id);
+    const opened = jest.fn();
+    for (let start = 0; start < 2; start++) {
+      restartApp();
+      app.onNotificationOpened(opened);
+      await settle();
+    }
+    expect(opened.mock.calls).toEqual([[target]]);
+  });
+
+  test.each([true, false])(
+    'the next person is not led to the request that started the app (it was opened: %s)',
+    async wasOpened => {
+      device.killApp();
+      await device.notifications.tap(push.id);
+      restartApp();
+      if (wasOpened) app.onNotificationOpened(() => {});
+      await settle();
+      await app.clearNotifications();
+      const opened = jest.fn();
+      app.onNotificationOpened(opened);
+      await settle();
+      expect(opened).not.toHaveBeenCalled();
+    },
+  );
+
   test('clearing empties the tray and drops a tap that is waiting', async () => {
     await app.showNotification({...push, id: 'push-2'});
     await device.notifications.tap(push.id);

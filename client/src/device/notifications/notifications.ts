@@ -7,6 +7,7 @@ import notifee, {
 } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {takeLaunchNotification} from './launchNotification';
 import {forgetTaps, onTap, recordTap} from './notificationTaps';
 import type {
   LocalNotification,
@@ -78,6 +79,6 @@ export async function clearNotifications(): Promise<void> {
 
 /** Delivers each tap once, including one that came before the handler was set. */
 export function onNotificationOpened(handler: (target: NotificationTarget) => void): () => void {
-  void notifee.getInitialNotification().then(initial => handleTap(initial?.notification));
+  void takeLaunchNotification().then(handleTap);
   return onTap(handler);
 }

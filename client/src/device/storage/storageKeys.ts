@@ -14,6 +14,7 @@ const notSecure = {
   facilitiesPrefix: 'facilities:',
   facilitiesMatched: 'facilities-matched',
   notificationsAsked: 'notifications-asked',
+  notificationsOpened: 'notifications-opened',
   notificationsShown: 'notifications-shown',
 } as const;
 

@@ -1,3 +1,5 @@
+import {readFileSync} from 'node:fs';
+
 import {
   allText,
   aTown,
@@ -30,7 +32,7 @@ test('signing out offline leaves nothing for the next person, and a late reply i
   const next = await withProfile(await aCitizen(), null, 'Bala Iyer');
   const test = await submit('test', {personName: 'Meena Kumari'});
   device.notifications.setAllowed(true);
-  device.setPhotoToPick(Buffer.from('photo'));
+  device.setPhotoToPick(readFileSync(`${__dirname}/../../../assets/favicon.png`));
   await openApp(citizen);
   await writeComplaint();
   await tap('Add a photo');

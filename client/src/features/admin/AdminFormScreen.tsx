@@ -1,3 +1,4 @@
+import type {Article} from '@covid-health/domain';
 import {StackActions} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
@@ -46,15 +47,23 @@ function RecordForm<Name extends AdminResource>({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [deleted, setDeleted] = useState(false);
-  const replaceImage = async ({image}: FieldValues): Promise<void> => {
-    if (image) await dispatch(uploadImage(urls.articleImage(id), 'image', image));
+  const replaceImage = async (
+    {image, removeImage}: FieldValues,
+    ifVersion?: number,
+  ): Promise<FieldValues> => {
+    if (!image) return removeImage ? {imageKey: null} : {};
+    const upload = uploadImage<Article>(urls.articleImage(id), 'image', image, ifVersion);
+    return {imageKey: (await dispatch(upload)).imageKey};
   };
   return (
     <EditForm
       name={`${resource}:${id}`}
       schema={schema}
       record={record}
-      valuesOf={item => formValuesOf(valuesOf?.(item) ?? item, emptyValues)}
+      valuesOf={item => ({
+        ...formValuesOf(valuesOf?.(item) ?? item, emptyValues),
+        ...('imageKey' in item && {imageKey: item.imageKey}),
+      })}
       prepare={replaceImage}
       save={(body, key) => dispatch(saveResource({resource, id, body, key}))}
       reload={resource === 'officers' ? undefined : () => dispatch(reloadResource(resource, id))}

@@ -12,14 +12,12 @@ import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import * as z from 'zod';
 
+import {ArticleImageFields} from './ArticleImageFields';
 import {DistrictWarning} from './DistrictWarning';
-import {urls} from '../../api/urls';
 import {CheckboxField} from '../../components/form/ChoiceFields';
-import {PhotoField} from '../../components/form/PhotoField';
 import {TextField} from '../../components/form/TextField';
 import type {AdminResource} from '../navigation/routes';
 import {DistrictField} from '../offlineLists/DistrictField';
-import {PrivatePhoto} from '../photos/PrivatePhoto';
 import type {ResourceRecords} from '../resources/resourcesApi';
 
 export interface Summary {
@@ -147,15 +145,7 @@ export const resources: {[Name in AdminResource]: ResourceConfig<ResourceRecords
       <>
         <TextField name="title" label={t('field.title')} />
         <TextField name="body" label={t('field.body')} inputType="paragraph" />
-        {article?.imageKey && (
-          <PrivatePhoto
-            path={urls.articleImage(article.id)}
-            imageKey={article.imageKey}
-            label={article.title}
-          />
-        )}
-        {article?.imageKey && <CheckboxField name="removeImage" label={t('field.removeImage')} />}
-        <PhotoField name="image" label={t(article?.imageKey ? 'field.newImage' : 'field.image')} />
+        <ArticleImageFields article={article} />
         <CheckboxField name="published" label={t('field.published')} />
       </>
     ),

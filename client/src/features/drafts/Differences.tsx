@@ -21,13 +21,20 @@ export function useDifferences(): (before: FieldValues, after: FieldValues) => D
       Object.fromEntries(Object.entries(before).filter(([name]) => name in after)),
     );
     const now = answersOf(after);
-    return [...new Set([...old.keys(), ...now.keys()])]
+    const answers = [...new Set([...old.keys(), ...now.keys()])]
       .map(label => ({
         label,
         before: old.get(label) || t('common.none'),
         after: now.get(label) || t('common.none'),
       }))
       .filter(({before, after}) => before !== after);
+    if (!('imageKey' in after) || before.imageKey === after.imageKey) return answers;
+    const image = {
+      label: t('field.image'),
+      before: t(before.imageKey ? 'form.difference.earlierImage' : 'common.none'),
+      after: t(after.imageKey ? 'form.difference.anotherImage' : 'common.none'),
+    };
+    return [...answers, image];
   };
 }
 

@@ -1,5 +1,12 @@
 import type {NavigationAction} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useWatch, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
@@ -28,8 +35,8 @@ interface Props<Item> {
   /** Fetches the record as it now stands. Without it, a save sends only the changed fields. */
   reload?: () => Promise<Item>;
   merge?: Merge<FieldValues>;
-  /** Work that must succeed for the save to go ahead. */
-  prepare?: (values: FieldValues) => Promise<unknown>;
+  /** A write that must succeed for the save to go ahead. Resolves to the fields that it settles. */
+  prepare?: (values: FieldValues, ifVersion?: number) => Promise<FieldValues>;
   deleted?: boolean;
   /** Where a save that changed these values leads, if not back. */
   leadsTo?: (before: FieldValues, after: FieldValues) => NavigationAction | undefined;
@@ -40,11 +47,35 @@ const versionOf = (record: object): number | undefined => (record as {version?: 
 
 /** Edits a record, and never overwrites what its author has not seen. */
 export function EditForm<Item extends object>(props: Props<Item>): ReactElement {
-  const {record, valuesOf, save, reload, merge = mergeFields} = props;
+  const {record, valuesOf, save, reload, prepare, merge = mergeFields} = props;
   const {t} = useTranslation();
   const differencesOf = useDifferences();
   const [clash, setClash] = useState<Difference[] | null>(null);
   const seenOf = (item: Item): Seen => ({version: versionOf(item), values: [valuesOf(item)]});
+
+  const prepared = useRef<FieldValues>({});
+
+  /** Writes over the version seen, or over a later one that holds nothing new to the author. */
+  async function writeOver<Result>(
+    seen: Seen,
+    write: (ifVersion?: number) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      return await write(seen.version);
+    } catch (thrown) {
+      if (!reload || toApiError(thrown).code !== 'wrong_state') throw thrown;
+      const latest = await reload();
+      const theirs = valuesOf(latest);
+      // The version also rises with what this form does not hold, such as a facility's beds.
+      if (!hasUnseenChange([...seen.values, prepared.current], theirs))
+        return write(versionOf(latest));
+      const {seen: _seen, ...mine} = draft.form.getValues();
+      draft.form.reset({...merge(seen.values, mine, theirs), seen: seenOf(latest)});
+      const own = hasUnseenChange([theirs], prepared.current) ? {} : prepared.current;
+      setClash(differencesOf({...seen.values[0], ...own}, theirs));
+      throw thrown;
+    }
+  }
 
   async function deliver(
     body: FieldValues,
@@ -53,25 +84,14 @@ export function EditForm<Item extends object>(props: Props<Item>): ReactElement 
   ): Promise<Arrival | void> {
     const seen: Seen = values.seen;
     setClash(null);
-    await props.prepare?.(values);
-    if (!reload) {
-      const typed = Object.entries(body).filter(([field]) => isTyped(field, seen.values, values));
-      return save(Object.fromEntries(typed), key);
-    }
-    try {
-      return await save({...body, ifVersion: seen.version}, key);
-    } catch (thrown) {
-      if (toApiError(thrown).code !== 'wrong_state') throw thrown;
-      const latest = await reload();
-      const theirs = valuesOf(latest);
-      // The version also rises with what this form does not hold, such as a facility's beds.
-      if (!hasUnseenChange(seen.values, theirs))
-        return save({...body, ifVersion: versionOf(latest)}, key);
-      const {seen: _seen, ...mine} = draft.form.getValues();
-      draft.form.reset({...merge(seen.values, mine, theirs), seen: seenOf(latest)});
-      setClash(differencesOf(seen.values[0] ?? {}, theirs));
-      throw thrown;
-    }
+    if (prepare)
+      Object.assign(
+        prepared.current,
+        await writeOver(seen, ifVersion => prepare(values, ifVersion)),
+      );
+    if (reload) return writeOver(seen, ifVersion => save({...body, ifVersion}, key));
+    const typed = Object.entries(body).filter(([field]) => isTyped(field, seen.values, values));
+    return save(Object.fromEntries(typed), key);
   }
 
   const draft = useSaveForm<FieldValues, FieldValues>({

@@ -1,10 +1,9 @@
+import {maxTransferMs} from '@covid-health/domain';
+
 import {createApiError} from '../../api/ApiError';
 import {api} from '../../api/api';
 import {photoPart, type PickedPhoto} from '../../device/media/photoPicker';
 import type {AppThunk} from '../../utils/redux';
-
-// Five megabytes take minutes on a weak signal.
-const transferMs = 165_000;
 
 function toDataUri(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -21,12 +20,18 @@ const imagesApi = api.injectEndpoints({
     privateImage: build.query<string, {path: string; imageKey: string}>({
       query: ({path}) => ({
         path,
-        extraMs: transferMs,
+        extraMs: maxTransferMs,
         read: async response => toDataUri(await response.blob()),
       }),
     }),
-    uploadImage: build.mutation<unknown, {path: string; body: FormData}>({
-      query: ({path, body}) => ({path, method: 'POST', body, extraMs: transferMs}),
+    uploadImage: build.mutation<unknown, {path: string; body: FormData; ifVersion?: number}>({
+      query: ({path, body, ifVersion}) => ({
+        path,
+        query: {ifVersion},
+        method: 'POST',
+        body,
+        extraMs: maxTransferMs,
+      }),
       invalidatesTags: ['Request', 'Resource'],
     }),
   }),
@@ -34,17 +39,23 @@ const imagesApi = api.injectEndpoints({
 
 export const {usePrivateImageQuery} = imagesApi;
 
-export function uploadImage(
+/** Resolves to the record that holds the image. */
+export function uploadImage<Holder>(
   path: string,
   field: string,
   photo: PickedPhoto,
-): AppThunk<Promise<void>> {
+  ifVersion?: number,
+): AppThunk<Promise<Holder>> {
   return async dispatch => {
     const body = new FormData();
     const part = await photoPart(photo).catch(() => {
       throw createApiError('photoGone');
     });
     body.append(field, part, field);
-    await dispatch(imagesApi.endpoints.uploadImage.initiate({path, body}, {track: false})).unwrap();
+    const upload = imagesApi.endpoints.uploadImage.initiate(
+      {path, body, ifVersion},
+      {track: false},
+    );
+    return (await dispatch(upload).unwrap()) as Holder;
   };
 }
