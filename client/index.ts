@@ -6,8 +6,9 @@ import {pollInBackground} from './src/app/backgroundPoll';
 import {makeStore} from './src/app/store';
 import {startCrashReports} from './src/device/crashReports/crashReports';
 import {defineBackgroundTask} from './src/device/lifecycle/backgroundTask';
+import {replaceFirstPage} from './src/device/lifecycle/page';
 
 startCrashReports();
 const store = makeStore();
 defineBackgroundTask(() => pollInBackground(store));
-registerRootComponent(() => createElement(App, {store}));
+replaceFirstPage(store.restore, () => registerRootComponent(() => createElement(App, {store})));

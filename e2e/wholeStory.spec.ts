@@ -1,6 +1,18 @@
 import {expect} from '@playwright/test';
 
-import {choose, desk, fill, phone, pick, press, signIn, test, text} from './support/app';
+import {
+  choose,
+  desk,
+  fill,
+  installed,
+  notificationsOn,
+  phone,
+  pick,
+  press,
+  signIn,
+  test,
+  text,
+} from './support/app';
 import {startBuilt} from './support/servers';
 import {mobiles} from './support/state';
 
@@ -44,16 +56,7 @@ test('from an empty database to a scheduled test, announced with no reload and k
       {...phone, permissions: ['notifications']},
       mobiles.citizen,
     );
-    await citizen.evaluate(() => {
-      const shown: string[] = [];
-      const spy = new Proxy(Notification, {
-        construct(Real, [title, options]) {
-          shown.push(options.body);
-          return new Real(title, options);
-        },
-      });
-      Object.assign(window, {shown, Notification: spy});
-    });
+    await installed(citizen);
     const reference = await test.step('a new citizen registers', async () => {
       await fill(citizen, {'Your name': 'Asha Namuna', 'Age in years': '३४'});
       await choose(citizen, 'Female');
@@ -85,9 +88,9 @@ test('from an empty database to a scheduled test, announced with no reload and k
       await expect(citizen.getByRole('listitem').filter({hasText: 'Scheduled for'})).toBeVisible();
       await expect(text(citizen, /^Tomorrow, /)).toBeVisible();
       await expect(text(citizen, 'This is not the day you asked for')).toBeVisible();
-      expect(await citizen.evaluate('shown')).toEqual([
-        expect.stringContaining(`${reference} is scheduled for`),
-      ]);
+      await expect
+        .poll(() => notificationsOn(citizen))
+        .toEqual([expect.stringContaining(`${reference} is scheduled for`)]);
     });
 
     await test.step('after a restart, a new phone finds it all, and the open one hears the next move', async () => {

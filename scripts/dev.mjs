@@ -12,6 +12,14 @@ const HOST = '127.0.0.1';
 const METRO_PATHS =
   /^\/($|(app|assets|_expo|hot|message|symbolicate|favicon\.ico)(\/|$)|.*\.(bundle|map)$)/;
 
+// `npm start` may have left a service worker at this address, which would go on showing its build.
+const LEAVING_WORKER = `
+  oninstall = () => skipWaiting();
+  onactivate = async () => {
+    await registration.unregister();
+    for (const page of await clients.matchAll()) void page.navigate(page.url);
+  };`;
+
 /**
  * @param {import('node:http').Server} server
  * @param {number} port
@@ -40,6 +48,11 @@ const targetOf = (url = '/') => ({
   target: METRO_PATHS.test(url.replace(/\?.*/, '')) ? metroAddress : serverAddress,
 });
 front.on('request', (request, response) => {
+  if (request.url === '/app/service-worker.js') {
+    response.writeHead(200, {'content-type': 'text/javascript', 'service-worker-allowed': '/'});
+    response.end(LEAVING_WORKER);
+    return;
+  }
   proxy.web(request, response, targetOf(request.url)).catch(() => {
     if (!response.headersSent) response.writeHead(502, {refresh: '1'});
     response.end('Starting.');

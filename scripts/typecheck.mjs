@@ -3,7 +3,7 @@ import {join} from 'node:path';
 
 import {root, runTool} from './lib/commands.mjs';
 
-const projects = ['domain', 'server', 'client', 'e2e', 'bench', 'scripts'];
+const projects = ['domain', 'server', 'client', 'client/serviceWorker', 'e2e', 'bench', 'scripts'];
 
 for (const project of projects.filter(name => existsSync(join(root, name, 'tsconfig.json')))) {
   console.log(`Checking types in ${project}/`);

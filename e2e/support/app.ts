@@ -36,6 +36,21 @@ export async function signIn(page: Page, mobile: string) {
   await expect(field(page, /^6/)).toBeHidden();
 }
 
+/** Until the service worker has stored the app and taken charge of the page. */
+export async function installed(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+}
+
+/** The texts of the system notifications that are showing. */
+export function notificationsOn(page: Page) {
+  return page.evaluate(async () => {
+    const shown = await (await navigator.serviceWorker.ready).getNotifications();
+    return shown.map(({body}) => body);
+  });
+}
+
 interface Fixtures {
   state: Awaited<ReturnType<typeof setUpState>>;
   /** Opens the app on a device of its own. Any error in its page fails the test. */

@@ -31,10 +31,10 @@ export function startBuilt(command: 'start' | 'demo', env = {}) {
 }
 
 /** An empty state in memory, with a clock that tests can move. */
-export async function startControllable() {
+export async function startControllable(env = {}) {
   const {child, url, stop} = await startNode(
     ['--import', 'tsx', 'server/spec/support/standaloneServer.ts'],
-    {},
+    env,
   );
   const tell = async (message: object) => {
     child.send(message);

@@ -1,11 +1,13 @@
-import {readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {readdir, readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
 import {brotliCompress, gzip} from 'node:zlib';
 
-import {runExpo} from './commands.mjs';
+import {buildServiceWorker} from './buildServiceWorker.mjs';
+import {bundleWeb} from './bundleWeb.mjs';
+import {runTool} from './commands.mjs';
 
-const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/;
+const COMPRESSIBLE = /\.(html|js|json|svg|ttf)$/;
 
 /** @param {string} file */
 async function precompress(file) {
@@ -17,8 +19,10 @@ async function precompress(file) {
 /** @param {string} folder */
 export async function buildWeb(folder) {
   const web = join(folder, 'web');
-  runExpo(['export', '--platform', 'web', '--output-dir', web]);
-  await rm(join(web, 'metadata.json'));
+  runTool('tsx', ['client/tools/cutIconFont.mts']);
+  const scripts = (await bundleWeb(web)).map(name => `/app/static/${name}`);
+  runTool('tsx', ['client/tools/writeWebPage.mts', web, ...scripts]);
+  await buildServiceWorker(web);
   const files = await readdir(web, {recursive: true});
   await Promise.all(
     files.filter(file => COMPRESSIBLE.test(file)).map(file => precompress(join(web, file))),

@@ -49,8 +49,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
       await api.register(async (scope: Api) => addRoutes(scope, context));
     }
   });
-  await app.register(webApp, {prefix: '/app', folder: context.settings.webFolder});
-  app.get('/', (_request, reply) => reply.redirect('/app/'));
+  await app.register(webApp, {folder: context.settings.webFolder});
   await app.ready();
   return app;
 }

@@ -12,6 +12,7 @@ import {fill, tap, until} from './user';
 import {App} from '../../App';
 // Compiled now, and not while a test waits for it.
 import '../../src/app/SignedInApp';
+import '../../src/app/staffScreens';
 import {api} from '../../src/api/api';
 import {pollInBackground} from '../../src/app/backgroundPoll';
 import {makeStore} from '../../src/app/store';

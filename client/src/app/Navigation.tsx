@@ -4,11 +4,12 @@ import {
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement, ReactNode} from 'react';
+import {Suspense, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Header} from './Header';
 import {navigationThemeOf} from './theme';
+import {Loading} from '../components/ui/States';
 import {ToastProvider} from '../components/ui/Toast';
 import type {Routes} from '../features/navigation/routes';
 import {useAppTheme} from '../utils/appTheme';
@@ -38,6 +39,7 @@ export function Navigation({first, paths, children, container, onReady}: Props):
         linking={{prefixes: [], config: {path: 'app', initialRouteName: first, screens: paths}}}>
         <Stack.Navigator
           initialRouteName={first}
+          screenLayout={screen => <Suspense fallback={<Loading />}>{screen.children}</Suspense>}
           screenOptions={({route}) => ({
             title: t(`title.${route.name}`),
             header: props => <Header {...props} />,

@@ -1,6 +1,6 @@
 import {awaitsConfirmation, type User} from '@covid-health/domain';
 import {useNavigationContainerRef} from '@react-navigation/native';
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {lazy, useEffect, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Navigation, Stack} from './Navigation';
@@ -10,43 +10,36 @@ import {AccountScreen} from '../features/account/AccountScreen';
 import {ProfileScreen} from '../features/account/ProfileScreen';
 import {ToAccount} from '../features/account/ToAccount';
 import {WelcomeScreen} from '../features/account/WelcomeScreen';
-import {AdminFormScreen} from '../features/admin/AdminFormScreen';
-import {AdminListScreen} from '../features/admin/AdminListScreen';
 import {ArticleScreen} from '../features/articles/ArticleScreen';
 import {ArticlesScreen} from '../features/articles/ArticlesScreen';
 import {ContactsScreen} from '../features/contacts/ContactsScreen';
-import {DashboardScreen} from '../features/dashboard/DashboardScreen';
 import {DeclareScreen} from '../features/declaration/DeclareScreen';
 import {useUnfinishedSends} from '../features/drafts/useUnfinishedSends';
-import {BedsScreen} from '../features/facilities/BedsScreen';
-import {FacilitiesScreen} from '../features/facilities/FacilitiesScreen';
-import {FacilityFormScreen} from '../features/facilities/FacilityFormScreen';
 import {FaqsScreen} from '../features/faqs/FaqsScreen';
 import {FacilityScreen} from '../features/finder/FacilityScreen';
 import {FinderScreen} from '../features/finder/FinderScreen';
-import {GateScreen} from '../features/gate/GateScreen';
-import {WalkInScreen} from '../features/gate/WalkInScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import type {Routes} from '../features/navigation/routes';
 import {PrivacyScreen} from '../features/privacy/PrivacyScreen';
 import {pollingGateway} from '../features/push/pollingGateway';
 import {usePush} from '../features/push/usePush';
-import {QueueItemScreen} from '../features/queues/QueueItemScreen';
-import {QueueScreen} from '../features/queues/QueueScreen';
 import {ChangeRequestScreen} from '../features/registration/ChangeRequestScreen';
 import {CorrectTestScreen} from '../features/registration/CorrectTestScreen';
 import {RegisterScreen} from '../features/registration/RegisterScreen';
 import {MyRequestsScreen} from '../features/requests/MyRequestsScreen';
 import {RequestScreen} from '../features/requests/RequestScreen';
 import {useMyRequestsSync} from '../features/requests/useMyRequestsSync';
-import {DisplacedScreen} from '../features/scheduling/DisplacedScreen';
-import {WeekScreen} from '../features/scheduling/WeekScreen';
 import {TicketScreen} from '../features/ticket/TicketScreen';
 import {useAppDispatch} from '../utils/redux';
 
 const byId = ({params}: {params: {id: string}}): string => params.id;
 
-function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean}): ReactElement {
+interface Props extends Pick<User, 'role'> {
+  unconfirmed: boolean;
+  staff?: typeof import('./staffScreens');
+}
+
+function Screens({role, unconfirmed, staff}: Props): ReactElement {
   const {t} = useTranslation();
   const container = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
@@ -97,46 +90,46 @@ function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean
       <Stack.Screen name="Faqs" component={FaqsScreen} />
       <Stack.Screen name="Articles" component={ArticlesScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />
-      {isStaff && (
+      {staff && (
         <>
-          <Stack.Screen name="Dashboard" component={DashboardScreen} />
+          <Stack.Screen name="Dashboard" component={staff.DashboardScreen} />
           <Stack.Screen
             name="Queue"
-            component={QueueScreen}
+            component={staff.QueueScreen}
             options={({route}) => ({title: t(`queue.title.${route.params.kind}`)})}
           />
           <Stack.Screen
             name="QueueItem"
-            component={QueueItemScreen}
+            component={staff.QueueItemScreen}
             options={({route}) => ({title: t(`request.title.${route.params.kind}`)})}
           />
-          <Stack.Screen name="Week" component={WeekScreen} />
-          <Stack.Screen name="Displaced" component={DisplacedScreen} />
-          <Stack.Screen name="Facilities" component={FacilitiesScreen} />
+          <Stack.Screen name="Week" component={staff.WeekScreen} />
+          <Stack.Screen name="Displaced" component={staff.DisplacedScreen} />
+          <Stack.Screen name="Facilities" component={staff.FacilitiesScreen} />
           <Stack.Screen
             name="FacilityForm"
-            component={FacilityFormScreen}
+            component={staff.FacilityFormScreen}
             options={({route}) => (route.params?.id ? {} : {title: t('resource.facilities.add')})}
           />
-          <Stack.Screen name="Beds" component={BedsScreen} />
-          <Stack.Screen name="Gate" component={GateScreen} />
+          <Stack.Screen name="Beds" component={staff.BedsScreen} />
+          <Stack.Screen name="Gate" component={staff.GateScreen} />
           <Stack.Screen
             name="WalkIn"
-            component={WalkInScreen}
+            component={staff.WalkInScreen}
             options={({route}) => (route.params?.atCentreId ? {} : {title: t('walkIn.link')})}
           />
         </>
       )}
-      {isAdmin && (
+      {staff && isAdmin && (
         <>
           <Stack.Screen
             name="AdminList"
-            component={AdminListScreen}
+            component={staff.AdminListScreen}
             options={({route}) => ({title: t(`resource.${route.params.resource}.title`)})}
           />
           <Stack.Screen
             name="AdminForm"
-            component={AdminFormScreen}
+            component={staff.AdminFormScreen}
             options={({route: {params}}) =>
               params.id ? {} : {title: t(`resource.${params.resource}.add`)}
             }
@@ -147,7 +140,12 @@ function Screens({role, unconfirmed}: Pick<User, 'role'> & {unconfirmed: boolean
   );
 }
 
-export default function SignedInApp({user}: {user: User}): ReactElement {
+const ScreensWithStaff = lazy(async () => {
+  const staff = await import('./staffScreens');
+  return {default: (props: Props) => <Screens {...props} staff={staff} />};
+});
+
+export function SignedInApp({user}: {user: User}): ReactElement {
   const dispatch = useAppDispatch();
   const gateway = useMemo(() => pollingGateway(dispatch), [dispatch]);
   usePush(gateway);
@@ -163,7 +161,8 @@ export default function SignedInApp({user}: {user: User}): ReactElement {
   }
   const unconfirmed = awaitsConfirmation(user);
   const role = unconfirmed ? 'citizen' : user.role;
+  const RoleScreens = role === 'citizen' ? Screens : ScreensWithStaff;
   return (
-    <Screens key={`${role}:${user.officerDistrictId}`} role={role} unconfirmed={unconfirmed} />
+    <RoleScreens key={`${role}:${user.officerDistrictId}`} role={role} unconfirmed={unconfirmed} />
   );
 }

@@ -17,7 +17,7 @@ import {
   selectToken,
 } from '../features/session/sessionSlice';
 import {selectLanguage} from '../features/settings/settingsSlice';
-import {i18n, phoneLanguage} from '../utils/i18n';
+import {phoneLanguage, showLanguage} from '../utils/i18n';
 import {createKeyedQueue} from '../utils/keyedQueue';
 import type {AppDispatch, RootState, ThunkExtra} from '../utils/redux';
 
@@ -28,12 +28,12 @@ export interface AppStore extends Store<RootState> {
 }
 
 // Here and not in a screen, since the background task writes notifications with no screen mounted.
-function followLanguage(store: Store<RootState>): void {
+function followLanguage(store: Store<RootState>): Promise<void> {
   const ofPhone = phoneLanguage();
-  store.subscribe(() => {
-    const language = selectLanguage(store.getState()) ?? ofPhone;
-    if (language !== i18n.language) void i18n.changeLanguage(language);
-  });
+  const follow = (): Promise<void> => showLanguage(selectLanguage(store.getState()) ?? ofPhone);
+  // After a failed download the present language serves until a later try.
+  store.subscribe(() => void follow().catch(() => undefined));
+  return follow();
 }
 
 export function makeStore(): AppStore {
@@ -60,8 +60,8 @@ export function makeStore(): AppStore {
       .then(() => eraseUnusedPhotos(JSON.stringify(selectDrafts(store.getState()))))
       .catch(reportCrash),
     store.dispatch(loadStoredFacilities()).catch(reportCrash),
+    rehydrated.then(() => followLanguage(store)),
   ]);
-  followLanguage(store);
 
   const restore = async (): Promise<void> => {
     await loaded;

@@ -1,4 +1,4 @@
-import {catalogues} from '../utils/i18n';
+import {bundledCatalogues as catalogues} from '../utils/catalogues';
 
 /** Each key, with the placeholders in its text. */
 function outline(entry, path = '') {

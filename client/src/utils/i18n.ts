@@ -1,24 +1,14 @@
-import {
-  fieldErrorMessages,
-  languages,
-  type FieldErrorCode,
-  type Language,
-} from '@covid-health/domain';
+import {languages, type Language} from '@covid-health/domain';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
+import {bundledCatalogues} from './catalogues';
+import {catalogueLoaders, type Catalogue} from './languages';
 import {deviceLanguages} from '../device/system/language';
-import en from '../locales/en.json';
-import hi from '../locales/hi.json';
-
-// English field messages are the server's own, so the two never disagree.
-const english = {...en, fieldError: fieldErrorMessages as Record<FieldErrorCode, string>};
-
-export const catalogues: Record<Language, typeof english> = {en: english, hi};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: typeof english};
+    resources: {translation: Catalogue};
   }
 }
 
@@ -29,7 +19,9 @@ export function phoneLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(languages.map(code => [code, {translation: catalogues[code]}])),
+  resources: Object.fromEntries(
+    Object.entries(bundledCatalogues).map(([language, translation]) => [language, {translation}]),
+  ),
   fallbackLng: 'en',
   lng: phoneLanguage(),
   initAsync: false,
@@ -38,4 +30,15 @@ void i18n.use(initReactI18next).init({
 
 export function currentLanguage(): Language {
   return i18n.language as Language;
+}
+
+let wanted: Language | undefined;
+
+/** Rejects if the catalogue cannot be downloaded, and the language then stays as it was. */
+export async function showLanguage(language: Language): Promise<void> {
+  wanted = language;
+  if (!i18n.hasResourceBundle(language, 'translation')) {
+    i18n.addResourceBundle(language, 'translation', await catalogueLoaders[language]());
+  }
+  if (language === wanted && language !== i18n.language) await i18n.changeLanguage(language);
 }

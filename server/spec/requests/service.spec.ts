@@ -100,15 +100,15 @@ describe('the web app', () => {
 
   test('is served at every screen’s address, with hashed files kept for ever', async () => {
     const webFolder = scratchPath();
-    const script = `index-${'0f'.repeat(16)}.js`;
-    mkdirSync(webFolder);
+    const script = 'static/index-AXLVKA4V.js';
+    mkdirSync(path.join(webFolder, 'static'), {recursive: true});
+    writeFileSync(path.join(webFolder, 'service-worker.js'), 'worker');
     writeFileSync(path.join(webFolder, 'index.html'), '<p>App</p>');
     writeFileSync(path.join(webFolder, script), 'plain');
     writeFileSync(path.join(webFolder, `${script}.gz`), gzipSync('packed'));
 
     await server.alongside({webFolder}, async ({nobody}) => {
-      expect((await nobody.get('/')).headers.get('location')).toBe('/app/');
-      for (const address of ['/app', '/app/', '/app/requests/7?tab=tests']) {
+      for (const address of ['/', '/app', '/app/', '/app/requests/7?tab=tests']) {
         const {status, body, headers} = await nobody.get(address);
         expect([status, body, headers.get('cache-control')], address).toEqual([
           200,
@@ -126,7 +126,13 @@ describe('the web app', () => {
         'packed',
         expect.stringContaining('immutable'),
       ]);
-      expect(await outcomeOf(nobody.get(`/app/old-${script}`))).toBe('not_found');
+      expect(await outcomeOf(nobody.get('/app/static/index-OLDBUILD.js'))).toBe('not_found');
+      expect(
+        Object.fromEntries((await nobody.get('/app/service-worker.js')).headers),
+      ).toMatchObject({
+        'cache-control': 'no-cache',
+        'service-worker-allowed': '/',
+      });
     });
   });
 });

@@ -18,6 +18,7 @@ import {readDemoSettings} from '../../src/settings';
 
 let aheadMs = 0;
 const settings = readDemoSettings({PORT: '0', ...process.env, HOST: '127.0.0.1'});
+settings.webFolder = process.env.WEB_FOLDER ?? settings.webFolder;
 const log = createLog(process.stderr);
 log.level = 'warn';
 const context = await createContext({

@@ -1,29 +1,41 @@
-import fastifyStatic from '@fastify/static';
-import type {FastifyInstance} from 'fastify';
+import fastifyStatic, {type FastifyStaticOptions} from '@fastify/static';
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
 import {HttpError} from '../httpError';
 
-const contentHashed = /[.-][0-9a-f]{20,}[.@][^/]*$/;
-
-/** Serves the app's web build. Register it under the path that the build was made for. */
+/** Serves the app's web build under /app, the path that it was made for, and its page at / too. */
 export async function webApp(app: FastifyInstance, {folder}: {folder: string}): Promise<void> {
-  await app.register(fastifyStatic, {
+  const contentHashed = path.join(folder, 'static', path.sep);
+  const files: FastifyStaticOptions = {
     root: folder,
     preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, file) => {
       const forEver = 'public, max-age=31536000, immutable';
-      reply.header('cache-control', contentHashed.test(file) ? forEver : 'no-cache');
+      reply.header('cache-control', file.startsWith(contentHashed) ? forEver : 'no-cache');
+      // So that / opens offline too.
+      if (file.includes('service-worker.js')) reply.header('service-worker-allowed', '/');
     },
-  });
+  };
 
-  // The app's screens have addresses of their own. A script from an older build is not one of them.
-  app.setNotFoundHandler((request, reply) => {
+  // The app's screens have addresses of their own. A file from an older build is not one of them.
+  const sendPage = (request: FastifyRequest, reply: FastifyReply): FastifyReply => {
     const [address = ''] = request.url.split('?');
-    const isScreen = ['GET', 'HEAD'].includes(request.method) && !contentHashed.test(address);
+    const isScreen = ['GET', 'HEAD'].includes(request.method) && !path.extname(address);
     if (!isScreen || !existsSync(path.join(folder, 'index.html'))) throw new HttpError('not_found');
     return reply.sendFile('index.html');
-  });
+  };
+
+  await app.register(fastifyStatic, {...files, serve: false});
+  // No redirect, which would cost a weak link one more round trip before anything shows.
+  app.get('/', sendPage);
+  await app.register(
+    async scope => {
+      await scope.register(fastifyStatic, {...files, decorateReply: false});
+      scope.setNotFoundHandler(sendPage);
+    },
+    {prefix: '/app'},
+  );
 }

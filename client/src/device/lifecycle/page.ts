@@ -6,3 +6,9 @@ export function syncPage(_language: string): () => void {
 export function recover(retry: () => void): void {
   retry();
 }
+
+export function replaceFirstPage(_prepare: () => Promise<void>, render: () => void): void {
+  render();
+}
+
+export function keepAppOffline(): void {}

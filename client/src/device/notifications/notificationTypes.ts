@@ -10,3 +10,5 @@ export type LocalNotification = {
   channelName: string;
   target: NotificationTarget;
 };
+
+export type TappedNotification = Pick<LocalNotification, 'id' | 'target'>;

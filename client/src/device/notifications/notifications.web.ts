@@ -1,11 +1,20 @@
 import {forgetTaps, recordTap} from './notificationTaps';
-import type {LocalNotification, NotificationPermission} from './notificationTypes';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  TappedNotification,
+} from './notificationTypes';
 import {forgetShown, showOnce} from './shownNotifications';
 
 export type {NotificationTarget} from './notificationTypes';
 export {onTap as onNotificationOpened} from './notificationTaps';
 
-const displayed: Notification[] = [];
+// Chrome on Android lets only a service worker notify. A page without HTTPS has none.
+const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
+
+workers?.addEventListener('message', ({data}: MessageEvent<TappedNotification>) =>
+  recordTap(data.id, data.target),
+);
 
 export async function notificationPermission(): Promise<NotificationPermission> {
   if (!('Notification' in window)) return 'denied';
@@ -23,23 +32,18 @@ export async function showNotification({
   target,
 }: LocalNotification): Promise<void> {
   if ((await notificationPermission()) !== 'granted') return;
-  await showOnce(id, () => {
-    try {
-      const notification = new Notification(title, {body, tag: id});
-      notification.onclick = () => {
-        window.focus();
-        notification.close();
-        recordTap(id, target);
-      };
-      displayed.push(notification);
-    } catch {
-      // Chrome on Android grants the permission, yet lets only service workers notify.
-    }
-  });
+  const registration = await workers?.getRegistration();
+  // Until the first install ends, the banner inside the app tells of the change.
+  if (!registration?.active) return;
+  const data: TappedNotification = {id, target};
+  await showOnce(id, () =>
+    registration.showNotification(title, {body, tag: id, icon: '/app/icon-192.png', data}),
+  );
 }
 
 export async function clearNotifications(): Promise<void> {
   forgetTaps();
   await forgetShown();
-  for (const notification of displayed.splice(0)) notification.close();
+  const registration = await workers?.getRegistration();
+  for (const notification of (await registration?.getNotifications()) ?? []) notification.close();
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ContactLine} from './ContactLine';
+import {nationalNumbers} from './nationalNumbers';
 import {Button} from '../../components/ui/Button';
 import {useAppSelector} from '../../utils/redux';
 import {useAppNavigation} from '../navigation/routes';
@@ -15,10 +16,11 @@ export function DistrictNumbers({districtId}: {districtId?: string | null}): Rea
   const listed = useAppSelector(selectContacts).filter(
     contact => contact.districtId === districtId,
   );
-  const national = [
-    {id: '108', label: t('register.ambulance'), phone: '108'},
-    {id: '112', label: t('register.emergency'), phone: '112'},
-  ];
+  const national = nationalNumbers.map(({label, phone}) => ({
+    id: phone,
+    label: t(`register.${label}`),
+    phone,
+  }));
   useSync('contacts');
   return (
     <>

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {languageChosen} from './settingsSlice';
 import {RadioGroup} from '../../components/ui/Chip';
+import {languageNames} from '../../utils/languages';
 import {useAppDispatch} from '../../utils/redux';
 
 export function LanguagePicker(): ReactElement {
@@ -12,7 +13,7 @@ export function LanguagePicker(): ReactElement {
   return (
     <RadioGroup
       label={t('language.label')}
-      options={languages.map(value => ({value, label: t('language.ownName', {lng: value})}))}
+      options={languages.map(value => ({value, label: languageNames[value]}))}
       value={languages.find(language => language === i18n.language)}
       onChange={language => dispatch(languageChosen(language))}
     />
