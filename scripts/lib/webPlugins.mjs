@@ -73,7 +73,7 @@ function exportsOf(index) {
       const file = /^export \* from '(.*)'/.exec(line)?.[1];
       const source = file ? readFileSync(join(index, '..', `${file}.ts`), 'utf8') : line;
       const names = source.matchAll(/^export (?:const|function|class|\{(?: default as)?) (\w+)/gm);
-      return {line, names: [...names].map(([, name]) => name)};
+      return {line, names: [...names].map(([, name = '']) => name)};
     });
 }
 
