@@ -102,6 +102,7 @@ test('from an empty database to a scheduled test, announced with no reload and k
 
       await choose(office, /^Scheduled/);
       await press(office, `Mark sampled ${reference}`);
+      await press(office, 'Yes, mark sampled');
       await expect(
         citizen.getByRole('banner').getByText(`${reference} is now: Sampled`),
       ).toBeVisible({timeout: 45_000});
