@@ -10,13 +10,15 @@ import {useAppTheme} from '../../utils/appTheme';
 interface Props {
   ref?: Ref<TextInput>;
   label: string;
+  /** Shown in the empty box, in place of the label. */
+  hint?: string;
   /** Opens a phone's number pad. */
   numeric?: boolean;
   value: string;
   onChange: (text: string) => void;
 }
 
-export function SearchBox({ref, label, numeric, value, onChange}: Props): ReactElement {
+export function SearchBox({ref, label, hint, numeric, value, onChange}: Props): ReactElement {
   const {t} = useTranslation();
   const {colors, fonts} = useAppTheme();
   return (
@@ -27,7 +29,7 @@ export function SearchBox({ref, label, numeric, value, onChange}: Props): ReactE
         role="searchbox"
         inputMode={numeric ? 'numeric' : undefined}
         aria-label={label}
-        placeholder={label}
+        placeholder={hint ?? label}
         placeholderTextColor={colors.onSurfaceVariant}
         value={value}
         onChangeText={onChange}

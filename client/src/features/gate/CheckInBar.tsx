@@ -105,6 +105,6 @@ export function CheckInBar({checkIns, onUndo}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  last: {minHeight: touchTarget + 18, justifyContent: 'flex-end'},
+  last: {minHeight: touchTarget + 18, alignContent: 'center', justifyContent: 'flex-end'},
   text: {flexGrow: 1, flexShrink: 1, flexBasis: 180},
 });

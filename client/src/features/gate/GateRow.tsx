@@ -18,7 +18,7 @@ import {layout} from '../../components/ui/layout';
 import {useAppTheme} from '../../utils/appTheme';
 import type {DateFormats} from '../clock/useDates';
 import {QueueRowItem} from '../queues/QueueRowItem';
-import {symptomsOf, titleOf, whenOf} from '../requests/requestLabels';
+import {symptomsOf, titleOf} from '../requests/requestLabels';
 
 /** What all of the gate's rows share. */
 export interface GateRowProps {
@@ -28,6 +28,7 @@ export interface GateRowProps {
   checkIns: CheckIns;
   dates: DateFormats;
   stacked: boolean;
+  guarded: boolean;
   onOpen: (test: {id: string}) => void;
   onSample: (test: TestRow) => void;
   onUndo: (test: TestRow) => void;
@@ -57,7 +58,8 @@ function GateFacts({
   const isHere = test.facilityId === gate.facilityId;
   const isBooked = isBookedAt(test, gate);
   const byMobile = matchesOnlyMobile(test, q);
-  const when = isDueAt(test, gate) ? t('gate.dueHere') : whenOf(request, t, dates);
+  const day = test.slotDate ? dates.day(test.slotDate) : t('gate.noDay');
+  const when = isDueAt(test, gate) ? t('gate.dueHere') : day;
   return (
     <>
       <Text style={[fonts.titleSmall, {color: colors.onSurface}]}>{titleOf(request, t)}</Text>
@@ -84,7 +86,7 @@ function GateFacts({
 }
 
 export function GateRow(props: Props): ReactElement {
-  const {checkIns, dates, stacked, onOpen, onSample, onUndo, onMiss} = props;
+  const {checkIns, dates, stacked, guarded, onOpen, onSample, onUndo, onMiss} = props;
   const {t} = useTranslation();
   const {colors, fonts} = useAppTheme();
   const test = checkIns.latest(props.test);
@@ -108,6 +110,7 @@ export function GateRow(props: Props): ReactElement {
         leading={<RowUndo test={test} onUndo={onUndo} otherwise={ending} />}
         facts={<GateFacts {...props} {...{test, progress}} />}
         step={isWaiting && !isSending ? 'sampled' : null}
+        stepDisabled={guarded}
         onOpen={onOpen}
         onTransition={() => onSample(test)}
       />

@@ -1,4 +1,5 @@
 import {isDueAt, isTooFewDigits, type Facility} from '@covid-health/domain';
+import {useIsFocused} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
@@ -14,20 +15,26 @@ import {useCheckIns} from './useCheckIns';
 import {useGateCentre} from './useGateCentre';
 import {api} from '../../api/api';
 import {Button} from '../../components/ui/Button';
-import {doubleTapMs} from '../../components/ui/GuardedButton';
 import {Picker} from '../../components/ui/Picker';
 import {Screen, ScreenContainer} from '../../components/ui/Screen';
 import {EmptyState, QueryFallback} from '../../components/ui/States';
 import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {useAppDispatch} from '../../utils/redux';
+import {useTapGuard} from '../../utils/useTapGuard';
 import {useDates} from '../clock/useDates';
 import {useAppNavigation} from '../navigation/routes';
 import {useCentres} from '../queues/useCentres';
 import {useRowLayout} from '../queues/useRowLayout';
 import {gateCentreChosen} from '../settings/settingsSlice';
 
-function CentrePicker({centre}: {centre?: Facility}): ReactElement {
+function CentrePicker({
+  centre,
+  onChosen,
+}: {
+  centre?: Facility;
+  onChosen?: () => void;
+}): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -36,7 +43,10 @@ function CentrePicker({centre}: {centre?: Facility}): ReactElement {
       label={t('field.centre')}
       options={useCentres()}
       value={centre?.id}
-      onChange={id => dispatch(gateCentreChosen(id))}
+      onChange={id => {
+        dispatch(gateCentreChosen(id));
+        onChosen?.();
+      }}
     />
   );
 }
@@ -55,10 +65,11 @@ function AtCentre({centre}: {centre: Facility}): ReactElement {
   const [q, setQ] = useState('');
   const [refreshes, setRefreshes] = useState(0);
   const [asked, setAsked] = useState<TestRow | null>(null);
-  const isUncovering = useRef(false);
+  // A double tap on a screen or sheet that has just closed would land on somebody's button.
+  const {guarded, lift} = useTapGuard([useIsFocused(), asked?.id, refreshes].join());
 
   const search = (text: string): void => {
-    isUncovering.current = false;
+    lift();
     setTyped(text);
     setQ(text.trim());
   };
@@ -77,18 +88,14 @@ function AtCentre({centre}: {centre: Facility}): ReactElement {
     focusBox();
   };
   const checkInAsked = (test: TestRow): void => {
-    // The question's button may have stood over another person's.
-    isUncovering.current = true;
-    setTimeout(() => (isUncovering.current = false), doubleTapMs);
     checkIn(test);
     // A sheet holds on to the focus until it has gone.
     setTimeout(focusBox);
   };
   const rowProps: GateRowProps = {
-    ...{gate, q, checkIns, dates, stacked},
+    ...{gate, q, checkIns, dates, stacked, guarded},
     onOpen: ({id}) => navigate('QueueItem', {kind: 'test', id}),
     onSample: test => {
-      if (isUncovering.current) return;
       if (isDueAt(test, gate)) checkIn(test);
       else setAsked(test);
     },
@@ -102,7 +109,7 @@ function AtCentre({centre}: {centre: Facility}): ReactElement {
       <View style={[layout.column, styles.controls]}>
         <View style={[layout.row, layout.snug]}>
           <View style={layout.fill}>
-            <CentrePicker centre={centre} />
+            <CentrePicker centre={centre} onChosen={refresh} />
           </View>
           <Button
             icon={stacked ? undefined : 'account-plus'}

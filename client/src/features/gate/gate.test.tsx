@@ -88,6 +88,9 @@ test('four digits in any script find who is due here first, and others are asked
   await restartApp();
   await tap('Today at this centre');
   await control(`Test centre: ${town.centre.name}`);
+  const next = await booked('Next Door', {facilityId: other.id, preferredDate: tomorrow});
+  await tap('Back', 'Test registrations', /^Scheduled/, `Mark sampled ${next.ref}`);
+  await see('Is this the right person?');
 });
 
 test('a check-in empties the box and moves no row, and Undo lasts 15 minutes', async () => {
@@ -172,6 +175,16 @@ test('someone who has no day yet is scheduled and sampled, once the clerk agrees
   await tap(`Mark sampled ${test.ref}`, 'Yes, mark sampled');
   await see('1 sampled');
   await see('2 due');
+});
+
+test("the rest of a double tap on a sheet or screen that closes reaches nobody's button", async () => {
+  const anu = await booked('Anu');
+  await openGate('Walk-in');
+  await see('Sampled now');
+  await tap('Back');
+  await until(() => expect(controls(`Mark sampled ${anu.ref}`)[0]).toBeDisabled());
+  await tap(`Mark sampled ${anu.ref}`);
+  await see('1 sampled');
 });
 
 test("at midnight the gate turns to the new day, and yesterday's people are asked about", async () => {

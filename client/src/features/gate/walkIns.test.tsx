@@ -56,7 +56,7 @@ test('a walk-in after closing time is sampled once despite a lost reply, and not
   await see('1 sampled');
   await fill({'Last 4 digits or name': 'paidal'});
   await tap('Kamla Paidal, 62');
-  await see('Timeline');
+  await see(/They see no change or note/);
   expect(controls(/^Call/)).toEqual([]);
   expect(everythingStored()).not.toMatch(new RegExp(`Paidal|${tests[0].ref}`));
 });

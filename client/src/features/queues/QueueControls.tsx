@@ -55,6 +55,7 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
         <View style={layout.fill}>
           <SearchBox
             label={t('queue.search')}
+            hint={t('queue.searchShort')}
             value={values.search}
             onChange={search => updateValues({search})}
           />

@@ -65,7 +65,7 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
       )}
       <Timeline entries={record.timeline} />
       {takesAdditions(kind, record.status) && (
-        <ReplyBox kind={kind} id={id} label={t('queue.reply')} />
+        <ReplyBox kind={kind} id={id} label={t(record.userId ? 'queue.reply' : 'walkIn.note')} />
       )}
       {question}
       <TransitionSheet kind={kind} pending={pending} onClose={() => setPending(null)} />

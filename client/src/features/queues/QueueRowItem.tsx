@@ -29,6 +29,7 @@ interface Props extends Pick<QueueEntry, 'row' | 'listedStatus'> {
   /** The gate says other things of a row, and offers only its own step. */
   facts?: ReactElement;
   step?: StaffTransition | null;
+  stepDisabled?: boolean;
   onOpen: (row: QueueRow) => void;
   /** Its button answers a request for a change. */
   answering?: boolean;
@@ -113,11 +114,12 @@ function Row(props: Props): ReactElement {
             <Pressable
               role="button"
               aria-label={`${t(`transition.${step.name}`)} ${row.ref}`}
+              disabled={props.stepDisabled}
               onPress={() => void step.take()}
               style={({pressed}) => [
                 styles.button,
                 {borderColor: colors.outline},
-                pressed && styles.pressed,
+                (pressed || props.stepDisabled) && styles.pressed,
               ]}>
               <Text style={[fonts.labelLarge, layout.centred, {color: colors.primary}]}>
                 {t(`transition.${step.name}`)}

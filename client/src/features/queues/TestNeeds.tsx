@@ -34,6 +34,7 @@ export function TestNeeds({test, onTransition}: Props): ReactElement {
           </View>
         </Notice>
       )}
+      {test.userId === null && <Notice tone="neutral" text={t('walkIn.noAccount')} />}
       {!test.told && (
         <Notice tone="warning" icon="phone" text={t('untold.hint')}>
           <View style={layout.wrap}>

@@ -57,7 +57,10 @@ export function DayNumbers(): ReactElement {
   return (
     <Card>
       <View style={[layout.wrap, layout.spread]}>
-        <Heading>{t('report.title')}</Heading>
+        <View style={layout.shrink}>
+          <Heading>{t('report.title')}</Heading>
+          <Muted>{dates.day(date)}</Muted>
+        </View>
         <View style={styles.day}>
           <IconButton
             icon="chevron-left"

@@ -42,7 +42,7 @@ function useFacts({kind, record}: TaggedRequest): Fact[] {
   if (kind === 'test') {
     return [
       [t('field.gender'), t(`gender.${record.gender}`)],
-      [t('request.relation'), t(`relation.${record.relation}`)],
+      [t('request.relation'), record.userId && t(`relation.${record.relation}`)],
       [t('field.symptoms'), symptomsOf(record, t)],
       [t('request.onset'), record.onsetDate && dates.day(record.onsetDate)],
       [t('request.contact'), yesNo(record.contactWithPositive)],
