@@ -39,16 +39,15 @@ export async function signIn(page: Page, mobile: string) {
 /** Until the service worker has stored the app and taken charge of the page. */
 export async function installed(page: Page) {
   await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .poll(() => page.evaluate('navigator.serviceWorker.controller?.state'))
     .toBe('activated');
 }
 
 /** The texts of the system notifications that are showing. */
 export function notificationsOn(page: Page) {
-  return page.evaluate(async () => {
-    const shown = await (await navigator.serviceWorker.ready).getNotifications();
-    return shown.map(({body}) => body);
-  });
+  return page.evaluate<string[]>(`navigator.serviceWorker.ready
+    .then(registration => registration.getNotifications())
+    .then(shown => shown.map(({body}) => body))`);
 }
 
 interface Fixtures {
