@@ -130,7 +130,10 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   await open(t.manage.deactivate, 'deactivate', t.manage.keepActive);
   await close();
   await peek(t.title.Beds, 'beds', t.beds.types);
-  await peek(t.resource.facilities.add, 'facility-form', t.field.lat);
+  await open(t.resource.facilities.add, 'facility-form', t.field.lat);
+  await page.getByRole('textbox', {name: t.field.closesAt}).focus();
+  await see('facility-calendar', t.field.closedDates);
+  await back();
   await back();
 
   await switchTo(mobiles.admin);

@@ -36,7 +36,7 @@ export function Header({navigation, route, options, back}: NativeStackHeaderProp
   const {top, left, right} = useSafeAreaInsets();
   const online = useAppSelector(selectOnline);
   const inView = useIsFocused();
-  const wide = route.name === 'Dashboard' || route.name === 'Queue';
+  const wide = ['Dashboard', 'Queue', 'Week'].includes(route.name);
   const background = {backgroundColor: colors.surface, borderColor: colors.outlineVariant};
   return (
     <View

@@ -13,7 +13,6 @@ import {RadioGroup, type Option} from '../../components/ui/Chip';
 import {IconButton} from '../../components/ui/IconButton';
 import {SearchBox} from '../../components/ui/SearchBox';
 import {Sheet} from '../../components/ui/Sheet';
-import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 import {useAppSelector} from '../../utils/redux';
 import {selectUser} from '../session/sessionSlice';
@@ -76,7 +75,6 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
       {(kind === 'test' || (hasFilters && !desk)) && (
         <View style={[layout.wrap, styles.tools]}>
           <View style={styles.start}>
-            {filter.untold && <Muted>{t('untold.queueHint')}</Muted>}
             {kind === 'test' && !filter.untold && total > 0 && (
               <Button
                 variant="text"

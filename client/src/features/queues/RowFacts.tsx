@@ -24,18 +24,26 @@ function isBreathless({kind, record}: TaggedRequest): boolean {
 }
 
 function flagTextsOf({request, t, dates, calling}: Props): string[] {
-  const asked = request.kind === 'test' && changeRequestText(request.record, t, dates);
   const flags = flagsOf(request, dates.today).filter(flag => !(calling && flag === 'untold'));
-  return [...(asked ? [asked] : []), ...flags.map(flag => t(`queue.${flag}`))];
+  return flags.map(flag => t(`queue.${flag}`));
 }
 
-/** In a compact row only the name wraps, so that a change never alters the row's height. */
+function askedOf({request, t, dates}: Props): string | null {
+  return request.kind === 'test' ? changeRequestText(request.record, t, dates) : null;
+}
+
+/**
+ * In a compact row only the name wraps, so that a change never alters the row's height. A caller
+ * must read out the whole centre, though.
+ */
 export function PhoneFacts(props: Props): ReactElement {
   const {request, mobile, t, dates, stacked, calling} = props;
   const {colors, fonts} = props.theme;
   const lines = stacked ? 3 : 1;
   const {ref, status} = request.record;
   const flags = flagTextsOf(props);
+  const asked = askedOf(props);
+  const when = whenOf(request, t, dates);
   const warnings = [...(isBreathless(request) ? [t('symptom.breathlessness')] : []), ...flags];
   const quiet = [fonts.bodySmall, {color: colors.onSurfaceVariant}];
   return (
@@ -43,12 +51,14 @@ export function PhoneFacts(props: Props): ReactElement {
       <Text style={[fonts.titleSmall, {color: colors.onSurface}]}>{titleOf(request, t)}</Text>
       <Text numberOfLines={lines} style={quiet}>
         <Text>{calling ? mobile : ref}</Text>
-        {request.kind === 'test' && ` · ${t(`status.${status}`)}`}
+        {request.kind === 'test' && ` · ${asked ? when : t(`status.${status}`)}`}
       </Text>
-      <Text numberOfLines={lines} style={quiet}>
-        {whenOf(request, t, dates)}
+      <Text
+        numberOfLines={lines}
+        style={[quiet, asked !== null && [layout.strong, {color: colors.primary}]]}>
+        {asked ?? when}
       </Text>
-      <Text numberOfLines={lines} style={quiet}>
+      <Text numberOfLines={calling ? 3 : lines} style={quiet}>
         {warnings.length > 0 && (
           <Text style={[layout.strong, {color: colors.error}]}>{`${warnings.join(' · ')} · `}</Text>
         )}
@@ -62,7 +72,7 @@ export function DeskFacts(props: Props): ReactElement {
   const {request, mobile, t, theme, dates} = props;
   const {colors, fonts} = theme;
   const test = request.kind === 'test' ? request.record : null;
-  const flags = flagTextsOf(props);
+  const flags = [askedOf(props), ...flagTextsOf(props)].filter(Boolean);
   const plain = [fonts.bodyMedium, {color: colors.onSurface}];
   const quiet = [fonts.bodyMedium, {color: colors.onSurfaceVariant}];
   const warning = [layout.strong, {color: colors.error}];

@@ -61,7 +61,10 @@ export function PlanForm(props: TransitionFormProps): ReactElement {
     {inSheet: true},
   );
 
-  const [choosing, setChoosing] = useState(transition === 'move');
+  // Most often a crowd is scheduled as it asked, so its table comes before any choices.
+  const [choosing, setChoosing] = useState(
+    transition === 'move' || (transition === 'scheduled' && selected.size === 1),
+  );
   const centreOnly = isCentreOnly(pending);
   const place = placeOf(pending);
   const districtId = place.districtId ?? centres.get(place.facilityId ?? '')?.districtId;
@@ -110,6 +113,9 @@ export function PlanForm(props: TransitionFormProps): ReactElement {
             onValueChange={stopOverbooking}
           />
         )}
+        {(overbook || (plan && isShortOfRoom(plan))) && (
+          <CheckboxField name="overbook" label={t('plan.overbook')} />
+        )}
         {plan && (
           <PlanTable
             plan={plan}
@@ -118,9 +124,6 @@ export function PlanForm(props: TransitionFormProps): ReactElement {
               navigate('FacilityForm', {id, first: 'calendar'});
             }}
           />
-        )}
-        {(overbook || (plan && isShortOfRoom(plan))) && (
-          <CheckboxField name="overbook" label={t('plan.overbook')} />
         )}
       </TransitionFrame>
     </FormProvider>

@@ -46,6 +46,7 @@ function Cell({centre, day, dates, rowLayout}: CellProps): ReactElement {
         styles.cell,
         rowLayout === 'stacked' && styles.stackedCell,
         {backgroundColor: background, borderColor: colors.outlineVariant},
+        !hasCounts && styles.bareCell,
         pressed && styles.pressed,
       ]}>
       {rowLayout === 'stacked' && <Text style={small}>{dates.dayParts(date)[1]}</Text>}
@@ -55,16 +56,16 @@ function Cell({centre, day, dates, rowLayout}: CellProps): ReactElement {
           {capacity !== null && `${desk ? ' ' : '\n'}/${desk ? ' ' : ''}${capacity}`}
         </Text>
       )}
-      {mark && (
-        <View style={[layout.row, layout.tight]}>
-          <Icon name={dayMarks[mark].icon} size={14} color={color} />
-          {desk && <Text style={small}>{word}</Text>}
-        </View>
-      )}
       {waiting > 0 && (
         <Text style={[small, layout.strong, !mark && {color: colors.primary}]}>
           {desk ? waitingText : `+${waiting}`}
         </Text>
+      )}
+      {mark && (
+        <View style={[layout.row, layout.tight]}>
+          <Icon name={dayMarks[mark].icon} size={16} color={color} />
+          {desk && <Text style={[small, layout.shrink]}>{word}</Text>}
+        </View>
       )}
     </Pressable>
   );
@@ -110,10 +111,10 @@ const styles = StyleSheet.create({
     width: '12.5%',
     minHeight: touchTarget + 8,
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: 4,
+    paddingVertical: 6,
     borderLeftWidth: 1,
   },
+  bareCell: {justifyContent: 'center'},
   stackedCell: {width: '25%', borderTopWidth: 1},
   pressed: {opacity: 0.5},
 });

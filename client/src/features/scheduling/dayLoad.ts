@@ -4,7 +4,7 @@ import type {TFunction} from 'i18next';
 import type {BadgeStyle} from '../../components/ui/Badge';
 
 export const dayMarks = {
-  full: {tone: 'warning', icon: 'circle'},
+  full: {tone: 'warning', icon: 'account-group'},
   over: {tone: 'error', icon: 'alert'},
   closed: {tone: 'neutral', icon: 'cancel'},
 } satisfies Record<string, BadgeStyle>;

@@ -45,6 +45,7 @@ test('the preview shows each day against its places, writes nothing, and comes t
   await scheduleAll(3);
   for (const text of [
     '3 of 3 will change',
+    'Test days: Today, 10 May to Wed, 12 May',
     'Not on the day they asked for: 1',
     'Today, 10 May: 2',
     '2 of 2 · Full',
@@ -81,12 +82,7 @@ test('a full day takes one more only after a deliberate step, and a closed one n
   const [first, second] = await register(2);
   await town.move(first, 'scheduled');
   await openApp(town.officer);
-  await tap(
-    'To schedule',
-    `Schedule ${second.ref}`,
-    'Choose a day or centre',
-    /^Today, 10 May, 1 of 1/,
-  );
+  await tap('To schedule', `Schedule ${second.ref}`, /^Today, 10 May, 1 of 1/);
   await see('Refused, as there is no room: 1');
   expect(canConfirm()).toBe(false);
 
@@ -133,6 +129,19 @@ test('a centre with no calendar says so and leads to its form, and the selection
   fireEvent.press(controls('Schedule').at(-1));
   await see('Tomorrow, 11 May: 1');
   expect(shows(/no calendar/)).toBe(false);
+});
+
+test('a crowd given one day fills it oldest first, and the rest are named', async () => {
+  await setCalendar({dailyCapacity: 1});
+  const [first, second] = await register(2);
+  await scheduleAll(2);
+  await tap('Choose a day or centre', /^Fri, 14 May/);
+  await see('Refused, as there is no room: 1');
+  await see('Not on the day they asked for: 1');
+  await tap('Confirm');
+  await see(second.ref);
+  await see('There was no room. It is still: Submitted');
+  expect([await dayOf(first), await dayOf(second)]).toEqual(['2021-05-14', null]);
 });
 
 test('a preview that fails says so, and can be asked for again', async () => {
