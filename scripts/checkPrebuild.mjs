@@ -1,5 +1,6 @@
 import {strFromU8, unzipSync} from 'fflate';
 import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
 import {
   cpSync,
   existsSync,
@@ -9,7 +10,6 @@ import {
   rmSync,
   symlinkSync,
 } from 'node:fs';
-import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import sharp from 'sharp';
@@ -75,8 +75,12 @@ symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'), 'junction');
 for (const input of ['app.config.ts', 'package.json', 'assets', 'tools']) {
   cpSync(join(root, 'client', input), join(client, input), {recursive: true});
 }
-const {getConfig} = createRequire(join(client, 'package.json'))('expo/config');
-const showsMap = () => getConfig(client).exp.extra?.hasAndroidMapsKey;
+// In a process of its own, as Gradle reads it for each build.
+const readConfig = "require('expo/config').getConfig(process.cwd()).exp.extra.hasAndroidMapsKey";
+const showsMap = () =>
+  JSON.parse(
+    String(execFileSync(process.execPath, ['-p', `JSON.stringify(${readConfig})`], {cwd: client})),
+  );
 process.env.ANDROID_MAPS_KEY = 'not-a-real-key';
 assert.equal(showsMap(), false, 'The map would show before its key is in the manifest.');
 runExpo(['prebuild', '--no-install'], {cwd: client, env: {BUILD_NUMBER: '42'}});

@@ -33,16 +33,19 @@ test('My requests opens on the tab with news, and a ticket reopens with no messa
 });
 
 test('the receipt offers notifications of replies, and says that a picture has too many pixels', async () => {
-  const vast = readFileSync(`${__dirname}/../../../assets/favicon.png`);
+  const picture = readFileSync(`${__dirname}/../../../assets/favicon.png`);
+  const vast = Buffer.from(picture);
   vast.writeUInt32BE(12_000, 16);
   vast.writeUInt32BE(12_000, 20);
   vast.writeUInt32BE(crc32(vast.subarray(12, 29)), 29);
   await openApp((await aTown()).citizen);
   await tap('Complaints', 'Beds');
   await fill({'What went wrong?': 'The ward had no drinking water'});
-  device.setPhotoToPick(vast);
+  device.setPhotoToPick(picture);
   await tap('Add a photo');
   await see('Remove the photo');
+  // A phone would have shrunk it. A browser sends it as it is.
+  for (const uri of device.files().keys()) device.files().set(uri, vast);
   await tap('Submit');
   await see(/This picture has too many pixels/);
   await see(/^Get a notification when an officer replies/);
