@@ -101,7 +101,12 @@ describe.each(requestKinds)('a %s', kind => {
       expect(await search(text, queue), text).toEqual([record.id]);
     }
     expect(await here.officer.items(`${queue}?limit=1`)).toEqual([
-      {...record, mobile, ...(kind === 'test' && {told: true})},
+      {
+        ...record,
+        mobile,
+        ...(kind === 'test' && {told: true}),
+        ...(kind === 'ticket' && {residentName: 'Zubin Rao', awaitsAnswer: false}),
+      },
     ]);
   });
 

@@ -27,6 +27,7 @@ import {RequestFacts} from '../requests/RequestFacts';
 import {RequestHeadline} from '../requests/RequestHeadline';
 import {Timeline} from '../requests/Timeline';
 import {useGetRequestQuery} from '../requests/requestsApi';
+import {useTypedReply} from '../requests/useTypedReply';
 
 export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): ReactElement {
   const {kind, id} = route.params;
@@ -36,6 +37,7 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
   const {currentData: record, error, refetch} = useGetRequestQuery({kind, id}, {pollingInterval});
   const [pending, setPending] = useState<PendingTransition | null>(null);
   const {markSampled, undo, question} = useSampling();
+  const reply = useTypedReply(id);
   if (!record || (error && isClientError(toApiError(error))))
     return <QueryFallback error={error} refetch={refetch} />;
 
@@ -56,6 +58,9 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
       </RequestHeadline>
       {'told' in record && <TestNeeds test={record} onTransition={start} />}
       <RequestFacts request={request} />
+      {request.kind === 'declaration' && (
+        <CallButton phone={request.record.caregiverMobile} label={t('request.callCaregiver')} />
+      )}
       {kind === 'test' && correctableFields(record.status, ['staff']).length > 0 && (
         <Button
           icon="pencil"
@@ -65,10 +70,20 @@ export function QueueItemScreen({route, navigation}: ScreenProps<'QueueItem'>): 
       )}
       <Timeline entries={record.timeline} />
       {takesAdditions(kind, record.status) && (
-        <ReplyBox kind={kind} id={id} label={t(record.userId ? 'queue.reply' : 'walkIn.note')} />
+        <ReplyBox
+          key={reply.boxKey}
+          kind={kind}
+          id={id}
+          label={t(record.userId ? 'queue.reply' : 'walkIn.note')}
+        />
       )}
       {question}
-      <TransitionSheet kind={kind} pending={pending} onClose={() => setPending(null)} />
+      <TransitionSheet
+        kind={kind}
+        pending={pending}
+        reply={reply}
+        onClose={() => setPending(null)}
+      />
     </Screen>
   );
 }

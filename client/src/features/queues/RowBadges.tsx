@@ -17,6 +17,7 @@ const flagStyles = {
   centreInactive: {tone: 'neutral', icon: 'cancel'},
   untold: {tone: 'warning', icon: 'phone'},
   needsReview: {tone: 'error', icon: 'alert'},
+  awaitsAnswer: {tone: 'warning', icon: 'comment-text'},
 } satisfies Record<string, BadgeStyle>;
 
 type Flag = keyof typeof flagStyles;
@@ -34,7 +35,8 @@ export function flagsOf({kind, record}: TaggedRequest, today: string): Flag[] {
       waitingStatuses.includes(record.status) &&
       isCentreClosedFor(record, record.facility, today),
     untold: isUntold(record),
-    needsReview: kind === 'declaration' && record.needsReview,
+    needsReview: kind === 'declaration' && record.needsReview && record.status !== 'completed',
+    awaitsAnswer: 'awaitsAnswer' in record && record.awaitsAnswer === true,
   };
   return (Object.keys(raised) as Flag[]).filter(flag => raised[flag]);
 }

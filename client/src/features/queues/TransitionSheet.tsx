@@ -25,6 +25,8 @@ interface Props {
   /** One request as it stands after a step on it, done or refused. */
   onRead?: (now: QueueRow) => void;
   onBulkDone?: () => void;
+  /** An unsent reply, which becomes the step's note. */
+  reply?: {text: string; clear: () => void};
   onClose: () => void;
 }
 
@@ -40,7 +42,7 @@ interface Shown {
  * of a try whose reply was lost, and a note that was not delivered.
  */
 export function TransitionSheet(props: Props): ReactElement | null {
-  const {kind, pending, onRead, onBulkDone, onClose} = props;
+  const {kind, pending, onRead, onBulkDone, reply, onClose} = props;
   const {t} = useTranslation();
   const toast = useToast();
   const dates = useDates();
@@ -76,6 +78,7 @@ export function TransitionSheet(props: Props): ReactElement | null {
     const keepNoteFor = (owed: string[]): void =>
       setUndelivered({note: input.note ?? '', ids: new Set(owed)});
     const finish = ({done, message}: TransitionOutcome): Pick<Shown, 'refusal'> => {
+      if (done && input.note) reply?.clear();
       if (done) keepNoteFor([]);
       else if (input.note) return {refusal: message};
       toast.show(message);
@@ -107,7 +110,8 @@ export function TransitionSheet(props: Props): ReactElement | null {
     setShown({pending, ...outcome});
   };
 
-  const startNote = ids.every(id => undelivered.ids.has(id)) ? undelivered.note : '';
+  const keptNote = ids.every(id => undelivered.ids.has(id)) ? undelivered.note : '';
+  const startNote = reply?.text || keptNote;
   const formProps = {kind, pending, refusal, startNote, onConfirm, onClose};
   const form = isPlanned(transition) ? (
     <PlanForm {...formProps} />

@@ -41,7 +41,7 @@ test('the picker gives hours and the first day with room, and a full day names t
   });
   await openApp(town.citizen);
   await tap('Register for test', 'No', 'Test centre: Choose');
-  await see('Room from Thu, 13 May');
+  await see('First day with room: Thu, 13 May');
   await see('No room in the next 8 days');
   expect(textsLike(/Hours: 9 am to 5 pm$/)).toHaveLength(2);
   expect(network.calls(/facilities\/days/)).toHaveLength(1);
@@ -61,7 +61,7 @@ test('distances show only once the position has been allowed, nearest first', as
   device.setLocation({lat: 26.9124, lng: 75.7873});
   await openApp(town.citizen);
   await tap('Register for test', 'Test centre: Choose');
-  await see(/^Room from/);
+  await see(/^First day with room/);
   expect(textsLike(/Clinic$|\skm/)).toEqual(['Amber Clinic', 'Zila Clinic']);
 
   await tap('Close', 'Back', 'Test centres');

@@ -70,7 +70,7 @@ export function TestNotices({test, entries}: Props): ReactElement {
       )}
       <PlaceNotice test={test} />
       <WaitingChangeNotice test={test} />
-      {outcome && (
+      {outcome && !(warning && asAsked) && (
         <Notice tone={asAsked ? 'success' : 'info'} text={t(`change.outcome.${outcome.type}`)}>
           {outcome.note ? <Body selectable>{outcome.note}</Body> : null}
         </Notice>

@@ -1,10 +1,4 @@
-import {
-  isOverdue,
-  testWarningOf,
-  type Day,
-  type Registration,
-  type TimelineEntry,
-} from '@covid-health/domain';
+import {testWarningOf, type Day, type Registration, type TimelineEntry} from '@covid-health/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -40,7 +34,7 @@ export function TestPass({test, day, entries}: Props): ReactElement {
     <Card bare style={layout.clipped}>
       <View style={[styles.part, {backgroundColor: band.background}]}>
         <Text variant="titleSmall" style={foreground}>
-          {t(isOverdue(test, dates.today) ? 'pass.dayPassed' : 'pass.day')}
+          {t(warning ? 'pass.dayPassed' : 'pass.day')}
         </Text>
         <Text
           variant="headlineMedium"
