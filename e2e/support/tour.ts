@@ -117,7 +117,7 @@ export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
     .getByRole('dialog')
     .getByRole('button', {name: /Town Hall/})
     .click();
-  await see('gate', t.gate.dueHere);
+  await see('gate', t.gate.idle);
   await page.getByRole('searchbox').fill(mobiles.citizen.slice(-4));
   await see('gate-search', t.gate.showEnded);
   await open(t.transition.sampled, 'gate-question', t.gate.askTitle);

@@ -71,7 +71,7 @@ test('four digits in any script find who is due here first, and others are asked
   await see(/^Type the last four digits/);
   await fill({[box]: digitsOf(due).replace(/\d/g, digit => '०१२३४५६७८९'[digit])});
   await until(() => expect(names()).toEqual(['Due Here', 'Same Mobile', 'Else Where']));
-  expect(textsLike(/Mobile matches/)).toHaveLength(2);
+  expect(textsLike(/By mobile/)).toHaveLength(2);
   await see('Amber Clinic');
   await tap('Show past tests too');
   await until(() => expect(names().at(-1)).toBe('Old Closed'));
