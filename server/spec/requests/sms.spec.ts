@@ -1,5 +1,5 @@
 import {hourMs, minuteMs} from '@covid-health/domain';
-import {describe, expect, test, vi} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 
 import {sendDueAlerts} from '../../src/services/sendDueAlerts';
 import {tests, setUpDistrict} from '../factories/state';
@@ -119,6 +119,16 @@ describe('alerts', () => {
       await here.officer.on(quiet.url).change(path, {status: 'cancelled'});
     });
     expect(await textsAfter(hourMs)).toEqual([]);
+  });
+
+  test('one that may have been delivered is not sent again every few minutes', async () => {
+    await here.move(await here.submit('test'), 'scheduled');
+    gateway.become('timingOut');
+    const sendText = vi.spyOn(server.context, 'sendText');
+    onTestFinished(() => sendText.mockRestore());
+    for (let round = 0; round < 24; round++) await textsAfter(5 * minuteMs);
+    expect(sendText).toHaveBeenCalledTimes(5);
+    expect(pluck(await here.officer.items(tests), 'told')).toEqual([false]);
   });
 
   test.each(failures)('none is lost to a gateway that is %s', async mood => {

@@ -12,7 +12,7 @@ import {anyOf} from '../db/statements';
 
 export type AlertRow = typeof alerts.$inferSelect;
 
-export type DueAlert = Pick<AlertRow, 'registrationId' | 'accountVersion' | 'kind'> &
+export type DueAlert = Pick<AlertRow, 'registrationId' | 'accountVersion' | 'kind' | 'tries'> &
   Pick<TestRow, 'ref' | 'status' | 'slotDate' | 'preferredDate' | 'facilityId'> &
   Pick<UserRow, 'mobile' | 'language' | 'reviewer'>;
 
@@ -109,6 +109,7 @@ export function claimDueAlerts(
     .returning({
       registrationId,
       accountVersion,
+      tries,
       kind: alerts.kind,
       ref,
       status,
@@ -121,9 +122,15 @@ export function claimDueAlerts(
     });
 }
 
-/** If the test has changed again since the claim, its alert stays, to tell of that. */
+/** If the test has changed again since the claim, its alert is another one, which tells of that. */
+function isStill(alert: DueAlert): SQL | undefined {
+  return and(eq(registrationId, alert.registrationId), eq(accountVersion, alert.accountVersion));
+}
+
 export async function deleteSentAlert(db: Db, alert: DueAlert): Promise<void> {
-  await db
-    .delete(alerts)
-    .where(and(eq(registrationId, alert.registrationId), eq(accountVersion, alert.accountVersion)));
+  await db.delete(alerts).where(isStill(alert));
+}
+
+export async function postponeAlert(db: Db, alert: DueAlert, until: string): Promise<void> {
+  await db.update(alerts).set({dueAt: until}).where(isStill(alert));
 }

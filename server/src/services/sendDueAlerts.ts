@@ -1,13 +1,15 @@
-import {isCentreClosedFor, type Centre, type Day} from '@covid-health/domain';
+import {hourMs, isCentreClosedFor, type Centre, type Day} from '@covid-health/domain';
 
 import {toCentre} from './requestViews';
 import type {Context} from '../context';
+import {toIso} from '../db/columns';
 import {composeText, type Template} from '../gateways/texts/compose';
 import {found} from '../httpError';
-import {claimDueAlerts, deleteSentAlert, type DueAlert} from '../models/alerts';
+import {claimDueAlerts, deleteSentAlert, postponeAlert, type DueAlert} from '../models/alerts';
 import {findFacility} from '../models/facilities';
 
 const textsAtOnce = 20;
+const quickTries = 3;
 
 /** By how the test and its centre stand now, which may not be how they stood at the change. */
 function templateFor(alert: DueAlert, centre: Centre, today: Day): Template {
@@ -26,9 +28,14 @@ async function sendAlert({store, settings, sendText}: Context, alert: DueAlert):
   const values = {ref, day: slotDate ?? preferredDate, centre: centre.name};
   const text = composeText(settings.smsName, template, language, values);
   // The reviewers' number is not theirs, so it is neither texted nor left for an officer to phone.
-  const isDone = alert.reviewer || (await sendText?.({mobile, ...text}))?.outcome === 'accepted';
-  if (isDone) await deleteSentAlert(store.db, alert);
-  return isDone;
+  const outcome = alert.reviewer ? 'accepted' : (await sendText?.({mobile, ...text}))?.outcome;
+  if (outcome === 'accepted') await deleteSentAlert(store.db, alert);
+  // Each of these may have been delivered, and the resident must not get one every few minutes.
+  if (outcome === 'unsure' && alert.tries >= quickTries) {
+    const waitMs = Math.min(4 * hourMs, (hourMs / 4) * 4 ** (alert.tries - quickTries));
+    await postponeAlert(store.db, alert, toIso(store.clock.now().ms + waitMs));
+  }
+  return outcome === 'accepted';
 }
 
 export async function sendDueAlerts(context: Context, stopping?: AbortSignal): Promise<void> {
