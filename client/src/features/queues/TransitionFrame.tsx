@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {changeRequestText} from './RowBadges';
 import {onlyRowOf} from './selection';
 import type {PendingTransition} from './transitions';
+import {useRowLayout} from './useRowLayout';
 import {TextField} from '../../components/form/TextField';
 import type {Submission} from '../../components/form/useSubmit';
 import {Button, type ButtonProps} from '../../components/ui/Button';
@@ -45,12 +46,14 @@ export function TransitionFrame(props: Props): ReactElement {
   const dates = useDates();
   const row = onlyRowOf(pending.selected);
   const request = row && tagRequest(kind, row);
+  // In large text it would leave the form no room.
+  const isPinned = useRowLayout() !== 'stacked';
   const outcome = refusal ? (
     <Notice live tone="warning" text={refusal} />
   ) : error ? (
     <ErrorNotice error={error} />
   ) : (
-    outlook
+    isPinned && outlook
   );
   return (
     <SheetContent
@@ -86,6 +89,7 @@ export function TransitionFrame(props: Props): ReactElement {
           </Muted>
         )}
       </View>
+      {!isPinned && !refusal && !error && outlook}
       {!refusal && props.children}
       <TextField
         name="note"
