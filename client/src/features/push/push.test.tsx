@@ -39,7 +39,7 @@ test('an officer sets the slot to tomorrow, and the citizen receives a push that
   Object.assign(phone, newPhoneState());
   await openApp(town.officer);
   await tap('Test registrations', request.ref, 'Schedule', /^Tomorrow, 11 May/, 'Confirm');
-  await see(`${request.ref} is now: Scheduled`);
+  await see(`${request.ref} is now: Scheduled, Tomorrow, 11 May · ${request.facility.name}`);
   await killApp();
 
   Object.assign(phone, citizensPhone);
