@@ -26,7 +26,9 @@ export function useDates(): DateFormats {
       const {weekday, date, year} = dayNames(day, t);
       return [near[day] ?? weekday, year === partsOf(today).year ? date : `${date} ${year}`];
     };
-    const day: DateFormats['day'] = value => dayParts(value).join(', ');
+    // A long list names the same few days again and again, and each look-up copies a calendar.
+    const named: Record<Day, string> = {};
+    const day: DateFormats['day'] = value => (named[value] ??= dayParts(value).join(', '));
     const instant: DateFormats['instant'] = value => {
       const instantMs = new Date(value).getTime();
       const time = new Date(instantMs + offset * minuteMs).toISOString().slice(11, 16);

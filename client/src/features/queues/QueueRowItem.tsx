@@ -1,16 +1,17 @@
 import {isOpen, tagRequest, type QueueRow, type RequestKind} from '@covid-health/domain';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import {isUntold} from './RowBadges';
 import {DeskFacts, PhoneFacts} from './RowFacts';
+import {RowText, rowTextStyles} from './RowText';
 import type {QueueEntry} from './listing';
 import {changeRequestAnswers, transitionsFrom, type StaffTransition} from './transitions';
 import type {RowLayout} from './useRowLayout';
 import {Badge} from '../../components/ui/Badge';
 import {CallIconButton} from '../../components/ui/CallButton';
-import {layout, radius, touchTarget} from '../../components/ui/layout';
+import {radius, touchTarget} from '../../components/ui/layout';
 import {pressedBySpaceBar} from '../../device/accessibility/spaceBar';
 import {Icon} from '../../device/icons/Icon';
 import {useAppTheme} from '../../utils/appTheme';
@@ -56,7 +57,7 @@ function Row(props: Props): ReactElement {
   const calling = props.onTold !== undefined;
   const {t} = useTranslation();
   const theme = useAppTheme();
-  const {colors, fonts} = theme;
+  const {colors} = theme;
   const [desk, stacked] = [rowLayout === 'columns', rowLayout === 'stacked'];
   const asListed = row.status === listedStatus;
   const step = stepOf(props);
@@ -121,9 +122,7 @@ function Row(props: Props): ReactElement {
                 {borderColor: colors.outline},
                 (pressed || props.stepDisabled) && styles.pressed,
               ]}>
-              <Text style={[fonts.labelLarge, layout.centred, {color: colors.primary}]}>
-                {t(`transition.${step.name}`)}
-              </Text>
+              <RowText style={rowTextStyles(theme).button}>{t(`transition.${step.name}`)}</RowText>
             </Pressable>
           ) : calling ? (
             <Badge tone="success" icon="check" label={t('untold.told')} />

@@ -1,10 +1,10 @@
 import type {QueueRow, TaggedRequest} from '@covid-health/domain';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {changeRequestText, flagsOf} from './RowBadges';
-import {layout} from '../../components/ui/layout';
+import {RowText, rowTextStyles} from './RowText';
 import type {AppTheme} from '../../utils/appTheme';
 import type {DateFormats} from '../clock/useDates';
 import {subjectOf, symptomsOf, titleOf, whenOf} from '../requests/requestLabels';
@@ -38,69 +38,65 @@ function askedOf({request, t, dates}: Props): string | null {
  */
 export function PhoneFacts(props: Props): ReactElement {
   const {request, mobile, t, dates, stacked, calling} = props;
-  const {colors, fonts} = props.theme;
+  const text = rowTextStyles(props.theme);
   const lines = stacked ? 3 : 1;
   const {ref, status} = request.record;
   const flags = flagTextsOf(props);
   const asked = askedOf(props);
   const when = whenOf(request, t, dates);
   const warnings = [...(isBreathless(request) ? [t('symptom.breathlessness')] : []), ...flags];
-  const quiet = [fonts.bodySmall, {color: colors.onSurfaceVariant}];
   return (
     <>
-      <Text style={[fonts.titleSmall, {color: colors.onSurface}]}>{titleOf(request, t)}</Text>
-      <Text numberOfLines={lines} style={quiet}>
-        <Text>{calling ? mobile : ref}</Text>
+      <RowText style={text.title}>{titleOf(request, t)}</RowText>
+      <RowText numberOfLines={lines} style={text.small}>
+        <RowText>{calling ? mobile : ref}</RowText>
         {request.kind === 'test' && ` · ${asked ? when : t(`status.${status}`)}`}
-      </Text>
-      <Text
-        numberOfLines={lines}
-        style={[quiet, asked !== null && [layout.strong, {color: colors.primary}]]}>
+      </RowText>
+      <RowText numberOfLines={lines} style={asked === null ? text.small : text.asked}>
         {asked ?? when}
-      </Text>
-      <Text numberOfLines={calling ? 3 : lines} style={quiet}>
+      </RowText>
+      <RowText numberOfLines={calling ? 3 : lines} style={text.small}>
         {warnings.length > 0 && (
-          <Text style={[layout.strong, {color: colors.error}]}>{`${warnings.join(' · ')} · `}</Text>
+          <RowText style={text.warning}>{`${warnings.join(' · ')} · `}</RowText>
         )}
-        <Text>{subjectOf(request)}</Text>
-      </Text>
+        <RowText>{subjectOf(request)}</RowText>
+      </RowText>
     </>
   );
 }
 
 export function DeskFacts(props: Props): ReactElement {
   const {request, mobile, t, theme, dates} = props;
-  const {colors, fonts} = theme;
+  const text = rowTextStyles(theme);
   const test = request.kind === 'test' ? request.record : null;
   const flags = [askedOf(props), ...flagTextsOf(props)].filter(Boolean);
-  const plain = [fonts.bodyMedium, {color: colors.onSurface}];
-  const quiet = [fonts.bodyMedium, {color: colors.onSurfaceVariant}];
-  const warning = [layout.strong, {color: colors.error}];
   return (
     <>
       <View style={styles.column}>
-        <Text style={[fonts.titleSmall, {color: colors.onSurface}]}>{titleOf(request, t)}</Text>
-        <Text style={quiet}>
-          <Text>{request.record.ref}</Text>
+        <RowText style={text.title}>{titleOf(request, t)}</RowText>
+        <RowText style={text.quiet}>
+          <RowText>{request.record.ref}</RowText>
           {mobile ? ` · ${mobile}` : null}
-        </Text>
+        </RowText>
       </View>
       {test && (
         <View style={styles.column}>
-          <Text style={[plain, isBreathless(request) && warning]}>{symptomsOf(test, t)}</Text>
-          <Text style={quiet}>
+          <RowText style={isBreathless(request) ? text.alarming : text.plain}>
+            {symptomsOf(test, t)}
+          </RowText>
+          <RowText style={text.quiet}>
             {t(test.contactWithPositive ? 'queue.hadContact' : 'queue.noContact')}
-          </Text>
+          </RowText>
         </View>
       )}
       <View style={styles.wideColumn}>
-        <Text numberOfLines={1} style={plain}>
+        <RowText numberOfLines={1} style={text.plain}>
           {whenOf(request, t, dates)}
-          {flags.length > 0 && <Text style={warning}>{` · ${flags.join(' · ')}`}</Text>}
-        </Text>
-        <Text numberOfLines={1} style={quiet}>
+          {flags.length > 0 && <RowText style={text.warning}>{` · ${flags.join(' · ')}`}</RowText>}
+        </RowText>
+        <RowText numberOfLines={1} style={text.quiet}>
           {subjectOf(request)}
-        </Text>
+        </RowText>
       </View>
     </>
   );
