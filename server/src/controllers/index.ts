@@ -1,8 +1,8 @@
 import {accountRoutes} from './account';
-import {declarationRoutes} from './declarations';
 import {facilityRoutes} from './facilities';
 import {myRequestRoutes} from './myRequests';
 import {pictureRoutes} from './pictures';
+import {plainRequestRoutes} from './plainRequests';
 import {queueRoutes} from './queues';
 import {registrationRoutes} from './registrations';
 import {reportRoutes} from './reports';
@@ -11,7 +11,6 @@ import {resourceRoutes} from './resources';
 import {sendRoutes} from './sends';
 import {serviceRoutes} from './service';
 import {signInRoutes} from './signIn';
-import {ticketRoutes} from './tickets';
 import type {Context} from '../context';
 import type {Api} from '../http/api';
 
@@ -20,8 +19,7 @@ export const controllers: ((api: Api, context: Context) => void | Promise<void>)
   signInRoutes,
   accountRoutes,
   registrationRoutes,
-  declarationRoutes,
-  ticketRoutes,
+  plainRequestRoutes,
   requestRoutes,
   queueRoutes,
   reportRoutes,

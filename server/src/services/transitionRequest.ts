@@ -17,7 +17,7 @@ import {HttpError, found} from '../httpError';
 import type {RequestRow} from '../models/requests';
 import type {Store} from '../store';
 
-type PlainKind = 'declaration' | 'ticket';
+export type PlainKind = 'declaration' | 'ticket';
 
 export interface Transition {
   status: Status<PlainKind>;
