@@ -1,6 +1,9 @@
 import {dayMs} from '@covid-health/domain';
+import {sql} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 
+import {rowsOf} from '../../src/db/statements';
+import {announceCentreEdits} from '../../src/services/announceCentreEdits';
 import {copyRequest} from '../factories/copies';
 import {facilityForm} from '../factories/forms';
 import {aDistrict, setUpDistrict, tests} from '../factories/state';
@@ -276,6 +279,22 @@ describe('when a centre changes', () => {
     ];
     for (const [change, told, active] of story)
       expect(await newsOf(change), String(change)).toEqual({told, active});
+  });
+
+  test('hundreds are each told once, though the first try is cut short', async () => {
+    const {id} = await here.submit('test');
+    await copyRequest(server, 'test_registrations', id, 599);
+    const {store} = server.context;
+    const pushCount = async () => (await rowsOf(store.db, sql`select from pushes`)).length;
+    await store.db.execute(
+      'alter table pushes add constraint crash check ("accountVersion" < 300)',
+    );
+    await here.officer.patch(`/facilities/${here.centre.id}`, {active: false});
+    await store.db.execute('alter table pushes drop constraint crash');
+    expect(await pushCount()).toBe(250);
+
+    await Promise.all(times(2, () => announceCentreEdits(store)));
+    expect(await pushCount()).toBe(600);
   });
 
   test('a test that is scheduled in a deactivated district is still told not to go', async () => {

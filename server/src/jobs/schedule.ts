@@ -3,6 +3,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import type {Context} from '../context';
 import {forgetLapsedAlerts} from '../services/alerts';
+import {announceCentreEdits} from '../services/announceCentreEdits';
 import {applyAllTimedTransitions} from '../services/applyTimedTransitions';
 import {sendDueAlerts} from '../services/sendDueAlerts';
 import {forgetExpiredSignIns} from '../services/signIn';
@@ -17,6 +18,7 @@ interface Job {
 const jobs: Job[] = [
   {name: 'SMS alerts', everyMs: 1000, run: sendDueAlerts},
   {name: 'timed transitions', everyMs: 5000, run: ({store}) => applyAllTimedTransitions(store)},
+  {name: 'centre edits', everyMs: 5000, run: ({store}) => announceCentreEdits(store)},
   {name: 'expired sign-ins', everyMs: 10 * minuteMs, run: ({store}) => forgetExpiredSignIns(store)},
   {name: 'lapsed alerts', everyMs: 10 * minuteMs, run: ({store}) => forgetLapsedAlerts(store)},
   {

@@ -1,8 +1,7 @@
 import {openStatuses, waitingStatuses, type Day} from '@covid-health/domain';
-import {and, desc, eq, getTableColumns, gte, inArray, lt, or, type SQL} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, gt, gte, inArray, lt, or, type SQL} from 'drizzle-orm';
 
 import {mobileOf, type RequestRow, type RequestWithMobile} from './requests';
-import {accountColumns, type Account} from './users';
 import {batched} from '../db/batches';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
@@ -84,14 +83,19 @@ export async function listWaitingTests(
     .where(isWaitingAt(centreIds));
 }
 
-/** In the order in which accounts are always locked. */
-export function lockOwnersWaitingAt(tx: Db, centreIds: string[]): Promise<Account[]> {
-  return tx
-    .select(accountColumns)
-    .from(users)
-    .where(inArray(users.id, tx.select({userId}).from(registrations).where(isWaitingAt(centreIds))))
-    .orderBy(users.id)
-    .for('no key update');
+/** Oldest first. */
+export function listNextWaitingTests(
+  db: Db,
+  centreId: string,
+  page: {afterArrival: number; limit: number},
+): Promise<{id: string; arrival: number}[]> {
+  const {arrival} = registrations;
+  return db
+    .select({id, arrival})
+    .from(registrations)
+    .where(and(isWaitingAt([centreId]), gt(arrival, page.afterArrival)))
+    .orderBy(arrival)
+    .limit(page.limit);
 }
 
 /** By name. */

@@ -8,7 +8,7 @@ import type {Store} from '../store';
 /** How long phones have to receive a push before it is texted. */
 const textAfterMs = 30_000;
 const giveUpAfterMs = dayMs;
-/** A statement has a time limit, and closing a district changes any number of tests. */
+/** A statement has a time limit, and a bulk change may be of 10,000 tests. */
 const changesAtOnce = 2000;
 
 export interface TestChange extends RequestChange<'test'> {

@@ -1,14 +1,11 @@
 import {nextStatuses, type RequestKind} from '@covid-health/domain';
-import {setTimeout as sleep} from 'node:timers/promises';
 
+import {inSteps, stepSize} from './inSteps';
 import {withLockedRequests, type RequestChange} from './lockedRequests';
 import {findTimedOutIds, type RequestRow, type RequestScope} from '../models/requests';
 import type {Store} from '../store';
 
 const timedKinds: readonly RequestKind[] = ['declaration', 'ticket'];
-const batchSize = 250;
-// The embedded database shares the server's thread, and answers nobody else unless left alone.
-const restMs = 20;
 
 function dueTransition(
   kind: RequestKind,
@@ -30,15 +27,15 @@ export async function applyTimedTransitions(
   scope: RequestScope = {},
 ): Promise<void> {
   if (!timedKinds.includes(kind)) return;
-  const now = store.clock.now().iso;
-  const ids = await findTimedOutIds(store.db, kind, scope, {now, limit: batchSize});
-  if (ids.length === 0) return;
-  await withLockedRequests(store, kind, ids, ({requests, save}) =>
-    save(requests.flatMap(request => dueTransition(kind, request, now))),
-  );
-  if (ids.length < batchSize) return;
-  await sleep(restMs);
-  await applyTimedTransitions(store, kind, scope);
+  await inSteps(async () => {
+    const now = store.clock.now().iso;
+    const ids = await findTimedOutIds(store.db, kind, scope, {now, limit: stepSize});
+    if (ids.length === 0) return false;
+    await withLockedRequests(store, kind, ids, ({requests, save}) =>
+      save(requests.flatMap(request => dueTransition(kind, request, now))),
+    );
+    return ids.length === stepSize;
+  });
 }
 
 export async function applyAllTimedTransitions(store: Store, scope?: RequestScope): Promise<void> {

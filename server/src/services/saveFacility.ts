@@ -13,7 +13,7 @@ import {
 } from '@covid-health/domain';
 
 import {errorIf, requireValid} from './forms';
-import {notifyCentreChanges} from './notifyCentreChanges';
+import {recordCentreEdits} from './announceCentreEdits';
 import {requireDistrict} from './permissions';
 import {withFreeBeds} from './readFacilities';
 import {withNextVersion, type Change} from './versions';
@@ -103,7 +103,9 @@ export async function editFacility(
     const beds = change.beds ? stamped(change.beds, actor, updatedAt) : undefined;
     await updateFacility(tx, id, {...change, beds, updatedAt});
     const after = found(await findFacility(tx, id));
-    await notifyCentreChanges(within, [{before: toCentre(before), after: toCentre(after)}]);
+    await recordCentreEdits(within, districtId, [
+      {before: toCentre(before), after: toCentre(after)},
+    ]);
     return withFreeBeds(after);
   });
 }

@@ -21,7 +21,7 @@ import {
 import {listCentres} from '../../models/facilities';
 import {errorIf, requireValid} from '../forms';
 import {byName} from '../listings';
-import {notifyCentreChanges} from '../notifyCentreChanges';
+import {recordCentreEdits} from '../announceCentreEdits';
 import {toCentre} from '../requestViews';
 import {withNextVersion} from '../versions';
 
@@ -72,7 +72,7 @@ export const districtResource: Resource<District, DistrictInput> = {
         before: toCentre(centre),
         after: {...centre, active: centre.active && district.active},
       }));
-      await notifyCentreChanges(within, edits);
+      await recordCentreEdits(within, id, edits);
       return district;
     }),
 

@@ -2,7 +2,7 @@ import type {Form} from '@covid-health/domain';
 
 import type {Db} from '../../db/database';
 import {readListRevision, renewListRevision, type ListName} from '../../models/listRevisions';
-import {inOneTransaction, type Store} from '../../store';
+import {inOneTransaction, type Store, type TransactionStore} from '../../store';
 import type {Listing, ListView} from '../listings';
 import type {Change} from '../versions';
 
@@ -19,7 +19,7 @@ export interface Resource<Item, Input> {
 export function reviseList<Result>(
   store: Store,
   list: ListName,
-  write: (tx: Db, within: Store) => Promise<Result>,
+  write: (tx: Db, within: TransactionStore) => Promise<Result>,
 ): Promise<Result> {
   return inOneTransaction(store, async within => {
     await renewListRevision(within.db, list);
