@@ -21,16 +21,19 @@ export function clockIn(timeZone: string, readMs: () => number = () => Date.now(
 
   // Intl is slow, and a zone's day and offset only ever change on the minute.
   let known = {minute: NaN, today: '', time: '', utcOffsetMinutes: 0};
+  let latest: Moment | undefined;
   return {
     now: () => {
       const ms = readMs();
+      if (ms === latest?.ms) return latest;
       const minute = Math.floor(ms / minuteMs);
       if (minute !== known.minute) {
         const utcOffsetMinutes = offsetAt(ms);
         known = {minute, utcOffsetMinutes, ...localTimeAt(ms, utcOffsetMinutes)};
       }
       const {today, time, utcOffsetMinutes} = known;
-      return {ms, iso: new Date(ms).toISOString(), today, time, utcOffsetMinutes};
+      latest = {ms, iso: new Date(ms).toISOString(), today, time, utcOffsetMinutes};
+      return latest;
     },
     startOfDayMs: day => {
       const utcMidnight = Date.parse(day);

@@ -5,7 +5,7 @@ import type {Db} from './database';
 import {isOutage} from './errors';
 import {perDatabase} from './statements';
 
-const longestGatherMs = 10;
+const longestGatherMs = 3;
 
 /** Gives one result for each call, in their order. It must do all of its work or none. */
 type RunBatch<Connection, Call, Result> = (db: Connection, calls: Call[]) => Promise<Result[]>;

@@ -1,6 +1,7 @@
 import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 
 import type {Db} from './database';
+import {withQuickRows} from './rowMapper';
 
 export type Values = Record<string, unknown>;
 
@@ -26,7 +27,7 @@ export function prepared<Result>(
   name: string,
   build: (db: Db) => Preparable<Result>,
 ): (db: Db, values?: Values) => Promise<Result> {
-  const queryOn = perDatabase((db: Db) => build(db).prepare(name));
+  const queryOn = perDatabase((db: Db) => withQuickRows(build(db).prepare(name)));
   return (db, values) => queryOn(db).execute(values);
 }
 

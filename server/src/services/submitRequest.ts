@@ -9,8 +9,8 @@ import {
   type RequestKind,
   type Status,
 } from '@covid-health/domain';
-import {randomInt} from 'node:crypto';
-import {v7 as timeOrderedId} from 'uuid';
+import {randomInt, randomUUID} from 'node:crypto';
+import {parse as bytesOf, v7 as timeOrderedId} from 'uuid';
 
 import {countAction} from './dailyCaps';
 import type {Send} from './sends';
@@ -50,8 +50,8 @@ export function newRequest<Kind extends RequestKind, OwnerId extends string | nu
   const now = clock.now();
   const ref = formatRef(kind, randomInt(refCount));
   return {
-    // Ids that follow the clock fill their indexes at one end.
-    id: timeOrderedId({msecs: now.ms}),
+    // Ids that follow the clock fill their indexes at one end. Node draws its UUIDs' bytes in bulk.
+    id: timeOrderedId({msecs: now.ms, random: bytesOf(randomUUID())}),
     ref,
     userId: owner.id,
     status: statuses[kind][0],
