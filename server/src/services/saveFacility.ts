@@ -12,8 +12,8 @@ import {
   type Form,
 } from '@covid-health/domain';
 
-import {errorIf, requireValid} from './forms';
 import {recordCentreEdits} from './announceCentreEdits';
+import {errorIf, requireValid} from './forms';
 import {requireDistrict} from './permissions';
 import {withFreeBeds} from './readFacilities';
 import {withNextVersion, type Change} from './versions';

@@ -19,9 +19,9 @@ import {
   updateDistrict,
 } from '../../models/districts';
 import {listCentres} from '../../models/facilities';
+import {recordCentreEdits} from '../announceCentreEdits';
 import {errorIf, requireValid} from '../forms';
 import {byName} from '../listings';
-import {recordCentreEdits} from '../announceCentreEdits';
 import {toCentre} from '../requestViews';
 import {withNextVersion} from '../versions';
 
