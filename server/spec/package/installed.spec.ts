@@ -51,7 +51,7 @@ test.each(['tarball', 'git'] as const)('installed from %s, it does the main job'
   ]);
 
   const page: string = await citizen.read('/app/');
-  const scripts = await Promise.all(page.match(/\/app\/[^"]+\.js/g)?.map(citizen.read) ?? []);
+  const scripts = await Promise.all(page.match(/\/app\/[^"]+\.js(?=")/g)?.map(citizen.read) ?? []);
   const assets = scripts.join().match(/\/app\/[^"]+\.(js|ttf|png)(?=")/g) ?? [];
   expect(assets).not.toEqual([]);
   for (const asset of assets)
