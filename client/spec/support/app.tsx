@@ -21,6 +21,7 @@ import {forgetTaps} from '../../src/device/notifications/notificationTaps';
 import {storageKeys} from '../../src/device/storage/storageKeys';
 import {i18n} from '../../src/utils/i18n';
 
+export * from './forms';
 export * from './server';
 export * from './user';
 export {device, network, timers};

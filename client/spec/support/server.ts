@@ -45,5 +45,23 @@ export async function aTown() {
   const mine = () => town.citizen.read('/requests/mine');
   const aFacility = (overrides = {}, districtId = town.district.id) =>
     town.admin.create('/facilities', facilityForm(districtId, overrides));
-  return {...town, mine, aFacility};
+  const changeCentre = change => town.officer.change(`/facilities/${town.centre.id}`, change);
+  const read = ({path}) => town.officer.read(path);
+  const aScheduledTest = async (answers = {}, by = town.citizen) =>
+    town.move(await town.submit('test', answers, by), 'scheduled');
+  /** From an account of its own, its `owner`, so that no limit is reached. */
+  const aStrangersScheduledTest = async (answers = {}) => {
+    const owner = await town.aCitizen();
+    return {...(await aScheduledTest(answers, owner)), owner};
+  };
+  return {...town, mine, aFacility, changeCentre, read, aScheduledTest, aStrangersScheduledTest};
+}
+
+/** A fresh one before each test. */
+export function setUpTown() {
+  const town = {};
+  beforeEach(async () => {
+    Object.assign(town, await aTown());
+  });
+  return town;
 }

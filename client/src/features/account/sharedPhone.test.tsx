@@ -1,11 +1,10 @@
-import {readFileSync} from 'node:fs';
-
 import {
+  addPhoto,
   allText,
   aTown,
+  complaintText,
   device,
   everythingStored,
-  fill,
   network,
   openApp,
   see,
@@ -18,25 +17,17 @@ import {
   until,
   valueOf,
   withProfile,
+  writeComplaint,
 } from '../../../spec/support/app';
-
-const draft = 'The ward had no drinking water';
-
-async function writeComplaint() {
-  await tap('Complaints', 'Staff');
-  await fill({'What went wrong?': draft});
-}
 
 test('signing out offline leaves nothing for the next person, and a late reply is dropped', async () => {
   const {citizen, aCitizen, submit, move} = await aTown();
   const next = await withProfile(await aCitizen(), null, 'Bala Iyer');
   const test = await submit('test', {personName: 'Meena Kumari'});
   device.notifications.setAllowed(true);
-  device.setPhotoToPick(readFileSync(`${__dirname}/../../../assets/favicon.png`));
   await openApp(citizen);
   await writeComplaint();
-  await tap('Add a photo');
-  await see('Remove the photo');
+  await addPhoto();
   await tap('Back');
   await move(test, 'scheduled');
   await until(() => expect(device.notifications.inTray()).toHaveLength(1));
@@ -57,7 +48,7 @@ test('signing out offline leaves nothing for the next person, and a late reply i
   lateReply.deliver();
   await settle();
 
-  for (const trace of ['Meena', 'Asha', citizen.user.mobile, test.ref, test.id, draft]) {
+  for (const trace of ['Meena', 'Asha', citizen.user.mobile, test.ref, test.id, complaintText]) {
     expect(everythingStored() + allText()).not.toContain(trace);
   }
   expect(device.notifications.inTray()).toEqual([]);
@@ -67,7 +58,7 @@ test('signing out offline leaves nothing for the next person, and a late reply i
 });
 
 test.each([
-  ['the same account finds its draft', town => town.citizen, draft],
+  ['the same account finds its draft', town => town.citizen, complaintText],
   ['another account does not', async town => withProfile(await town.aCitizen()), ''],
 ])('after a token expires, %s', async (_outcome, whoIn, text) => {
   const town = await aTown();

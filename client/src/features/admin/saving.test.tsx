@@ -1,10 +1,9 @@
-import {readFileSync} from 'node:fs';
-
 import {
+  addPhoto,
+  aPicture,
   aTown,
   control,
   controls,
-  device,
   districtForm,
   fill,
   network,
@@ -15,8 +14,6 @@ import {
   until,
 } from '../../../spec/support/app';
 
-const picture = name => readFileSync(`${__dirname}/../../../assets/${name}.png`);
-const image = picture('favicon');
 let admin, officer;
 const all = resource => admin.items(`/${resource}?all=true`);
 
@@ -25,20 +22,14 @@ beforeEach(async () => {
   await openApp(admin);
 });
 
-async function pickImage(bytes) {
-  device.setPhotoToPick(bytes);
-  await tap('Add a photo');
-  await see('Remove the photo');
-}
-
-async function writeArticle(bytes) {
+async function writeArticle() {
   await tap('Articles', 'Add an article');
   await fill({Title: 'Masks', Text: 'Wear a mask.'});
-  await pickImage(bytes);
+  await addPhoto();
 }
 
 test('an article is public only with its image, and is one article however often that fails', async () => {
-  await writeArticle(image);
+  await writeArticle();
   network.answer502(/POST .*image/, 2);
   await tap('Save', 'Retry');
   await until(() => expect(network.calls(/POST .*image/)).toHaveLength(2));
@@ -57,7 +48,7 @@ test('an article is public only with its image, and is one article however often
 
   await tap('Masks help');
   await fill({Text: 'Cover your nose.'});
-  await pickImage(image);
+  await addPhoto();
   network.loseReply(/POST .*image/);
   await tap('Save', 'Retry');
   await control('Add an article');
@@ -75,10 +66,10 @@ describe("an article's image, when a colleague has replaced it unseen,", () => {
       published: true,
     });
     path = `/articles/${id}/image`;
-    await admin.upload(path, 'image', picture('notification-icon'));
+    await admin.upload(path, 'image', aPicture('notification-icon'));
     await tap('Articles', 'Masks');
     await control('Remove this image');
-    await admin.upload(path, 'image', picture('splash'));
+    await admin.upload(path, 'image', aPicture('splash'));
     theirs = await imageKey();
   });
 
@@ -94,7 +85,7 @@ describe("an article's image, when a colleague has replaced it unseen,", () => {
   }
 
   test('is shown before it is replaced', async () => {
-    await pickImage(image);
+    await addPhoto();
     await saveTwice();
     expect([theirs, null]).not.toContain(await imageKey());
   });
@@ -107,7 +98,7 @@ describe("an article's image, when a colleague has replaced it unseen,", () => {
 });
 
 test('an article whose image fails, and which is then discarded, is gone', async () => {
-  await writeArticle(image);
+  await writeArticle();
   network.answer502(/POST .*image/);
   await tap('Save');
   await control('Retry');

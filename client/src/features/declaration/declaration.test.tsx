@@ -1,33 +1,22 @@
 import {dayMs} from '@covid-health/domain';
-import {act} from '@testing-library/react-native';
 
 import {
   aTown,
   device,
-  fill,
   killApp,
   openApp,
   see,
   server,
   tap,
   textsLike,
+  writeDeclaration,
 } from '../../../spec/support/app';
 
 test('a declaration at 65, positive 3 days ago, ends 14 days later and carries the review badge', async () => {
   const {citizen, officer, mine} = await aTown();
   await openApp(citizen);
-  await tap('Home isolation');
-  await fill({
-    'Patient’s name': 'K. R. Anu',
-    'Age in years': '65',
-    'Test reference or lab ID': 'LAB-1',
-    Address: '1 Station Road',
-    'Caregiver’s name': 'Om',
-    'Caregiver’s mobile': '9000000003',
-  });
-  await tap(/^Date of the positive result/);
-  await act(async () => device.datePicker.choose('2021-05-07'));
-  await tap('Yes', 'Submit');
+  await writeDeclaration();
+  await tap('Submit');
   await see('Tick the box to agree before you submit.');
   await tap(/^I confirm/, 'Submit');
   await see('Isolation ends Fri, 21 May');

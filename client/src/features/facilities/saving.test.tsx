@@ -1,5 +1,4 @@
 import {
-  aTown,
   control,
   fill,
   network,
@@ -7,11 +6,13 @@ import {
   restartApp,
   see,
   settle,
+  setUpTown,
   signInAs,
   tap,
   valueOf,
 } from '../../../spec/support/app';
 
+const town = setUpTown();
 const place = {
   Name: 'Amber Clinic',
   Address: '1 Station Road',
@@ -22,12 +23,10 @@ const place = {
 };
 
 describe('Add a facility', () => {
-  let town;
   const added = async () =>
     (await town.admin.items('/facilities?all=true')).filter(({name}) => /^Amber/.test(name));
 
   beforeEach(async () => {
-    town = await aTown();
     await openApp(town.officer);
     await tap('Facilities', 'Add a facility');
     await fill(place);
@@ -67,14 +66,13 @@ describe("a hospital's", () => {
     {bedType: 'general', total: 50, occupied: general},
     {bedType: 'oxygen', total: 40, occupied: oxygen},
   ];
-  let town, path;
+  let path;
   const fillOxygen = async () =>
     expect((await town.admin.put(`${path}/beds`, {beds: beds(0, 40)})).status).toBe(200);
   const stored = async () =>
     (await town.admin.items('/facilities?all=true')).find(({id}) => path.endsWith(id));
 
   beforeEach(async () => {
-    town = await aTown();
     const {id} = await town.aFacility({name: 'City Hospital', type: 'dchc', beds: beds(0, 0)});
     path = `/facilities/${id}`;
     await openApp(town.officer);

@@ -1,7 +1,6 @@
 import {act, fireEvent} from '@testing-library/react-native';
 
 import {
-  aTown,
   control,
   controls,
   fill,
@@ -12,6 +11,7 @@ import {
   seeNo,
   server,
   settle,
+  setUpTown,
   tap,
   textsLike,
   timers,
@@ -23,19 +23,10 @@ const box = 'Last 4 digits or name';
 const minute = 60_000;
 const tomorrow = '2021-05-11';
 
-let town;
-beforeEach(async () => {
-  town = await aTown();
-});
+const town = setUpTown();
 
-async function booked(personName, overrides = {}, by = undefined) {
-  const test = await town.submit(
-    'test',
-    {personName, age: 30, ...overrides},
-    by ?? (await town.aCitizen()),
-  );
-  return town.move(test, 'scheduled');
-}
+const booked = async (personName, overrides = {}, by = undefined) =>
+  town.aScheduledTest({personName, age: 30, ...overrides}, by ?? (await town.aCitizen()));
 const digitsOf = ({ref}) => ref.replace(/\D/g, '').slice(-4);
 const names = () => textsLike(/^[^:]+, 30$/).map(title => title.slice(0, -4));
 const stepsOf = async ({path}) => (await town.officer.read(path)).timeline.map(({to}) => to);
@@ -165,7 +156,7 @@ test("two clerks see each other's work, and the slower one is told who was first
 });
 
 test('someone who has no day yet is scheduled and sampled, once the clerk agrees', async () => {
-  await town.officer.change(`/facilities/${town.centre.id}`, {dailyCapacity: 1});
+  await town.changeCentre({dailyCapacity: 1});
   await booked('Anu');
   const test = await town.submit('test', {personName: 'Manu', age: 30, preferredDate: tomorrow});
   await openGate();

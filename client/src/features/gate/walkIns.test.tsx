@@ -1,5 +1,4 @@
 import {
-  aTown,
   control,
   controls,
   everythingStored,
@@ -8,17 +7,14 @@ import {
   openApp,
   see,
   settle,
+  setUpTown,
   tap,
   valueOf,
 } from '../../../spec/support/app';
 
-let town;
-beforeEach(async () => {
-  town = await aTown();
-});
+const town = setUpTown();
 
 const allTests = () => town.officer.items('/test-registrations');
-const calendar = fields => town.officer.change(`/facilities/${town.centre.id}`, fields);
 
 async function describePerson(name = 'Kamla Paidal') {
   await fill({'Full name': name, 'Age in years': '६२'});
@@ -31,7 +27,7 @@ async function openAtGate() {
 }
 
 test('a walk-in after closing time is sampled once despite a lost reply, and nothing is stored', async () => {
-  await calendar({closesAt: '09:00'});
+  await town.changeCentre({closesAt: '09:00'});
   await openAtGate();
   await tap('Submit');
   await see('Fill this in.');
@@ -79,7 +75,7 @@ test.each([
 });
 
 test('a caller must be given a day, never a closed one, and a full one only on purpose', async () => {
-  await calendar({dailyCapacity: 1, closedWeekdays: ['sun']});
+  await town.changeCentre({dailyCapacity: 1, closedWeekdays: ['sun']});
   await town.move(await town.submit('test', {preferredDate: '2021-05-11'}), 'scheduled');
   await openApp(town.officer);
   await tap('Register a caller');

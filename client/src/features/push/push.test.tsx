@@ -1,5 +1,4 @@
 import {
-  aTown,
   device,
   killApp,
   network,
@@ -11,6 +10,7 @@ import {
   server,
   setOnline,
   settle,
+  setUpTown,
   tap,
   textsLike,
   timers,
@@ -23,10 +23,10 @@ import {backoffMs} from '../requests/watchMyRequests';
 
 const alerts = () => device.notifications.alerts().map(({body}) => body);
 const expectAlerts = (...bodies) => until(() => expect(alerts()).toEqual(bodies));
-let town, request, scheduled;
+const town = setUpTown();
+let request, scheduled;
 
 beforeEach(async () => {
-  town = await aTown();
   request = await town.submit('test', {personName: 'Meena Kumari', symptoms: ['cough']});
   scheduled = `${request.ref} is scheduled for Mon, 10 May`;
   device.notifications.setAllowed(true);

@@ -1,12 +1,12 @@
 import {queueRefreshMs} from './queueCountsApi';
 import {
-  aTown,
   controls,
   network,
   openApp,
   see,
   seeNo,
   settle,
+  setUpTown,
   shows,
   tap,
   textsLike,
@@ -15,10 +15,7 @@ import {
   until,
 } from '../../../spec/support/app';
 
-let town;
-beforeEach(async () => {
-  town = await aTown();
-});
+const town = setUpTown();
 
 /** In the queue's order. */
 async function scheduledTests(count) {

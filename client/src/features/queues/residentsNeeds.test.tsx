@@ -2,7 +2,6 @@ import {dayMs} from '@covid-health/domain';
 import {fireEvent, within} from '@testing-library/react-native';
 
 import {
-  aTown,
   control,
   controls,
   device,
@@ -12,26 +11,17 @@ import {
   see,
   seeNo,
   server,
+  setUpTown,
   shows,
   tap,
   textsLike,
   until,
 } from '../../../spec/support/app';
 
-let town;
-beforeEach(async () => {
-  town = await aTown();
-});
-
-const read = ({path}) => town.officer.read(path);
-
-async function aScheduledTest(answers = {}) {
-  const owner = await town.aCitizen();
-  return {...(await town.move(await town.submit('test', answers, owner), 'scheduled')), owner};
-}
+const town = setUpTown();
 
 async function aChangeRequest(preferredDate, note?) {
-  const test = await aScheduledTest();
+  const test = await town.aStrangersScheduledTest();
   await test.owner.create(`${test.path}/change-request`, {preferredDate, note});
   return test;
 }
@@ -43,8 +33,8 @@ test('the dashboard counts what needs doing, and each count opens its own people
   const preferredDate = '2021-05-12';
   const submitted = await town.submit('test', {preferredDate});
   const [asking, untold] = [
-    await aScheduledTest({preferredDate}),
-    await aScheduledTest({preferredDate}),
+    await town.aStrangersScheduledTest({preferredDate}),
+    await town.aStrangersScheduledTest({preferredDate}),
   ];
   await town.officer.post(`${asking.path}/told`, {});
   await asking.owner.create(`${asking.path}/change-request`, {preferredDate: null});
@@ -70,7 +60,7 @@ test('requests are granted all at once, and one for a full day stays open', asyn
     await aChangeRequest(null),
     await aChangeRequest('2021-05-13'),
   ];
-  await town.officer.change(`/facilities/${town.centre.id}`, {dailyCapacity: 1});
+  await town.changeCentre({dailyCapacity: 1});
   await openApp(town.officer);
   await tap('Asking for a change');
   await see(/^Asks for Thu, 13 May/);
@@ -84,7 +74,7 @@ test('requests are granted all at once, and one for a full day stays open', asyn
   await see('2 of 3 changed');
   await see(unlucky.ref);
   await see('There was no room. It is still: Scheduled, Today, 10 May');
-  expect(await Promise.all([moving, unwanted, unlucky].map(read))).toMatchObject([
+  expect(await Promise.all([moving, unwanted, unlucky].map(town.read))).toMatchObject([
     {slotDate: '2021-05-13', changeRequest: null},
     {status: 'cancelled'},
     {slotDate: '2021-05-10', changeRequest: {preferredDate: '2021-05-13'}},
@@ -96,7 +86,7 @@ test('requests are granted all at once, and one for a full day stays open', asyn
   await fill({Reason: 'That day is full'});
   await tap('Confirm');
   await see('1 of 1 declined');
-  expect((await read(unlucky)).changeRequest).toBe(null);
+  expect((await town.read(unlucky)).changeRequest).toBe(null);
 });
 
 test('one request is granted from its row, and another declined with a reason from its screen', async () => {
@@ -117,11 +107,14 @@ test('one request is granted from its row, and another declined with a reason fr
   await tap('Confirm');
   await see(`The request on ${declined.ref} is declined. The test stands.`);
   await seeNo('Asks for Fri, 14 May');
-  expect(await read(declined)).toMatchObject({slotDate: '2021-05-10', changeRequest: null});
+  expect(await town.read(declined)).toMatchObject({slotDate: '2021-05-10', changeRequest: null});
 });
 
 test('those not told are phoned and ticked off, but not for a change that the officer has not seen', async () => {
-  const [moved, cancelled] = [await aScheduledTest(), await aScheduledTest()];
+  const [moved, cancelled] = [
+    await town.aStrangersScheduledTest(),
+    await town.aStrangersScheduledTest(),
+  ];
   await town.move(cancelled, 'cancelled');
   await openApp(town.officer);
   await tap('Not yet told');
@@ -133,16 +126,16 @@ test('those not told are phoned and ticked off, but not for a change that the of
   network.loseReply(/told/);
   await tap(`Mark told ${cancelled.ref}`, 'Retry');
   await see('Told');
-  expect((await read(cancelled)).told).toBe(true);
+  expect((await town.read(cancelled)).told).toBe(true);
 
   await town.admin.change(moved.path, {slotDate: '2021-05-12'});
   await tap(`Mark told ${moved.ref}`);
   await see(/has changed since you saw it/);
   expect(shows('Wed, 12 May')).toBe(true);
-  expect((await read(moved)).told).toBe(false);
+  expect((await town.read(moved)).told).toBe(false);
   await tap(moved.owner.user.mobile);
   await see(/has not reached this resident/);
   await tap('Mark told');
   await seeNo(/has not reached this resident/);
-  expect((await read(moved)).told).toBe(true);
+  expect((await town.read(moved)).told).toBe(true);
 });

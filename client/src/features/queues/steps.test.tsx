@@ -1,7 +1,6 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {
-  aTown,
   control,
   controls,
   fill,
@@ -10,6 +9,7 @@ import {
   see,
   setOnline,
   settle,
+  setUpTown,
   shows,
   tap,
   valueOf,
@@ -18,12 +18,8 @@ import {
 const note = 'Note (optional)';
 const unreachable = /Could not reach the server/;
 
-let town;
-beforeEach(async () => {
-  town = await aTown();
-});
+const town = setUpTown();
 
-const aScheduledTest = async () => town.move(await town.submit('test'), 'scheduled');
 const eventsOf = async ({path}) => (await town.officer.read(path)).timeline;
 
 async function openQueue(...names) {
@@ -32,7 +28,7 @@ async function openQueue(...names) {
 }
 
 test('a one-tap step whose reply is lost says done on a retry, and offers no next step', async () => {
-  const test = await aScheduledTest();
+  const test = await town.aScheduledTest();
   await openQueue('All open');
   network.loseReply(/PATCH \/test/);
   await tap(`Mark sampled ${test.ref}`, 'Retry');
@@ -76,7 +72,7 @@ test('a note outlasts no network, a closed sheet and a lost reply, and is sent o
 });
 
 test('a refused step keeps its note for the next one', async () => {
-  const test = await aScheduledTest();
+  const test = await town.aScheduledTest();
   await openQueue(/^Scheduled/, test.ref, 'Move', /^Fri, 14 May/);
   await fill({[note]: 'Kits come on Friday'});
   await see('1 of 1 will change');
@@ -93,7 +89,7 @@ test('a refused step keeps its note for the next one', async () => {
 });
 
 test("a colleague's reply does not fail a test's step", async () => {
-  const test = await aScheduledTest();
+  const test = await town.aScheduledTest();
   await openQueue(/^Scheduled/);
   const button = await control(`Mark sampled ${test.ref}`);
   await town.admin.create(`${test.path}/replies`, {text: 'Come before noon'});
@@ -115,7 +111,7 @@ test.each([
   ['unchanged', [], false],
   ['with another day', [/^Fri, 14 May/], true],
 ])('a bulk step that lost its reply gives its result when retried %s', async (_, edits, warns) => {
-  const tests = [await aScheduledTest(), await aScheduledTest()];
+  const tests = [await town.aScheduledTest(), await town.aScheduledTest()];
   await openQueue(/^Scheduled/, 'Select all 2', 'Move', /^Wed, 12 May/);
   await see('2 of 2 will change');
   network.loseReply(/PATCH \/test/);

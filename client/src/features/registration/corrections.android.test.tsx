@@ -2,7 +2,6 @@ import {dayMs} from '@covid-health/domain';
 
 import {
   aDistrict,
-  aTown,
   control,
   controls,
   fill,
@@ -12,17 +11,14 @@ import {
   seeNo,
   server,
   settle,
+  setUpTown,
   shows,
   tap,
   until,
   valueOf,
 } from '../../../spec/support/app';
 
-let town;
-
-beforeEach(async () => {
-  town = await aTown();
-});
+const town = setUpTown();
 
 test('the owner edits a submitted test within its district, though its preferred day has passed', async () => {
   const {ref, path} = await town.submit('test', {personName: 'Rvai Teja', age: 30});

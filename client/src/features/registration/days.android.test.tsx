@@ -1,7 +1,6 @@
 import {hourMs} from '@covid-health/domain';
 
 import {
-  aTown,
   control,
   controls,
   device,
@@ -13,6 +12,7 @@ import {
   seeNo,
   server,
   settle,
+  setUpTown,
   shows,
   tap,
   textsLike,
@@ -20,19 +20,14 @@ import {
   valueOf,
 } from '../../../spec/support/app';
 
-let town;
+const town = setUpTown();
 
-beforeEach(async () => {
-  town = await aTown();
-});
-
-const setCalendar = calendar => town.officer.change(`/facilities/${town.centre.id}`, calendar);
 const aStrangersTest = async (overrides = {}) =>
   town.submit('test', overrides, await town.aCitizen());
 const isDisabled = name => controls(name)[0].props.accessibilityState.disabled;
 
 test('the picker gives hours and the first day with room, and a full day names the likely one', async () => {
-  await setCalendar({dailyCapacity: 1, closedWeekdays: ['tue']});
+  await town.changeCentre({dailyCapacity: 1, closedWeekdays: ['tue']});
   await town.move(await aStrangersTest(), 'scheduled');
   await aStrangersTest({preferredDate: '2021-05-12'});
   await town.aFacility({
@@ -56,7 +51,7 @@ test('the picker gives hours and the first day with room, and a full day names t
 });
 
 test('distances show only once the position has been allowed, nearest first', async () => {
-  await setCalendar({name: 'Amber Clinic', lat: 27.0124});
+  await town.changeCentre({name: 'Amber Clinic', lat: 27.0124});
   await town.aFacility({name: 'Zila Clinic'});
   device.setLocation({lat: 26.9124, lng: 75.7873});
   await openApp(town.citizen);
@@ -72,7 +67,11 @@ test('distances show only once the position has been allowed, nearest first', as
 });
 
 test('offline, closed days and a day that is over are refused at the field', async () => {
-  await setCalendar({closedWeekdays: ['sun'], closedDates: ['2021-05-13'], closesAt: '17:00'});
+  await town.changeCentre({
+    closedWeekdays: ['sun'],
+    closedDates: ['2021-05-13'],
+    closesAt: '17:00',
+  });
   await server.advance(13.5 * hourMs);
   await openApp(town.citizen);
   await tap('Register for test');

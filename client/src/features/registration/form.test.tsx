@@ -10,6 +10,7 @@ import {
   fill,
   network,
   openApp,
+  registered,
   see,
   seeNo,
   server,
@@ -22,8 +23,6 @@ import {
   valueOf,
 } from '../../../spec/support/app';
 import {phone} from '../../../spec/support/phone';
-
-const registered = /^Registered\. We will tell you/;
 
 test('a citizen registers herself with her profile filled in, and the next time takes four taps', async () => {
   const {citizen, centre, mine} = await aTown();

@@ -2,18 +2,19 @@ import {dayMs} from '@covid-health/domain';
 import {fireEvent} from '@testing-library/react-native';
 
 import {
-  aTown,
   control,
   controls,
   fill,
   network,
   openApp,
+  registered,
   restartApp,
   see,
   seeNo,
   server,
   setOnline,
   settle,
+  setUpTown,
   shows,
   signInAs,
   tap,
@@ -24,12 +25,10 @@ import * as crashReports from '../../device/crashReports/crashReports';
 import * as ids from '../../device/system/randomId';
 
 const registering = /POST \/test-registrations/;
-const registered = /^Registered\. We will tell you/;
 const arrived = /^What you submitted earlier did arrive, as T-/;
-let town;
+const town = setUpTown();
 
 beforeEach(async () => {
-  town = await aTown();
   await openApp(town.citizen);
   await tap('Register for test');
   await fill({'Full name': 'Lio D’Mello'});
@@ -73,7 +72,7 @@ test('a draft outlives going back, a killed app, no network and a 502, and a dou
 });
 
 test("a stale draft flags yesterday's day and the closed centre, and keeps the rest", async () => {
-  await town.officer.change(`/facilities/${town.centre.id}`, {active: false});
+  await town.changeCentre({active: false});
   await town.aFacility({name: 'Amber Clinic'});
   await server.advance(dayMs);
   await restartApp();

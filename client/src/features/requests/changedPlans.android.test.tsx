@@ -2,7 +2,6 @@ import {dayMs} from '@covid-health/domain';
 import {fireEvent} from '@testing-library/react-native';
 
 import {
-  aTown,
   control,
   controls,
   device,
@@ -15,6 +14,7 @@ import {
   seeNo,
   server,
   settle,
+  setUpTown,
   shows,
   tap,
   textsLike,
@@ -23,19 +23,11 @@ import {
 } from '../../../spec/support/app';
 import {phone} from '../../../spec/support/phone';
 
-let town;
-
-beforeEach(async () => {
-  town = await aTown();
-});
-
-const aScheduledTest = async (overrides = {}) =>
-  town.move(await town.submit('test', overrides), 'scheduled');
-const changeCentre = change => town.officer.change(`/facilities/${town.centre.id}`, change);
+const town = setUpTown();
 
 test('"I can’t come" waits, also offline, and then says that it was declined or granted', async () => {
-  const {ref, path} = await aScheduledTest();
-  await changeCentre({closedWeekdays: ['sun']});
+  const {ref, path} = await town.aScheduledTest();
+  await town.changeCentre({closedWeekdays: ['sun']});
   await openApp(town.citizen);
   await tap(ref, 'I can’t come', 'Send request');
   await see('Choose one.');
@@ -67,7 +59,7 @@ test('"I can’t come" waits, also offline, and then says that it was declined o
 });
 
 test('a missed test is no longer needed, said after a request for a day lost its reply', async () => {
-  const {ref, path} = await aScheduledTest();
+  const {ref, path} = await town.aScheduledTest();
   await server.advance(dayMs);
   await openApp(town.citizen);
   network.loseReply(/change-request/);
@@ -84,11 +76,11 @@ test('a missed test is no longer needed, said after a request for a day lost its
 
 test('Home names every test at a closed centre, then follows each to its new one', async () => {
   device.notifications.setAllowed(true);
-  const scheduled = await aScheduledTest();
+  const scheduled = await town.aScheduledTest();
   const submitted = await town.submit('test');
   const other = await town.aFacility({name: 'Zila Clinic', addressText: '1 Fort Road'});
   await openApp(town.citizen);
-  await changeCentre({active: false});
+  await town.changeCentre({active: false});
   await see(/^The centre is closed for the 2 tests below.*another day or centre/);
   expect([shows(scheduled.ref), shows(submitted.ref)]).toEqual([true, true]);
 
@@ -105,9 +97,9 @@ test('Home names every test at a closed centre, then follows each to its new one
 });
 
 test('a new address stays on Home and the pass after its banner has gone', async () => {
-  const {ref} = await aScheduledTest();
+  const {ref} = await town.aScheduledTest();
   await openApp(town.citizen);
-  await changeCentre({addressText: '7 New Road'});
+  await town.changeCentre({addressText: '7 New Road'});
   await see('New address');
   await restartOffline();
   await see(/has a new address\. Your test will be there: 7 New Road$/);
@@ -117,7 +109,7 @@ test('a new address stays on Home and the pass after its banner has gone', async
 });
 
 test('an undone sampling is announced as a mistake, and the timeline keeps both', async () => {
-  const test = await aScheduledTest();
+  const test = await town.aScheduledTest();
   await town.move(test, 'sampled');
   await openApp(town.citizen);
   await town.officer.post(`${test.path}/undo`, {});
@@ -127,7 +119,7 @@ test('an undone sampling is announced as a mistake, and the timeline keeps both'
 });
 
 test('a test stored with no calendar or change request opens, and can be asked about', async () => {
-  const {ref} = await aScheduledTest();
+  const {ref} = await town.aScheduledTest();
   await openApp(town.citizen);
   await settle();
   const newFields =

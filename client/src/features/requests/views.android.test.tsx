@@ -2,9 +2,8 @@ import {dayMs} from '@covid-health/domain';
 import {fireEvent} from '@testing-library/react-native';
 
 import {
-  aMobile,
-  aTown,
   allText,
+  aMobile,
   control,
   device,
   fill,
@@ -17,6 +16,7 @@ import {
   server,
   setOnline,
   settle,
+  setUpTown,
   shows,
   tap,
   textsLike,
@@ -25,18 +25,10 @@ import {
 } from '../../../spec/support/app';
 import {phone} from '../../../spec/support/phone';
 
-let town;
-
-beforeEach(async () => {
-  town = await aTown();
-});
-
-const aScheduledTest = async (overrides = {}) =>
-  town.move(await town.submit('test', overrides), 'scheduled');
+const town = setUpTown();
 
 test("a pass follows its centre's address, hours and closing, whatever reply comes late", async () => {
-  const {ref, path} = await aScheduledTest();
-  const changeCentre = change => town.officer.change(`/facilities/${town.centre.id}`, change);
+  const {ref, path} = await town.aScheduledTest();
   await openApp(town.citizen);
   await tap(ref);
   await see(/^Go to the centre/);
@@ -44,21 +36,21 @@ test("a pass follows its centre's address, hours and closing, whatever reply com
   const lateTimeline = network.delayReply(/GET \/test-registrations\//);
   await town.officer.create(`${path}/replies`, {text: 'Bring a mask'});
   await until(() => expect(lateTimeline.body).not.toBeNull());
-  await changeCentre({addressText: '7 New Road', hours: '8 to 11'});
+  await town.changeCentre({addressText: '7 New Road', hours: '8 to 11'});
   await see('7 New Road');
   await see(`${ref}: the centre has a new address`);
   lateTimeline.deliver();
   await see('Bring a mask');
   expect([shows('7 New Road'), shows('Hours: 8 to 11')]).toEqual([true, true]);
 
-  await changeCentre({closedWeekdays: ['mon']});
+  await town.changeCentre({closedWeekdays: ['mon']});
   await see(`${ref}: the centre is closed. Do not go there.`);
   await see(/^This centre is closed for your test/);
-  await changeCentre({closedWeekdays: []});
+  await town.changeCentre({closedWeekdays: []});
   await see(`${ref}: the centre is open again`);
   await see(/^Go to the centre/);
 
-  await changeCentre({active: false});
+  await town.changeCentre({active: false});
   await see(/^This centre is closed for your test/);
   await restartOffline();
   await see('Centre closed');
@@ -92,9 +84,9 @@ test('after a restore, another day under the same version is shown, announced an
 });
 
 test('Home puts the next test before a missed one, whose pass does not say to go', async () => {
-  const missed = await aScheduledTest({preferredDate: '2021-05-10'});
-  const later = await aScheduledTest({preferredDate: '2021-05-14'});
-  const next = await aScheduledTest({preferredDate: '2021-05-11'});
+  const missed = await town.aScheduledTest({preferredDate: '2021-05-10'});
+  const later = await town.aScheduledTest({preferredDate: '2021-05-14'});
+  const next = await town.aScheduledTest({preferredDate: '2021-05-11'});
   await server.advance(dayMs);
   await openApp(town.citizen);
   await see(next.ref);

@@ -1,26 +1,19 @@
 import {act} from '@testing-library/react-native';
 
 import {
-  aTown,
   controls,
   device,
   fill,
   network,
   openApp,
   see,
+  setUpTown,
   shows,
   tap,
   textsLike,
 } from '../../../spec/support/app';
 
-let town;
-beforeEach(async () => {
-  town = await aTown();
-});
-
-const read = ({path}) => town.officer.read(path);
-const aScheduledTest = async (answers = {}) =>
-  town.move(await town.submit('test', answers, await town.aCitizen()), 'scheduled');
+const town = setUpTown();
 
 async function editCentre() {
   await openApp(town.officer);
@@ -48,7 +41,7 @@ test('a new centre takes a calendar as people type it', async () => {
 
 test('deactivating a centre leads to everyone waiting by then, and moves them all', async () => {
   const other = await town.aFacility({name: 'Amber Clinic'});
-  const waiting = [await town.submit('test'), await aScheduledTest()];
+  const waiting = [await town.submit('test'), await town.aStrangersScheduledTest()];
   await openApp(town.officer);
   await tap('Facilities', `Deactivate: ${town.centre.name}`);
   await see(/2 people are waiting for a test there/);
@@ -63,11 +56,11 @@ test('deactivating a centre leads to everyone waiting by then, and moves them al
   await see('3 of 3 changed');
   await tap('Done');
   await see('Nobody needs to be moved');
-  for (const test of waiting) expect((await read(test)).facilityId).toBe(other.id);
+  for (const test of waiting) expect((await town.read(test)).facilityId).toBe(other.id);
 });
 
 test('a count that fails is said, before deactivating and after, and never taken for nobody', async () => {
-  await aScheduledTest();
+  await town.aStrangersScheduledTest();
   await openApp(town.officer);
   network.answer502(/\/counts|\/displaced/, Infinity);
   await tap('Facilities', `Deactivate: ${town.centre.name}`);
@@ -83,20 +76,24 @@ test('a count that fails is said, before deactivating and after, and never taken
 
 test('closing a day leads to its people, who get the next open one', async () => {
   const [closed, untouched] = [
-    await aScheduledTest({preferredDate: '2021-05-12'}),
-    await aScheduledTest(),
+    await town.aStrangersScheduledTest({preferredDate: '2021-05-12'}),
+    await town.aStrangersScheduledTest(),
   ];
   await editCentre();
   await tap('Wednesday', 'Save');
   await see('Wed, 12 May is closed, with 1 person due');
   await tap(/^Move 1/, 'Confirm');
   await see('1 of 1 changed');
-  expect((await read(closed)).slotDate).toBe('2021-05-13');
-  expect((await read(untouched)).slotDate).toBe('2021-05-10');
+  expect((await town.read(closed)).slotDate).toBe('2021-05-13');
+  expect((await town.read(untouched)).slotDate).toBe('2021-05-10');
 });
 
 test('lowering the places moves only the newest, and the dashboard says so until then', async () => {
-  const tests = [await aScheduledTest(), await aScheduledTest(), await aScheduledTest()];
+  const tests = [
+    await town.aStrangersScheduledTest(),
+    await town.aStrangersScheduledTest(),
+    await town.aStrangersScheduledTest(),
+  ];
   await editCentre();
   await fill({'Tests a day': '2'});
   await tap('Save');
@@ -106,7 +103,7 @@ test('lowering the places moves only the newest, and the dashboard says so until
   await tap('See who is affected', /^Move 1/, 'Confirm');
   await see('1 of 3 changed');
   await see(/Keeping their day and centre: 2/);
-  expect((await Promise.all(tests.map(read))).map(({slotDate}) => slotDate)).toEqual([
+  expect((await Promise.all(tests.map(town.read))).map(({slotDate}) => slotDate)).toEqual([
     '2021-05-10',
     '2021-05-10',
     '2021-05-11',
@@ -114,7 +111,7 @@ test('lowering the places moves only the newest, and the dashboard says so until
 });
 
 test('deactivating a district warns first, and then offers only what can be done', async () => {
-  const test = await aScheduledTest();
+  const test = await town.aStrangersScheduledTest();
   await openApp(town.admin);
   await tap('Districts', town.district.name, 'Active');
   await see(/^1 person is waiting for a test there/);
@@ -125,5 +122,5 @@ test('deactivating a district warns first, and then offers only what can be done
   await fill({Reason: 'Register in the next district'});
   await tap('Confirm');
   await see('1 of 1 changed');
-  expect((await read(test)).status).toBe('cancelled');
+  expect((await town.read(test)).status).toBe('cancelled');
 });

@@ -1,13 +1,13 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {
-  aTown,
   control,
   controls,
   fill,
   network,
   openApp,
   see,
+  setUpTown,
   shows,
   tap,
   times,
@@ -15,12 +15,8 @@ import {
 
 const overbook = 'Overbook: go past the places';
 
-let town;
-beforeEach(async () => {
-  town = await aTown();
-});
+const town = setUpTown();
 
-const setCalendar = calendar => town.officer.change(`/facilities/${town.centre.id}`, calendar);
 const dayOf = async ({path}) => (await town.officer.read(path)).slotDate;
 const canConfirm = () => !controls('Confirm')[0].props.accessibilityState.disabled;
 
@@ -40,7 +36,7 @@ async function scheduleAll(count) {
 }
 
 test('the preview shows each day against its places, writes nothing, and comes true', async () => {
-  await setCalendar({dailyCapacity: 2, closedWeekdays: ['tue']});
+  await town.changeCentre({dailyCapacity: 2, closedWeekdays: ['tue']});
   const tests = await register(3);
   await scheduleAll(3);
   for (const text of [
@@ -62,7 +58,7 @@ test('the preview shows each day against its places, writes nothing, and comes t
 });
 
 test('when a colleague takes a place after the preview, the real result is reported', async () => {
-  await setCalendar({dailyCapacity: 2});
+  await town.changeCentre({dailyCapacity: 2});
   await register(2);
   await scheduleAll(2);
   await see('Today, 10 May: 2');
@@ -78,7 +74,7 @@ test('when a colleague takes a place after the preview, the real result is repor
 });
 
 test('a full day takes one more only after a deliberate step, and a closed one never', async () => {
-  await setCalendar({dailyCapacity: 1, closedDates: ['2021-05-11']});
+  await town.changeCentre({dailyCapacity: 1, closedDates: ['2021-05-11']});
   const [first, second] = await register(2);
   await town.move(first, 'scheduled');
   await openApp(town.officer);
@@ -132,7 +128,7 @@ test('a centre with no calendar says so and leads to its form, and the selection
 });
 
 test('a crowd given one day fills it oldest first, and the rest are named', async () => {
-  await setCalendar({dailyCapacity: 1});
+  await town.changeCentre({dailyCapacity: 1});
   const [first, second] = await register(2);
   await scheduleAll(2);
   await tap('Choose a day or centre', /^Fri, 14 May/);
@@ -154,7 +150,7 @@ test('a preview that fails says so, and can be asked for again', async () => {
 });
 
 test('the week shows load, places and waiting, and a cell opens just those people', async () => {
-  await setCalendar({dailyCapacity: 1, closedWeekdays: ['sun']});
+  await town.changeCentre({dailyCapacity: 1, closedWeekdays: ['sun']});
   const [due, waiting] = await register(2);
   const [later] = await register(1, {preferredDate: '2021-05-12'});
   await town.move(due, 'scheduled');

@@ -1,7 +1,16 @@
-import {readFileSync} from 'node:fs';
 import {crc32} from 'node:zlib';
 
-import {aTown, device, fill, killApp, openApp, see, tap} from '../../../spec/support/app';
+import {
+  addPhoto,
+  aPicture,
+  aTown,
+  killApp,
+  openApp,
+  replacePickedPhoto,
+  see,
+  tap,
+  writeComplaint,
+} from '../../../spec/support/app';
 
 test('a deactivated facility and district are still named, and the officer sees who complained', async () => {
   const {citizen, officer, admin, district, centre, submit} = await aTown();
@@ -33,19 +42,14 @@ test('My requests opens on the tab with news, and a ticket reopens with no messa
 });
 
 test('the receipt offers notifications of replies, and says that a picture has too many pixels', async () => {
-  const picture = readFileSync(`${__dirname}/../../../assets/favicon.png`);
-  const vast = Buffer.from(picture);
+  const vast = aPicture();
   vast.writeUInt32BE(12_000, 16);
   vast.writeUInt32BE(12_000, 20);
   vast.writeUInt32BE(crc32(vast.subarray(12, 29)), 29);
   await openApp((await aTown()).citizen);
-  await tap('Complaints', 'Beds');
-  await fill({'What went wrong?': 'The ward had no drinking water'});
-  device.setPhotoToPick(picture);
-  await tap('Add a photo');
-  await see('Remove the photo');
-  // A phone would have shrunk it. A browser sends it as it is.
-  for (const uri of device.files().keys()) device.files().set(uri, vast);
+  await writeComplaint();
+  await addPhoto();
+  replacePickedPhoto(vast);
   await tap('Submit');
   await see(/This picture has too many pixels/);
   await see(/^Get a notification when an officer replies/);

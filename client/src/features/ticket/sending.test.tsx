@@ -1,43 +1,32 @@
-import {readFileSync} from 'node:fs';
-
 import {
-  aTown,
+  addPhoto,
+  complaintText,
   control,
-  device,
   fill,
   network,
   openApp,
   see,
   seeNo,
   setOnline,
+  setUpTown,
   tap,
   until,
   valueOf,
+  writeComplaint,
 } from '../../../spec/support/app';
 
-const text = 'The ward had no drinking water';
 const creating = /^POST \/tickets$/;
-let town;
-
-async function writeComplaint() {
-  town = await aTown();
-  await openApp(town.citizen);
-  await tap('Complaints', 'Beds');
-  await fill({'What went wrong?': text});
-}
-
-async function addPhoto() {
-  device.setPhotoToPick(readFileSync(`${__dirname}/../../../assets/favicon.png`));
-  await tap('Add a photo');
-  await see('Remove the photo');
-}
+const town = setUpTown();
 
 const photoArrives = () =>
   until(async () =>
-    expect((await town.mine()).tickets).toMatchObject([{text, photoKey: expect.any(String)}]),
+    expect((await town.mine()).tickets).toMatchObject([
+      {text: complaintText, photoKey: expect.any(String)},
+    ]),
   );
 
 test('a complaint whose form was left on a slow link is told of, and its photo follows', async () => {
+  await openApp(town.citizen);
   await writeComplaint();
   await addPhoto();
   const reply = network.delayReply(creating);
@@ -50,11 +39,12 @@ test('a complaint whose form was left on a slow link is told of, and its photo f
   await see(`What you submitted earlier did arrive, as ${JSON.parse(reply.body).ref}.`);
   expect(await valueOf('What went wrong?')).toBe('');
   await tap('Open that request');
-  await see(text);
+  await see(complaintText);
   await seeNo(/did arrive/);
 });
 
 test('a form reopened before its slow reply says that it arrived', async () => {
+  await openApp(town.citizen);
   await writeComplaint();
   const reply = network.delayReply(creating);
   await tap('Submit');
@@ -67,6 +57,7 @@ test('a form reopened before its slow reply says that it arrived', async () => {
 });
 
 test('a photo that was left going up is marked in the list, and sent on reconnecting', async () => {
+  await openApp(town.citizen);
   await writeComplaint();
   await addPhoto();
   network.answer502(/POST .*photo/);
@@ -81,7 +72,7 @@ test('a photo that was left going up is marked in the list, and sent on reconnec
 });
 
 test('a corrected reply is sent as corrected, and one that had arrived is not sent twice', async () => {
-  const {citizen, submit} = await aTown();
+  const {citizen, submit} = town;
   const ticket = await submit('ticket');
   const timeline = async () => JSON.stringify((await citizen.read(ticket.path)).timeline);
   const sendThenCorrect = async (first, second) => {

@@ -1,8 +1,8 @@
 import {dayMs} from '@covid-health/domain';
 import {randomBytes} from 'node:crypto';
-import {readFileSync} from 'node:fs';
 
 import {
+  addPhoto,
   aTown,
   controls,
   device,
@@ -17,15 +17,13 @@ import {
   tap,
   until,
   valueOf,
+  writeComplaint,
 } from '../../../spec/support/app';
-
-const photo = readFileSync(`${__dirname}/../../../assets/favicon.png`);
 
 test('a photo over 5 MB is refused, and one that fails to arrive is retried alone', async () => {
   const {citizen, mine} = await aTown();
   await openApp(citizen);
-  await tap('Complaints', 'Beds');
-  await fill({'What went wrong?': 'The ward had no drinking water'});
+  await writeComplaint();
   const raw = {width: 1400, height: 1400, channels: 3};
   const noise = await hostNode
     .sharp()(randomBytes(1400 * 1400 * 3), {raw})
@@ -34,9 +32,7 @@ test('a photo over 5 MB is refused, and one that fails to arrive is retried alon
   device.setPhotoToPick(noise);
   await tap('Add a photo');
   await see(/larger than 5 MB/);
-  device.setPhotoToPick(photo);
-  await tap('Add a photo');
-  await see('Remove the photo');
+  await addPhoto();
   await restartApp();
   const kept = [...device.files().values()].map(file => hostNode.sharp()(file).metadata());
   expect(await Promise.all(kept)).toMatchObject([{width: 48}]);
