@@ -1,3 +1,5 @@
+import {fireEvent} from '@testing-library/react-native';
+
 import {
   addPhoto,
   aPicture,
@@ -8,6 +10,7 @@ import {
   fill,
   network,
   openApp,
+  replacePickedPhoto,
   see,
   settle,
   tap,
@@ -97,11 +100,14 @@ describe("an article's image, when a colleague has replaced it unseen,", () => {
   });
 });
 
-test('an article whose image fails, and which is then discarded, is gone', async () => {
+test.each([
+  ['fails', () => network.answer502(/POST .*image/), 'Retry'],
+  ['is refused', () => replacePickedPhoto(Buffer.from('No picture')), /is not a picture/],
+])('an article whose image %s, and which is then discarded, is gone', async (_, spoil, said) => {
   await writeArticle();
-  network.answer502(/POST .*image/);
+  spoil();
   await tap('Save');
-  await control('Retry');
+  await see(said);
   expect(await all('articles')).toHaveLength(1);
   await tap('Back', 'Discard');
   await until(async () => expect(await all('articles')).toEqual([]));
@@ -116,8 +122,11 @@ test('a discarded FAQ takes its Retry with it', async () => {
   await tap('Back', 'Discard');
   await control('Add a question');
   await settle();
-  expect(controls('Retry')).toEqual([]);
+  const retries = controls('Retry');
+  for (const retry of retries) fireEvent.press(retry);
+  await settle();
   expect(await all('faqs')).toEqual([]);
+  expect(retries.length).toBe(0);
 });
 
 test("an edit shows a colleague's change and keeps both", async () => {

@@ -2,8 +2,11 @@ import {dayMs} from '@covid-health/domain';
 
 import {
   aTown,
+  control,
   device,
+  fill,
   killApp,
+  network,
   openApp,
   see,
   server,
@@ -29,6 +32,20 @@ test('a declaration at 65, positive 3 days ago, ends 14 days later and carries t
   await see(/^Needs review/);
   await tap(ref, 'Accept', 'Confirm');
   await see(`${ref} is now: Accepted`);
+});
+
+test('an age corrected after a send that never arrived is the age that is declared', async () => {
+  const {citizen, mine} = await aTown();
+  await openApp(citizen);
+  await writeDeclaration();
+  await fill({'Age in years': '16'});
+  network.dropCall(/^POST .*declarations/);
+  await tap(/^I confirm/, 'Submit');
+  await control('Retry');
+  await fill({'Age in years': '61'});
+  await tap('Submit');
+  await see('Your declaration has reached the district.');
+  expect((await mine()).declarations).toMatchObject([{age: 61}]);
 });
 
 test("a referred declaration gives its district's number, and no end of isolation", async () => {

@@ -32,16 +32,27 @@ describe('Add a facility', () => {
     await fill(place);
   });
 
-  test('survives a restart and an expired sign-in, and a lost reply and Retry make one', async () => {
-    await restartApp();
-    await tap('Facilities', 'Add a facility');
-    await settle();
-    await town.officer.post('/auth/sign-out');
-    await tap('Save');
-    await signInAs(town.officer.user.mobile);
+  test.each([
+    ['a restart', restartApp],
+    [
+      'an expired sign-in',
+      async () => {
+        await settle();
+        await town.officer.post('/auth/sign-out');
+        await tap('Save');
+        await signInAs(town.officer.user.mobile);
+      },
+    ],
+  ])('survives %s', async (_, interrupt) => {
+    await interrupt();
     await tap('Facilities', 'Add a facility');
     expect(await valueOf('Name')).toBe(place.Name);
-    await settle();
+    await tap('Save');
+    await see('Saved');
+    expect(await added()).toHaveLength(1);
+  });
+
+  test('makes one after a lost reply and Retry', async () => {
     network.loseReply(/^POST \/facilities/);
     await tap('Save', 'Retry');
     await see('Saved');
@@ -79,12 +90,18 @@ describe("a hospital's", () => {
     await tap('Facilities');
   });
 
-  test('oxygen stays full when a colleague changed only general, through a restart too', async () => {
+  test.each([
+    ['in the open form', async () => {}],
+    [
+      'before a restart',
+      () => restartApp().then(() => tap('Facilities', 'Update beds: City Hospital')),
+    ],
+  ])('oxygen stays full when a colleague changed only general %s', async (_, meanwhile) => {
     await tap('Update beds: City Hospital');
     await fill({'General: occupied': '7'});
     await fillOxygen();
-    await restartApp();
-    await tap('Facilities', 'Update beds: City Hospital', 'Save');
+    await meanwhile();
+    await tap('Save');
     await see(/^Not saved: somebody else changed this/);
     await see(/^Was: 0\sNow: 40$/);
     expect((await stored()).beds).toMatchObject(beds(0, 40));

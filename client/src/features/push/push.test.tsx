@@ -81,6 +81,15 @@ test('each change rings once on each phone, across reconnects and restarts, with
   await expectAlerts(...all);
 });
 
+test('a referral is not announced as good news', async () => {
+  const declaration = await town.submit('declaration');
+  await openApp(town.citizen);
+  await town.move(declaration, 'referred');
+  expect(await see(`${declaration.ref} is now: Referred`)).toHaveStyle({
+    color: lightTheme.tones.error.foreground,
+  });
+});
+
 test("a family's changes each get a banner in their own tone, and a reply does not hide a day", async () => {
   const [second, third] = [await town.submit('test'), await town.submit('test')];
   await openApp(town.citizen);
@@ -88,6 +97,8 @@ test("a family's changes each get a banner in their own tone, and a reply does n
   await town.move(second, 'scheduled');
   await town.officer.change(third.path, {status: 'cancelled', note: 'Registered twice'});
   const cancelled = `${third.ref} is now: Cancelled`;
+  await see(cancelled);
+  expect(textsLike(/^T-[\d-]+ /)).toHaveLength(3);
   expect(await see(cancelled)).toHaveStyle({color: lightTheme.tones.error.foreground});
   expect(await see(scheduled)).toHaveStyle({color: lightTheme.tones.info.foreground});
 

@@ -107,16 +107,21 @@ test('an age corrected after a send that never arrived is the age that is filed'
   expect((await town.mine()).tests).toMatchObject([{age: 61}]);
 });
 
-test('a person abandoned after a send that never arrived is not registered', async () => {
-  network.dropCall(registering);
-  await tap('Submit');
-  await control('Retry');
-  await tap('Start over', 'Discard', 'No', 'Test centre: Choose', town.centre.name);
-  await tap('Today, 10 May', 'Submit');
-  await see(registered);
-  expect((await town.mine()).tests).toMatchObject([{personName: 'Asha Rao'}]);
-  expect(shows(arrived)).toBe(false);
-});
+test.each([
+  ['starting over', () => ['Start over', 'Discard', 'Test centre: Choose', town.centre.name]],
+  ['choosing another', () => ['Myself', 'Yes, change']],
+])(
+  'a person abandoned by %s after a send that never arrived is not registered',
+  async (_, taps) => {
+    network.dropCall(registering);
+    await tap('Submit');
+    await control('Retry');
+    await tap(...taps(), 'No', 'Today, 10 May', 'Submit');
+    await see(registered);
+    expect((await town.mine()).tests).toMatchObject([{personName: 'Asha Rao'}]);
+    expect(shows(arrived)).toBe(false);
+  },
+);
 
 test("a bug of ours is called one, and not the network's failure", async () => {
   const broken = jest.spyOn(ids, 'randomId').mockImplementationOnce(() => null.oops);

@@ -1,16 +1,16 @@
 import {
   aTown,
   control,
-  controls,
   device,
+  everythingStored,
   fill,
   openApp,
   restartApp,
   see,
   seeNo,
   tap,
+  textsLike,
   until,
-  everythingStored,
   valueOf,
 } from '../../../spec/support/app';
 
@@ -22,7 +22,7 @@ test("one person's answers are never left under another's name, nor wiped unaske
   await move(await submit('test', {personName: 'Rvai Teja', age: 30}), 'cancelled');
   await openApp(citizen);
   await tap('Register for test', 'Fever');
-  expect(controls('Rvai Teja, 30')).toEqual([]);
+  expect(textsLike(/Teja, 30$/)).toEqual(['Ravi Teja, 30']);
   await tap('Ravi Teja, 30', 'Keep editing');
   expect(await person()).toEqual(['Asha Rao', '34']);
   expect(await control('Fever')).toBeChecked();
