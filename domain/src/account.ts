@@ -86,6 +86,9 @@ export const officerInput = z.object({
 });
 export type OfficerInput = z.output<typeof officerInput>;
 
+export const officerSchema = userSchema.extend({version: z.number()});
+export type Officer = z.infer<typeof officerSchema>;
+
 /** Who answers for the records, as the privacy notice names them. */
 export const operatorSchema = z.object({
   stateName: z.string().nullable(),

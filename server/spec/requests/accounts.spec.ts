@@ -121,7 +121,7 @@ describe('officers', () => {
   });
 
   test('only the administrator reads the list', async () => {
-    expect(await here.admin.items('/officers')).toEqual([here.officer.user]);
+    expect(await here.admin.items('/officers')).toEqual([{...here.officer.user, version: 1}]);
     expect(await outcomeOf(here.officer.get('/officers'))).toBe('forbidden');
     expect(await outcomeOf(server.nobody.get('/officers'))).toBe('signed_out');
   });

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test, vi} from 'vitest';
 
-import {districtForm, facilityForm} from '../factories/forms';
+import {aMobile, districtForm, facilityForm} from '../factories/forms';
 import {routesOf, routeTable, send} from '../factories/routes';
 import {aDistrict, setUpDistrict, tests} from '../factories/state';
 import {outcomeOf, pluck, tallyOf, times} from '../support/client';
@@ -127,6 +127,7 @@ test('no save overwrites what its author has not seen', async () => {
     districts: districtForm(),
     contacts: {districtId: here.district.id, label: 'Ambulance', phone: '108'},
     faqs: {category: 'Tests', question: 'Is it free?', answer: 'Yes.', published: true},
+    officers: {mobile: aMobile(), districtId: here.district.id},
     articles: {title: 'Masks', body: 'Wear one.', published: true},
   };
   for (const [name, form] of Object.entries(forms)) {
@@ -135,6 +136,17 @@ test('no save overwrites what its author has not seen', async () => {
     expect((await save()).body.version).toBe(version + 1);
     expect(await outcomeOf(save())).toBe('wrong_state');
   }
+});
+
+test("an officer's own new name raises their version, and their requests do not", async () => {
+  const [{id, version}] = await here.admin.items('/officers');
+  const rename = (ifVersion: number) =>
+    outcomeOf(here.admin.patch(`/officers/${id}`, {name: 'Dr Rao', ifVersion}));
+  await here.submit('test', {}, here.officer);
+  await here.officer.change('/me', {age: 40});
+  expect(await rename(version)).toBe(200);
+  await here.officer.change('/me', {name: 'Meena Rao'});
+  expect(await rename(version + 1)).toBe('wrong_state');
 });
 
 test("a reply alone never fails a test's step, but any other change does", async () => {

@@ -10,7 +10,7 @@ import {
   faqSchema,
   ifVersionField,
   officerInput,
-  userSchema,
+  officerSchema,
   type Form,
 } from '@covid-health/domain';
 import type * as z from 'zod';
@@ -86,10 +86,7 @@ function addRoutes<Input>(
       schema: {
         summary: `Change one of the ${name}`,
         params: idParams,
-        body: body
-          .extend(changeFields)
-          .partial()
-          .extend('version' in record.shape ? ifVersionField : {}),
+        body: body.extend(changeFields).partial().extend(ifVersionField),
         response: {200: record},
       },
     },
@@ -130,7 +127,7 @@ export function resourceRoutes(api: Api, {store}: Context): void {
   });
   addRoutes(api, store, ['officers', officerResource], {
     input: officerInput,
-    record: userSchema,
+    record: officerSchema,
     readers: 'admin',
   });
 }

@@ -25,8 +25,12 @@ export async function editProfile(
     errorIf(isUnavailable, 'homeDistrictId', 'district_unavailable'),
   );
   return store.transaction(async tx => {
-    stillSignedIn(await lockUser(tx, user.id));
+    const {name, officerVersion} = stillSignedIn(await lockUser(tx, user.id));
     if (deviceKey) await rememberDevice(tx, user.id, deviceKey);
-    return updateUser(tx, user.id, change);
+    const isRenamed = (change.name ?? name) !== name;
+    return updateUser(tx, user.id, {
+      ...change,
+      officerVersion: isRenamed ? officerVersion + 1 : undefined,
+    });
   });
 }

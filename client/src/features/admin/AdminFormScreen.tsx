@@ -66,7 +66,7 @@ function RecordForm<Name extends AdminResource>({
       })}
       prepare={replaceImage}
       save={(body, key) => dispatch(saveResource({resource, id, body, key}))}
-      reload={resource === 'officers' ? undefined : () => dispatch(reloadResource(resource, id))}
+      reload={() => dispatch(reloadResource(resource, id))}
       leadsTo={(before, after) =>
         resource === 'districts' && before.active && !after.active
           ? StackActions.replace('Displaced', {districtId: id})

@@ -142,14 +142,15 @@ test("an edit shows a colleague's change and keeps both", async () => {
   expect(await all('faqs')).toMatchObject([{question: 'Is the test free?', answer: 'Yes.'}]);
 });
 
-test('naming an officer does not undo their transfer', async () => {
-  const {id, mobile, name} = officer.user;
+test("naming an officer shows a colleague's name for them, and does not undo their transfer", async () => {
+  const {id, mobile} = officer.user;
   const elsewhere = await admin.create('/districts', districtForm());
-  await tap('Officers', name ?? mobile, 'Save');
-  await control('Add an officer');
-  await tap(name ?? mobile);
+  await tap('Officers', mobile);
   await fill({'Name (optional)': 'Dr Rao'});
-  await admin.change(`/officers/${id}`, {districtId: elsewhere.id});
+  await admin.change(`/officers/${id}`, {name: 'Dr Jain', districtId: elsewhere.id});
+  await tap('Save');
+  await see(/^Was: None\sNow: Dr Jain$/);
+  expect(await all('officers')).toMatchObject([{name: 'Dr Jain'}]);
   await tap('Save');
   await control('Add an officer');
   expect(await all('officers')).toMatchObject([{name: 'Dr Rao', officerDistrictId: elsewhere.id}]);

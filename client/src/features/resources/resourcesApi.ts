@@ -5,7 +5,7 @@ import {
   type District,
   type Facility,
   type Faq,
-  type User,
+  type Officer,
 } from '@covid-health/domain';
 
 import {api} from '../../api/api';
@@ -15,7 +15,7 @@ import type {AppThunk} from '../../utils/redux';
 /** The records that staff keep, as the server has them now: inactive and unpublished ones too. */
 export interface ResourceRecords {
   districts: District;
-  officers: User;
+  officers: Officer;
   contacts: Contact;
   faqs: Faq;
   articles: Article;

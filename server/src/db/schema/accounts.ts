@@ -24,6 +24,8 @@ export const users = pgTable(
     homeDistrictId: uuid().references(() => districts.id),
     role: text().$type<Role>().notNull().default('citizen'),
     officerDistrictId: uuid().references(() => districts.id),
+    /** Raised by a change to what the administrator keeps of an officer, their name included. */
+    officerVersion: integer().notNull().default(0),
     /** Going live takes `confirmed` from the officers who have this. */
     appointedInTrial: boolean().notNull().default(false),
     confirmed: boolean().notNull().default(true),

@@ -1,4 +1,4 @@
-import type {FieldError, OfficerInput, User} from '@covid-health/domain';
+import type {FieldError, Officer, OfficerInput} from '@covid-health/domain';
 
 import {unknownDistrictErrors} from './districts';
 import {reviseList, type Resource} from './resource';
@@ -8,26 +8,30 @@ import {
   findUser,
   findUserByMobile,
   listOfficers,
+  lockUser,
   raiseAccountVersion,
   updateUser,
   upsertUser,
+  type UserRow,
 } from '../../models/users';
 import type {Store} from '../../store';
 import {errorIf, requireValid} from '../forms';
 import {byName, listingOf} from '../listings';
 import {dismiss} from '../sessions';
+import {withNextVersion} from '../versions';
 
-async function requireOfficer(tx: Db, id: string): Promise<User> {
-  const user = await findUser(tx, id);
+const officerOf = (user: UserRow): Officer => ({...user, version: user.officerVersion});
+
+function requireOfficer(user: UserRow | undefined): Officer {
   if (user?.role !== 'officer') throw new HttpError('not_found');
-  return user;
+  return officerOf(user);
 }
 
 async function officerErrors(
   {reviewer}: Store,
   tx: Db,
   {mobile, districtId, confirmed}: Partial<OfficerInput>,
-  officer?: User,
+  officer?: Officer,
 ): Promise<FieldError[]> {
   const holder = mobile ? await findUserByMobile(tx, mobile) : undefined;
   return [
@@ -50,18 +54,20 @@ async function appoint(
   tx: Db,
   {mobile, name}: Pick<OfficerInput, 'mobile' | 'name'>,
   officerDistrictId: string | null,
-): Promise<User> {
+): Promise<Officer> {
   const post = {role: 'officer' as const, officerDistrictId, appointedInTrial: store.trial};
-  const officer = await upsertUser(tx, {mobile, createdAt: store.clock.now().iso}, post);
-  await raiseAccountVersion(tx, officer.id);
-  return name && officer.name === null ? updateUser(tx, officer.id, {name}) : officer;
+  const user = await upsertUser(tx, {mobile, createdAt: store.clock.now().iso}, post);
+  await raiseAccountVersion(tx, user.id);
+  const change = {name: user.name ?? name, officerVersion: user.officerVersion + 1};
+  return officerOf(await updateUser(tx, user.id, change));
 }
 
-export const officerResource: Resource<User, OfficerInput> = {
+export const officerResource: Resource<Officer, OfficerInput> = {
   // Officers edit their own profiles too, so only the rows themselves tell what has changed.
-  list: async ({db}, {districtId}) => listingOf(byName(await listOfficers(db, districtId))),
+  list: async ({db}, {districtId}) =>
+    listingOf(byName(await listOfficers(db, districtId)).map(officerOf)),
 
-  read: ({db}, id) => requireOfficer(db, id),
+  read: async ({db}, id) => requireOfficer(await findUser(db, id)),
 
   create: async (store, form) => {
     const officer = await reviseList(store, 'staff', async tx => {
@@ -74,15 +80,14 @@ export const officerResource: Resource<User, OfficerInput> = {
 
   update: async (store, id, form) => {
     const holder = await reviseList(store, 'staff', async tx => {
-      const officer = await requireOfficer(tx, id);
-      const {mobile, name, districtId, confirmed} = requireValid(
-        form,
-        await officerErrors(store, tx, form.values, officer),
-      );
+      const officer = requireOfficer(await lockUser(tx, id));
+      const input = requireValid(form, await officerErrors(store, tx, form.values, officer));
+      const {mobile, name, districtId, confirmed, version} = withNextVersion(officer, input);
       const officerDistrictId = districtId ?? officer.officerDistrictId;
       if (!mobile || mobile === officer.mobile) {
         await raiseAccountVersion(tx, id);
-        return updateUser(tx, id, {name, officerDistrictId, confirmed});
+        const change = {name, officerDistrictId, confirmed, officerVersion: version};
+        return officerOf(await updateUser(tx, id, change));
       }
       // An account's mobile never changes, or its new holder would inherit health records.
       await dismiss(store, tx, officer);
@@ -93,7 +98,9 @@ export const officerResource: Resource<User, OfficerInput> = {
   },
 
   remove: async (store, id) => {
-    await reviseList(store, 'staff', async tx => dismiss(store, tx, await requireOfficer(tx, id)));
+    await reviseList(store, 'staff', async tx =>
+      dismiss(store, tx, requireOfficer(await findUser(tx, id))),
+    );
     store.afterChange([id]);
   },
 };

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "officerVersion" integer DEFAULT 0 NOT NULL;
