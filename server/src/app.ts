@@ -7,7 +7,7 @@ import {controllers} from './controllers';
 import type {Api} from './http/api';
 import {guardRoutes} from './http/auth';
 import {dropStalledConnections} from './http/connections';
-import {setHeaders} from './http/headers';
+import {setDefaultHeaders} from './http/headers';
 import {documentRoutes} from './http/openapi';
 import {problemSender} from './http/problems';
 import {applySchemas} from './http/schemas';
@@ -33,7 +33,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     throw new HttpError('not_found');
   });
   applySchemas(app);
-  setHeaders(app, context);
+  setDefaultHeaders(app, context);
   await documentRoutes(app);
 
   await app.register(async (api: Api) => {
@@ -49,7 +49,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
       await api.register(async (scope: Api) => addRoutes(scope, context));
     }
   });
-  await app.register(webApp, {folder: context.settings.webFolder});
+  await app.register(webApp, {settings: context.settings});
   await app.ready();
   return app;
 }

@@ -8,16 +8,16 @@ import {perDatabase} from './statements';
 const longestGatherMs = 3;
 
 /** Gives one result for each call, in their order. It must do all of its work or none. */
-type RunBatch<Connection, Call, Result> = (db: Connection, calls: Call[]) => Promise<Result[]>;
+type RunBatch<Call, Result> = (db: Db, calls: Call[]) => Promise<Result[]>;
 
 /**
  * Lets calls that arrive together share one statement, which costs far less than one each. No call
  * joins a statement that has already been sent, so each sees all that was committed before it came.
  */
-export function batched<Call, Result, Connection extends object = Db>(
-  run: RunBatch<Connection, Call, Result>,
-): (db: Connection, call: Call) => Promise<Result> {
-  const runIsolated = async (db: Connection, calls: Call[]): Promise<(Result | Error)[]> => {
+export function batched<Call, Result>(
+  run: RunBatch<Call, Result>,
+): (db: Db, call: Call) => Promise<Result> {
+  const runIsolated = async (db: Db, calls: Call[]): Promise<(Result | Error)[]> => {
     try {
       return await run(db, calls);
     } catch (error) {
@@ -26,7 +26,7 @@ export function batched<Call, Result, Connection extends object = Db>(
       return (await Promise.all(calls.map(call => runIsolated(db, [call])))).flat();
     }
   };
-  const loaderOf = perDatabase((db: Connection) => {
+  const loaderOf = perDatabase((db: Db) => {
     let latest: Promise<unknown> = Promise.resolve();
     return new DataLoader<Call, Result>(calls => (latest = runIsolated(db, [...calls])), {
       cache: false,

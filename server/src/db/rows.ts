@@ -19,6 +19,8 @@ export type RowUpdate<Table extends PgTable> = Partial<Table['$inferInsert']> & 
 export interface Write {
   /** The same for writes whose SQL is the same. */
   key: string;
+  /** The other writes of its statement can read what it returns by this name. */
+  name?: string;
   build: (rows: Placeholder) => SQL;
   rows: object[];
 }
@@ -32,10 +34,11 @@ function valueOrDefault({name, default: fallback}: PgColumn): SQL {
   return fallback === undefined ? value : sql`coalesce(${value}, ${fallback})`;
 }
 
+/** `ending` is a `where` that picks among the rows, or an `on conflict`. */
 export function inserts<Table extends PgTable>(
   table: Table,
   rows: Table['$inferInsert'][],
-  onConflict = '',
+  ending = '',
 ): Write {
   const build = (json: Placeholder): SQL => {
     const columns = Object.values<PgColumn>(getTableColumns(table)).filter(
@@ -43,9 +46,9 @@ export function inserts<Table extends PgTable>(
     );
     return sql`insert into ${table} (${columnList(columns.map(({name}) => name))})
       select ${sql.join(columns.map(valueOrDefault), sql`, `)}
-      from json_populate_recordset(null::${table}, ${json}::json) ${sql.raw(onConflict)}`;
+      from json_populate_recordset(null::${table}, ${json}::json) ${sql.raw(ending)}`;
   };
-  return {key: `insert ${getTableName(table)} ${onConflict}`, build, rows};
+  return {key: `insert ${getTableName(table)} ${ending}`, build, rows};
 }
 
 /** Each row keeps the columns that its update leaves out. */
@@ -63,21 +66,31 @@ function statementOf(writes: Write[]): {name: string; query: Query} {
   let statement = statements.get(key);
   if (!statement) {
     const parts = writes.map(
-      ({build}, index) =>
-        sql`${sql.raw(`write_${index}`)} as (${build(placeholder(String(index)))})`,
+      ({name, build}, index) =>
+        sql`${sql.raw(name ?? `write_${index}`)} as (${build(placeholder(String(index)))})`,
     );
-    const query = dialect.sqlToQuery(sql`with ${sql.join(parts, sql`, `)} select`);
+    const named = writes.find(({name}) => name)?.name;
+    const result = sql.raw(named ? `table ${named}` : 'select');
+    const query = dialect.sqlToQuery(sql`with ${sql.join(parts, sql`, `)} ${result}`);
     statement = {name: `writes_${statements.size}`, query};
     statements.set(key, statement);
   }
   return statement;
 }
 
-/** In one statement, so in one round trip. No two of the writes may touch the same row. */
-export async function write(db: Db, ...writes: Write[]): Promise<void> {
+/**
+ * In one statement, so in one round trip. No two of the writes may touch the same row. Resolves to
+ * the rows that the named one returns.
+ */
+export async function writeReturning<Row>(db: Db, ...writes: Write[]): Promise<Row[]> {
   const needed = writes.filter(({rows}) => rows.length > 0);
-  if (needed.length === 0) return;
+  if (needed.length === 0) return [];
   const {name, query} = statementOf(needed);
   const values = Object.fromEntries(needed.map(({rows}, index) => [index, JSON.stringify(rows)]));
-  await db._.session.prepareQuery(query, undefined, name, false).execute(values);
+  const result = await db._.session.prepareQuery(query, undefined, name, false).execute(values);
+  return (result as {rows: Row[]}).rows;
+}
+
+export async function write(db: Db, ...writes: Write[]): Promise<void> {
+  await writeReturning(db, ...writes);
 }

@@ -3,10 +3,13 @@ import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
+import {pageHeaders} from './headers';
 import {HttpError} from '../httpError';
+import type {Settings} from '../settings';
 
 /** Serves the app's web build under /app, the path that it was made for, and its page at / too. */
-export async function webApp(app: FastifyInstance, {folder}: {folder: string}): Promise<void> {
+export async function webApp(app: FastifyInstance, {settings}: {settings: Settings}): Promise<void> {
+  const {webFolder: folder, sentryOrigin} = settings;
   const contentHashed = path.join(folder, 'static', path.sep);
   const files: FastifyStaticOptions = {
     root: folder,
@@ -28,6 +31,7 @@ export async function webApp(app: FastifyInstance, {folder}: {folder: string}): 
     return reply.sendFile('index.html');
   };
 
+  app.addHook('onRequest', pageHeaders(sentryOrigin));
   await app.register(fastifyStatic, {...files, serve: false});
   // No redirect, which would cost a weak link one more round trip before anything shows.
   app.get('/', sendPage);

@@ -1,16 +1,15 @@
 import {requestKinds, type RequestKind} from '@covid-health/domain';
-import {eq} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 
 import type {Account} from './users';
 import {batched} from '../db/batches';
-import type {Connection, Db} from '../db/database';
+import type {Db} from '../db/database';
 import {violatedUniqueIndex} from '../db/errors';
-import {inserts, updates, write} from '../db/rows';
+import {inserts, writeReturning, type Write} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {statusEvents} from '../db/schema/history';
 import {requestTables, type NewRequestRow} from '../db/schema/requests';
 import {sends} from '../db/schema/sends';
-import {anyOf, placeholder, prepared} from '../db/statements';
 
 export interface NewRequest {
   kind: RequestKind;
@@ -21,66 +20,69 @@ export interface NewRequest {
   owner: Pick<Account, 'id' | 'version' | 'tally'>;
 }
 
-const ownerVersion = {id: users.id, version: users.version};
+type IfLocked = 'skip locked' | '';
 
-const lockFreeOwners = prepared('lock_free_owners', db =>
-  db
-    .select(ownerVersion)
-    .from(users)
-    .where(anyOf(users.id, placeholder('ids')))
-    .for('no key update', {skipLocked: true}),
+const isRefFree = sql.join(
+  requestKinds.map(
+    kind => sql`not exists (select from ${requestTables[kind]}
+      where seen.kind = ${kind} and ref = seen.ref)`,
+  ),
+  sql` and `,
 );
 
-/** Writes those whose owners are still at the version that was seen, and says which they were. */
+/**
+ * Returns the ids of the requests whose owners are still at the version that was seen, and raises
+ * those versions. Of two from one account, which saw the same version, it returns one.
+ */
+function acceptUnchanged(requests: NewRequest[], ifLocked: IfLocked): Write {
+  return {
+    key: `accept ${ifLocked}`,
+    name: 'accepted',
+    rows: requests.map(({owner, kind, row}) => ({kind, request: row.id, ref: row.ref, ...owner})),
+    build: json => sql`update ${users} set version = users.version + 1, tally = seen.tally
+      from json_to_recordset(${json}::json)
+          seen(id uuid, version int, tally jsonb, kind text, request uuid, ref text),
+        lateral (select id from ${users}
+          where (id, version) = (seen.id, seen.version) and ${isRefFree}
+          for no key update ${sql.raw(ifLocked)}) unchanged
+      where users.id = unchanged.id
+      returning request`,
+  };
+}
+
+/** Says which of them were written. */
 async function insertIfUnchanged(
-  tx: Db,
+  db: Db,
   requests: NewRequest[],
-  locked: Pick<Account, 'id' | 'version'>[],
+  ifLocked: IfLocked,
 ): Promise<boolean[]> {
-  const versions = new Map(locked.map(({id, version}) => [id, version]));
-  // Two from one account were checked against the same version, so only the first is written.
-  const accepted = requests.filter(
-    ({owner}) => versions.get(owner.id) === owner.version && versions.delete(owner.id),
-  );
-  const owners = accepted.map(({owner}) => ({...owner, version: owner.version + 1}));
   const rowsOfKind = (kind: RequestKind): NewRequestRow[] =>
-    accepted.flatMap(request => (request.kind === kind ? [request.row] : []));
-  await write(
-    tx,
-    updates(users, owners),
-    ...requestKinds.map(kind => inserts(requestTables[kind], rowsOfKind(kind))),
-    inserts(
-      statusEvents,
-      accepted.map(({event}) => event),
+    requests.flatMap(request => (request.kind === kind ? [request.row] : []));
+  const events = requests.map(({event}) => event);
+  const keyed = requests.flatMap(({send}) => send ?? []);
+  const accepted = await writeReturning<{request: string}>(
+    db,
+    acceptUnchanged(requests, ifLocked),
+    ...requestKinds.map(kind =>
+      inserts(requestTables[kind], rowsOfKind(kind), 'where id in (table accepted)'),
     ),
-    inserts(
-      sends,
-      accepted.flatMap(({send}) => send ?? []),
-    ),
+    inserts(statusEvents, events, 'where "entityId" in (table accepted)'),
+    inserts(sends, keyed, 'where "recordId" in (table accepted)'),
   );
-  return requests.map(request => accepted.includes(request));
+  const ids = new Set(accepted.map(({request}) => request));
+  return requests.map(({row}) => ids.has(row.id));
 }
 
 /** It passes over a locked account, which would hold up the others or deadlock a bulk change. */
-const insertWithOthers = batched((database: Connection, requests: NewRequest[]) =>
-  database.transaction(async tx => {
-    const locked = await lockFreeOwners(tx, {ids: requests.map(({owner}) => owner.id)});
-    return insertIfUnchanged(tx, requests, locked);
-  }),
+const insertWithOthers = batched((db, requests: NewRequest[]) =>
+  insertIfUnchanged(db, requests, 'skip locked'),
 );
 
-function insertAlone(database: Connection, request: NewRequest): Promise<boolean> {
-  return database.transaction(async tx => {
-    const isOwner = eq(users.id, request.owner.id);
-    const locked = await tx.select(ownerVersion).from(users).where(isOwner).for('no key update');
-    return (await insertIfUnchanged(tx, [request], locked)).includes(true);
-  });
-}
-
 /** Writes nothing, and resolves to false, if the owner has changed or the `ref` is taken. */
-export async function insertRequest(database: Connection, request: NewRequest): Promise<boolean> {
+export async function insertRequest(db: Db, request: NewRequest): Promise<boolean> {
   try {
-    return (await insertWithOthers(database, request)) || (await insertAlone(database, request));
+    if (await insertWithOthers(db, request)) return true;
+    return (await insertIfUnchanged(db, [request], '')).includes(true);
   } catch (error) {
     if (violatedUniqueIndex(error)?.endsWith('_by_ref')) return false;
     throw error;

@@ -1,4 +1,4 @@
-import {eq, lt} from 'drizzle-orm';
+import {eq, lt, sql} from 'drizzle-orm';
 
 import {oldestAlertOfAccount} from './alerts';
 import {nextTimerOfAccount} from './requests';
@@ -16,11 +16,20 @@ export interface Caller extends Account, Pick<UserRow, 'officerDistrictId'> {
   oldestAlertVersion: number | null;
 }
 
+interface Session extends Pick<SessionRow, 'byStandInCode'>, Pick<UserRow, 'confirmed'> {
+  startedMs: number;
+  expiresMs: number;
+  caller: Caller;
+}
+
 const readSessions = batchedLookup(
   prepared('read_sessions', db =>
     db
       .select({
-        session: sessions,
+        tokenHash: sessions.tokenHash,
+        byStandInCode: sessions.byStandInCode,
+        startedMs: sql`${sessions.startedAt}`.mapWith(Date.parse),
+        expiresMs: sql`${sessions.expiresAt}`.mapWith(Date.parse),
         confirmed: users.confirmed,
         caller: {
           ...accountColumns,
@@ -33,13 +42,10 @@ const readSessions = batchedLookup(
       .innerJoin(users, eq(users.id, sessions.userId))
       .where(anyOf(sessions.tokenHash, placeholder('keys'))),
   ),
-  ({session}) => session.tokenHash,
+  ({tokenHash}) => tokenHash,
 );
 
-export async function findSession(
-  db: Db,
-  tokenHash: string,
-): Promise<{session: SessionRow; caller: Caller; confirmed: boolean} | undefined> {
+export async function findSession(db: Db, tokenHash: string): Promise<Session | undefined> {
   return (await readSessions(db, tokenHash))[0];
 }
 

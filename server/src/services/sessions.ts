@@ -45,14 +45,14 @@ export async function openSession(
 
 /** Nothing is cached, so a sign-out or a change of role works at once. */
 export async function findCaller(store: Store, token: string): Promise<Caller | null> {
-  const signedIn = await findSession(store.db, digestOf(token));
-  if (!signedIn) return null;
-  const {session, caller} = signedIn;
+  const session = await findSession(store.db, digestOf(token));
+  if (!session) return null;
+  const {caller} = session;
   // The present role counts too, so a citizen's long session does not become an officer's.
-  const endOfRoleLife = Date.parse(session.startedAt) + sessionLifeMs(caller.role);
-  const hasExpired = store.clock.now().ms >= Math.min(Date.parse(session.expiresAt), endOfRoleLife);
+  const endOfRoleLife = session.startedMs + sessionLifeMs(caller.role);
+  const hasExpired = store.clock.now().ms >= Math.min(session.expiresMs, endOfRoleLife);
   if (hasExpired || (session.byStandInCode && !store.acceptsStandInCode)) return null;
-  return awaitsConfirmation(signedIn)
+  return awaitsConfirmation(session)
     ? {...caller, role: 'citizen', officerDistrictId: null}
     : caller;
 }

@@ -73,7 +73,7 @@ export async function saveRequest<Kind extends RequestKind>(
   {actor, owner, send}: Submission<unknown>,
   event?: Partial<NewEvent>,
 ): Promise<boolean> {
-  const isSaved = await insertRequest(store, {
+  const isSaved = await insertRequest(store.db, {
     kind,
     row,
     owner: {id: owner.id, version: owner.version, tally: countAction(store, owner, 'requests')},
