@@ -1,4 +1,4 @@
-import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {sql, type Column, type SQL, type SQLWrapper} from 'drizzle-orm';
 
 import type {Db} from './database';
 import {withQuickRows} from './rowMapper';
@@ -31,9 +31,23 @@ export function prepared<Result>(
   return (db, values) => queryOn(db).execute(values);
 }
 
+/** For a query that differs from call to call, and may give many rows. */
+export function readMany<Result>(query: Preparable<Result>): Promise<Result> {
+  return withQuickRows(query.prepare('')).execute();
+}
+
 /** Unlike `inArray`, it sends the list as one value, so any number of items is one statement. */
 export function anyOf(column: SQLWrapper, list: readonly string[] | SQLWrapper): SQL {
   return sql`${column} = any(${Array.isArray(list) ? sql.param(list) : list})`;
+}
+
+/**
+ * The same in a prepared query. The subquery hides the list's length from PostgreSQL, which would
+ * otherwise plan again for each short list, and that takes ten times as long as reading it.
+ */
+export function anyOfGiven(column: Column, name: string): SQL {
+  const listType = sql.raw(`${column.getSQLType().split(' ')[0]}[]`);
+  return anyOf(column, sql`(select ${placeholder(name)}::${listType})::${listType}`);
 }
 
 /** For what is not in our schema, such as PostgreSQL's catalogues. */

@@ -55,6 +55,7 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
   const subscribers = new Map<string, Set<() => void>>();
   const unsent = new Set<string>();
   let timer: NodeJS.Timeout | undefined;
+  let flushedAtMs = -Infinity;
   let released = false;
 
   const lately = recentSet();
@@ -71,6 +72,7 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
     const userIds = [...unsent];
     unsent.clear();
     if (userIds.length === 0) return;
+    flushedAtMs = performance.now();
     await notify(database.db, payloadsOf(userIds)).catch((error: unknown) => {
       log.warn({error}, 'Held polls could not be woken');
       sendLater(userIds, retryMs);
@@ -90,7 +92,7 @@ export async function startWakeups(database: Database, log: Logger): Promise<Wak
     },
   });
   return {
-    announce: userIds => sendLater(userIds, batchMs),
+    announce: userIds => sendLater(userIds, Math.max(0, flushedAtMs + batchMs - performance.now())),
     subscribe: (userId, subscriber) => {
       const ofAccount = subscribers.get(userId) ?? new Set();
       subscribers.set(userId, ofAccount.add(subscriber));

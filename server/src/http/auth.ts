@@ -1,11 +1,11 @@
 // Every caller is authenticated here.
 import type {Role} from '@covid-health/domain';
 import type {FastifyRequest} from 'fastify';
-import {setTimeout as sleep} from 'node:timers/promises';
 
 import type {Api} from './api';
 import {HttpError} from '../httpError';
 import type {Caller} from '../models/sessions';
+import {paced} from '../paced';
 import {findCaller} from '../services/sessions';
 import type {Store} from '../store';
 
@@ -14,7 +14,7 @@ export type Access = 'anyone' | 'signedIn' | 'staff' | 'admin';
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
-    /** For calls that are going to be held anyway: they wait a moment, to share one token check. */
+    /** For calls that are going to be held anyway: when many come, they wait to share one token check. */
     mayWait?: (request: FastifyRequest) => boolean;
   }
   interface FastifyRequest {
@@ -22,6 +22,8 @@ declare module 'fastify' {
     caller: Caller;
   }
 }
+
+const gatherMs = 100;
 
 const rolesAllowed: Record<Exclude<Access, 'anyone'>, Role[]> = {
   signedIn: ['citizen', 'officer', 'admin'],
@@ -50,16 +52,9 @@ export async function authenticate(
   return caller;
 }
 
-const gatherMs = 25;
-let gathering: Promise<void> | undefined;
-
-/** Everyone who waits for it goes on in the same turn. */
-function gather(): Promise<void> {
-  return (gathering ??= sleep(gatherMs).finally(() => (gathering = undefined)));
-}
-
 /** Callers are turned away before their body is read. A route must say who may call it. */
 export function guardRoutes(api: Api, store: Store): void {
+  const gather = paced(gatherMs);
   api.decorateRequest('caller');
   api.addHook('onRoute', route => {
     const access = route.config?.access;

@@ -8,7 +8,10 @@ import {HttpError} from '../httpError';
 import type {Settings} from '../settings';
 
 /** Serves the app's web build under /app, the path that it was made for, and its page at / too. */
-export async function webApp(app: FastifyInstance, {settings}: {settings: Settings}): Promise<void> {
+export async function webApp(
+  app: FastifyInstance,
+  {settings}: {settings: Settings},
+): Promise<void> {
   const {webFolder: folder, sentryOrigin} = settings;
   const contentHashed = path.join(folder, 'static', path.sep);
   const files: FastifyStaticOptions = {

@@ -8,7 +8,7 @@ import {inserts, write} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {alerts} from '../db/schema/history';
 import {registrations} from '../db/schema/requests';
-import {anyOf} from '../db/statements';
+import {anyOf, anyOfGiven, placeholder, prepared} from '../db/statements';
 
 export type AlertRow = typeof alerts.$inferSelect;
 
@@ -42,17 +42,26 @@ export const oldestAlertOfAccount = sql<
   number | null
 >`(select min(${accountVersion}) from ${alerts} where ${userId} = ${users.id})`;
 
+const readUntold = prepared('read_untold', db =>
+  db
+    .select({registrationId})
+    .from(alerts)
+    .innerJoin(registrations, isItsTest)
+    .where(
+      and(
+        anyOfGiven(registrationId, 'testIds'),
+        gte(lastDay, placeholder('today')),
+        isUnsampled,
+      ),
+    ),
+);
+
 export async function findUntoldIds(
   db: Db,
   testIds: string[],
   today: string,
 ): Promise<Set<string>> {
-  const rows = await db
-    .select({registrationId})
-    .from(alerts)
-    .innerJoin(registrations, isItsTest)
-    .where(and(anyOf(registrationId, testIds), gte(lastDay, today), isUnsampled));
-  return new Set(rows.map(row => row.registrationId));
+  return new Set((await readUntold(db, {testIds, today})).map(row => row.registrationId));
 }
 
 export function isUntold(today: string): SQL {

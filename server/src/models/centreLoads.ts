@@ -4,19 +4,14 @@ import {and, between, count, eq, isNull, ne, sql} from 'drizzle-orm';
 
 import type {Db} from '../db/database';
 import {registrations} from '../db/schema/requests';
-import {anyOf} from '../db/statements';
+import {anyOf, anyOfGiven, placeholder, prepared} from '../db/statements';
 
 export type DayRange = [first: Day, last: Day];
 
 const {facilityId, slotDate, preferredDate, status} = registrations;
 
-/** A day's load is its tests that are not cancelled. Those still to come are `scheduled`. */
-export function countLoads(
-  db: Db,
-  centreIds: string[],
-  days: DayRange,
-): Promise<(SlotLoad & {scheduled: number})[]> {
-  return db
+const readLoads = prepared('read_loads', db =>
+  db
     .select({
       facilityId,
       slotDate: sql<Day>`${slotDate}`.mapWith(slotDate),
@@ -24,9 +19,24 @@ export function countLoads(
       scheduled: count(sql`case when ${status} = 'scheduled' then 1 end`),
     })
     .from(registrations)
-    .where(and(anyOf(facilityId, centreIds), between(slotDate, ...days), ne(status, 'cancelled')))
+    .where(
+      and(
+        anyOfGiven(facilityId, 'centreIds'),
+        between(slotDate, placeholder('first'), placeholder('last')),
+        ne(status, 'cancelled'),
+      ),
+    )
     .groupBy(facilityId, slotDate)
-    .orderBy(facilityId, slotDate);
+    .orderBy(facilityId, slotDate),
+);
+
+/** A day's load is its tests that are not cancelled. Those still to come are `scheduled`. */
+export function countLoads(
+  db: Db,
+  centreIds: string[],
+  [first, last]: DayRange,
+): Promise<(SlotLoad & {scheduled: number})[]> {
+  return readLoads(db, {centreIds, first, last});
 }
 
 /** The part of a day's load that is walk-ins, by centre. */

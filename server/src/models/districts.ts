@@ -8,7 +8,7 @@ import {contacts} from '../db/schema/content';
 import {districts} from '../db/schema/districts';
 import {facilities} from '../db/schema/facilities';
 import {declarations, registrations, tickets} from '../db/schema/requests';
-import {anyOf} from '../db/statements';
+import {anyOfGiven, prepared} from '../db/statements';
 
 export type DistrictRow = typeof districts.$inferSelect;
 
@@ -35,8 +35,8 @@ export function inActiveDistrict(districtId: PgColumn): SQL {
  * Whatever gives out or takes away a district's places holds its lock, and takes it before any
  * account's.
  */
-async function lockDistricts(tx: Db, which: SQL): Promise<void> {
-  await tx
+function districtLocks(db: Db, which: SQL) {
+  return db
     .select({id: districts.id})
     .from(districts)
     .where(which)
@@ -44,16 +44,20 @@ async function lockDistricts(tx: Db, which: SQL): Promise<void> {
     .for('no key update');
 }
 
-export function lockDistrict(tx: Db, id: string): Promise<void> {
-  return lockDistricts(tx, eq(districts.id, id));
+export async function lockDistrict(tx: Db, id: string): Promise<void> {
+  await districtLocks(tx, eq(districts.id, id));
 }
 
-export function lockDistrictsOfTests(tx: Db, testIds: string[]): Promise<void> {
-  const theirs = tx
+const lockByTests = prepared('lock_districts_of_tests', db => {
+  const theirs = db
     .select({id: registrations.districtId})
     .from(registrations)
-    .where(anyOf(registrations.id, testIds));
-  return lockDistricts(tx, inArray(districts.id, theirs));
+    .where(anyOfGiven(registrations.id, 'testIds'));
+  return districtLocks(db, inArray(districts.id, theirs));
+});
+
+export async function lockDistrictsOfTests(tx: Db, testIds: string[]): Promise<void> {
+  await lockByTests(tx, {testIds});
 }
 
 export async function renewFacilityRevision(tx: Db, id: string): Promise<void> {

@@ -13,7 +13,7 @@ import {mobileOf, ofKind, type RequestWithMobile} from './requests';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
 import {registrations, requestTables} from '../db/schema/requests';
-import {anyOf, onlyRow} from '../db/statements';
+import {anyOf, onlyRow, readMany} from '../db/statements';
 
 export interface QueueMatch extends Omit<QueueFilters, 'q'> {
   kind: RequestKind;
@@ -83,11 +83,13 @@ export function listQueueVersions(
   page: QueueRange,
 ): Promise<{id: string; version: number}[]> {
   const table = requestTables[match.kind];
-  return db
-    .select({id: table.id, version: table.version})
-    .from(table)
-    .where(isInPage(db, match, page))
-    .orderBy(table.arrival);
+  return readMany(
+    db
+      .select({id: table.id, version: table.version})
+      .from(table)
+      .where(isInPage(db, match, page))
+      .orderBy(table.arrival),
+  );
 }
 
 /** Oldest first. */
@@ -97,12 +99,14 @@ export async function listQueue<Kind extends RequestKind>(
   page: QueueRange,
 ): Promise<RequestWithMobile<Kind>[]> {
   const table = requestTables[match.kind as RequestKind];
-  const rows = await db
-    .select({request: table, mobile: mobileOf(match.kind)})
-    .from(table)
-    .leftJoin(users, eq(users.id, table.userId))
-    .where(isInPage(db, match, page))
-    .orderBy(table.arrival);
+  const rows = await readMany(
+    db
+      .select({request: table, mobile: mobileOf(match.kind)})
+      .from(table)
+      .leftJoin(users, eq(users.id, table.userId))
+      .where(isInPage(db, match, page))
+      .orderBy(table.arrival),
+  );
   return rows.map(({request, mobile}) => Object.assign(ofKind<Kind>(request), {mobile}));
 }
 

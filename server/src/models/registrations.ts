@@ -6,7 +6,7 @@ import {batched} from '../db/batches';
 import type {Db} from '../db/database';
 import {users} from '../db/schema/accounts';
 import {registrations, type NewRequestRow} from '../db/schema/requests';
-import {anyOf, placeholder, prepared} from '../db/statements';
+import {anyOf, anyOfGiven, placeholder, prepared} from '../db/statements';
 
 export type TestRow = RequestRow<'test'>;
 
@@ -30,7 +30,7 @@ const readCurrentTests = prepared('read_current_tests', db =>
     .from(registrations)
     .where(
       and(
-        anyOf(userId, placeholder('ownerIds')),
+        anyOfGiven(userId, 'ownerIds'),
         or(inArray(status, openStatuses.test), gte(preferredDate, placeholder('from'))),
       ),
     ),

@@ -9,7 +9,7 @@ import {inserts, updates, write, type TableWithId} from '../db/rows';
 import {users} from '../db/schema/accounts';
 import {pushes, statusEvents} from '../db/schema/history';
 import {requestTables, type RequestRow} from '../db/schema/requests';
-import {anyOf, placeholder, prepared} from '../db/statements';
+import {anyOf, anyOfGiven, placeholder, prepared} from '../db/statements';
 
 export type {RequestRow};
 export type RequestUpdate<Kind extends RequestKind> = Partial<RequestRow<Kind>> & {id: string};
@@ -29,7 +29,7 @@ export function mobileOf(kind: RequestKind): SQL<string> {
 
 const queries = forEachKind(kind => {
   const table = requestTables[kind];
-  const isChosen = anyOf(table.id, placeholder('ids'));
+  const isChosen = anyOfGiven(table.id, 'ids');
   return {
     withMobiles: prepared(`read_${kind}s_with_mobiles`, db =>
       db
@@ -59,7 +59,7 @@ const queries = forEachKind(kind => {
           .where(eq(table.userId, sql`owner_id`))
           .orderBy(desc(table.arrival))
           .limit(myRequestsPageSize + 1);
-        const ofEachOwner = sql`array(select id from unnest(${placeholder('keys')}::uuid[]) owner_id, lateral ${newestIds} newest)`;
+        const ofEachOwner = sql`array(select id from unnest((select ${placeholder('keys')}::uuid[])) owner_id, lateral ${newestIds} newest)`;
         return db
           .select()
           .from(table)

@@ -6,7 +6,7 @@ import {accountColumns, type Account, type UserRow} from './users';
 import {batchedLookup} from '../db/batches';
 import type {Db} from '../db/database';
 import {sessions, users} from '../db/schema/accounts';
-import {anyOf, placeholder, prepared} from '../db/statements';
+import {anyOfGiven, prepared} from '../db/statements';
 
 export type SessionRow = typeof sessions.$inferSelect;
 
@@ -40,7 +40,7 @@ const readSessions = batchedLookup(
       })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
-      .where(anyOf(sessions.tokenHash, placeholder('keys'))),
+      .where(anyOfGiven(sessions.tokenHash, 'keys')),
   ),
   ({tokenHash}) => tokenHash,
 );

@@ -24,7 +24,7 @@ import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
 import {searchColumnsOf} from './submitRequest';
 import {HttpError, found} from '../httpError';
-import {findFacility} from '../models/facilities';
+import {findCentre} from '../models/centres';
 import {listCurrentTests, type TestRow} from '../models/registrations';
 import {inOneTransaction, type Store} from '../store';
 
@@ -37,7 +37,7 @@ async function errorsInChanges(
   const now = clock.now();
   const errors = dayErrors(correctionDayRules(test), values, now.today);
   if (!changed.includes('facilityId') && !changed.includes('preferredDate')) return errors;
-  const centre = await findFacility(db, values.facilityId);
+  const centre = await findCentre(db, values.facilityId);
   return [
     ...errors,
     ...(changed.includes('facilityId') ? centreErrors(centre, test.districtId) : []),

@@ -8,7 +8,7 @@ import {
 
 import type {Db} from '../db/database';
 import {HttpError} from '../httpError';
-import {findFacility} from '../models/facilities';
+import {findCentre} from '../models/centres';
 
 export function requireDistrict(actor: Actor, districtId: string): void {
   if (!managesDistrict(actor, districtId)) throw new HttpError('forbidden');
@@ -39,7 +39,7 @@ export async function districtInScope(db: Db, actor: Actor, asked: Place): Promi
   if (actor.role === 'admin') return asked.districtId ?? null;
   const districtId = asked.districtId ?? actor.officerDistrictId ?? '';
   requireDistrict(actor, districtId);
-  const facility = await findFacility(db, asked.facilityId);
+  const facility = await findCentre(db, asked.facilityId);
   if (facility) requireDistrict(actor, facility.districtId);
   return districtId;
 }

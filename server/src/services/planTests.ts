@@ -16,7 +16,7 @@ import {
 
 import {findOutdatedIds, type VersionSeen} from './outdatedTests';
 import {countLoads} from '../models/centreLoads';
-import {findFacilities, type FacilityWithListing} from '../models/facilities';
+import {findCentres, type CentreRow} from '../models/centres';
 import type {TestRow} from '../models/registrations';
 import type {Store} from '../store';
 
@@ -32,7 +32,7 @@ export interface TestPlan extends Pick<BulkResult, 'days' | 'loads' | 'delayed'>
   planned: PlannedTest[];
 }
 
-type Centres = Map<string, FacilityWithListing>;
+type Centres = Map<string, CentreRow>;
 
 function checkCentre({test, action}: PlannedTest, centres: Centres): PlannedTest {
   if (action.type !== 'place' && action.type !== 'changeCentre') return {test, action};
@@ -110,7 +110,7 @@ export async function planTests(
     ...new Set(decided.flatMap(({action}) => ('facilityId' in action ? [action.facilityId] : []))),
   ];
   if (centreIds.length === 0) return {planned: decided, days: [], loads: [], delayed: 0};
-  const centres = await findFacilities(db, centreIds);
+  const centres = await findCentres(db, centreIds);
   const checked = decided.map(each => checkCentre(each, centres));
   const requests = checked.flatMap(slotRequestOf);
   const loads = await countLoads(db, centreIds, [now.today, lastSlotDay(now.today)]);

@@ -12,10 +12,10 @@ import {districtInScope} from './permissions';
 import {findVisibleFacility} from './readFacilities';
 import {HttpError, found} from '../httpError';
 import {countLoads, countWaiting, type DayRange} from '../models/centreLoads';
-import {listCentres, type FacilityWithListing} from '../models/facilities';
+import {listCentres, type CentreRow} from '../models/centres';
 import type {Store} from '../store';
 
-async function weeksOf({db, clock}: Store, centres: FacilityWithListing[]): Promise<CentreWeek[]> {
+async function weeksOf({db, clock}: Store, centres: CentreRow[]): Promise<CentreWeek[]> {
   const now = clock.now();
   const ids = centres.map(({id}) => id);
   const range: DayRange = [now.today, lastBookableDay(now.today)];

@@ -4,9 +4,8 @@ import {
   waitingStatuses,
   type Actor,
   type Dashboard,
-  type QueueFilters,
+  type QueueQuery,
   type RequestKind,
-  type Status,
   type TestTasks,
 } from '@covid-health/domain';
 
@@ -19,29 +18,34 @@ function sum(counts: number[]): number {
   return counts.reduce((total, count) => total + count, 0);
 }
 
+async function totalOf(
+  store: Store,
+  actor: Actor,
+  kind: RequestKind,
+  query: QueueQuery,
+): Promise<number> {
+  return sum(Object.values(await countRequests(store, actor, kind, query)));
+}
+
 export async function readDashboard(store: Store, actor: Actor, place: Place): Promise<Dashboard> {
-  const totalOf = async (kind: RequestKind): Promise<number> =>
-    sum(
-      Object.values(
-        await countRequests(store, actor, kind, {...place, status: openStatuses[kind]}),
-      ),
-    );
+  const open = (kind: RequestKind): Promise<number> =>
+    totalOf(store, actor, kind, {...place, status: openStatuses[kind]});
   const [tests, declarations, tickets] = await Promise.all([
-    totalOf('test'),
-    totalOf('declaration'),
-    totalOf('ticket'),
+    open('test'),
+    open('declaration'),
+    open('ticket'),
   ]);
   return {tests, declarations, tickets};
 }
 
 export async function readTestTasks(store: Store, actor: Actor, place: Place): Promise<TestTasks> {
-  const totalOf = async (status: readonly Status[], filters?: QueueFilters): Promise<number> =>
-    sum(Object.values(await countRequests(store, actor, 'test', {...place, ...filters, status})));
+  const tests = (query: QueueQuery): Promise<number> =>
+    totalOf(store, actor, 'test', {...place, ...query});
   const [toSchedule, changeRequested, overdue, untold, displaced] = await Promise.all([
-    totalOf(['submitted']),
-    totalOf(['scheduled'], {changeRequested: true}),
-    totalOf(waitingStatuses, {overdue: true}),
-    totalOf(untoldStatuses, {untold: true}),
+    tests({status: ['submitted']}),
+    tests({status: ['scheduled'], changeRequested: true}),
+    tests({status: waitingStatuses, overdue: true}),
+    tests({status: untoldStatuses, untold: true}),
     readDisplacedTests(store, actor, place).then(groups => sum(groups.map(({count}) => count))),
   ]);
   return {toSchedule, changeRequested, overdue, untold, displaced};

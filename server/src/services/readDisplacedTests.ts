@@ -8,17 +8,14 @@ import {
 
 import {districtInScope, type Place} from './permissions';
 import {countLoads, countWalkIns} from '../models/centreLoads';
-import {listCentres, type FacilityWithListing} from '../models/facilities';
+import {listCentres, type CentreRow} from '../models/centres';
 import {listWaitingTests} from '../models/registrations';
 import type {Store} from '../store';
 
 type Trouble = Omit<Displaced, 'versions'>;
 
 /** Today's walk-ins are never turned away, and are no reason to move those who were promised today. */
-async function troubledDays(
-  {db, clock}: Store,
-  centres: FacilityWithListing[],
-): Promise<Trouble[]> {
+async function troubledDays({db, clock}: Store, centres: CentreRow[]): Promise<Trouble[]> {
   const {today} = clock.now();
   const byId = new Map(centres.map(centre => [centre.id, centre]));
   const loads = await countLoads(db, [...byId.keys()], [today, lastSlotDay(today)]);

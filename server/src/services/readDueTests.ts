@@ -2,7 +2,7 @@ import {lastBookableDay, type Actor, type Day, type DueCount} from '@covid-healt
 
 import {districtInScope, type Place} from './permissions';
 import {countLoads} from '../models/centreLoads';
-import {findFacility, listCentres} from '../models/facilities';
+import {findCentre, listCentres} from '../models/centres';
 import {listScheduledTests} from '../models/registrations';
 import type {RequestWithMobile} from '../models/requests';
 import type {Store} from '../store';
@@ -38,7 +38,7 @@ export async function readDayList(
   {facilityId, slotDate}: {facilityId: string; slotDate: Day},
 ): Promise<DayList> {
   await districtInScope(db, actor, {facilityId});
-  const centre = await findFacility(db, facilityId);
+  const centre = await findCentre(db, facilityId);
   return {
     centreName: centre?.name ?? '',
     tests: await listScheduledTests(db, facilityId, slotDate),

@@ -13,7 +13,7 @@ import {toIso} from '../db/columns';
 import {countLoads} from '../models/centreLoads';
 import {listDistricts} from '../models/districts';
 import {countTestEvents} from '../models/events';
-import {listCentres} from '../models/facilities';
+import {listCentres} from '../models/centres';
 import type {Store} from '../store';
 
 export interface Report {
@@ -43,9 +43,9 @@ export async function readReport(
   const dueAt = new Map(loads.map(({facilityId, load}) => [facilityId, load]));
   const eventsAt = new Map(events.map(counts => [counts.facilityId, counts]));
 
-  const rows = centres.map(centre => {
-    const {registered = 0, sampled = 0, cancelled = 0} = eventsAt.get(centre.id) ?? {};
-    return {...centre, registered, due: dueAt.get(centre.id) ?? 0, sampled, cancelled};
+  const rows = centres.map(({id, name, districtId}) => {
+    const {registered = 0, sampled = 0, cancelled = 0} = eventsAt.get(id) ?? {};
+    return {id, name, districtId, registered, due: dueAt.get(id) ?? 0, sampled, cancelled};
   });
   if (districtId) return {date, by: 'centre', items: byName(rows)};
   const items = (await listDistricts(db)).map(({id, name}) => ({

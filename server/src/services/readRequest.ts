@@ -31,10 +31,11 @@ export async function readRequest<Kind extends RequestKind>(
   await applyTimedTransitions(store, kind, {id});
   const row = found((await findRequests(store.db, kind, [id]))[0]);
   const isStaff = requireActorRoles(actor, row).includes('staff');
-  const record = found((await toQueueRows(store, kind, [row]))[0]);
+  const [[record], history] = await Promise.all([
+    toQueueRows(store, kind, [row]),
+    listEventsOf(store.db, id),
+  ]);
   // A change made since the row was read is left for the next read.
-  const events = (await listEventsOf(store.db, id)).filter(
-    ({event}) => event.version <= row.version,
-  );
-  return {...record, timeline: events.map(event => toTimelineEntry(event, isStaff))};
+  const events = history.filter(({event}) => event.version <= row.version);
+  return {...found(record), timeline: events.map(event => toTimelineEntry(event, isStaff))};
 }

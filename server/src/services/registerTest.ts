@@ -11,7 +11,7 @@ import {
 import {requireValid} from './forms';
 import {newRequest, saveRequest, withFreshOwner, type Submission} from './submitRequest';
 import {HttpError, found} from '../httpError';
-import {findFacility} from '../models/facilities';
+import {findCentre} from '../models/centres';
 import {listCurrentTests} from '../models/registrations';
 import type {Store} from '../store';
 
@@ -23,7 +23,7 @@ export async function registerTest(
   const now = store.clock.now();
   const {today} = now;
   const [centre, earlier] = await Promise.all([
-    findFacility(store.db, form.values.facilityId),
+    findCentre(store.db, form.values.facilityId),
     listCurrentTests(store.db, {ownerId: owner.id, from: today}),
   ]);
 

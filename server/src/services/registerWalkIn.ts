@@ -20,7 +20,7 @@ import {HttpError, found} from '../httpError';
 import {countLoads} from '../models/centreLoads';
 import {lockDistrict} from '../models/districts';
 import {insertEvents, type NewEvent} from '../models/events';
-import {findFacility} from '../models/facilities';
+import {findCentre} from '../models/centres';
 import {insertWalkIn} from '../models/registrations';
 import {inOneTransaction, type Store} from '../store';
 
@@ -32,13 +32,13 @@ export function registerWalkIn(
 ): Promise<RequestDetail<'test'>> {
   return inOneTransaction(outer, async store => {
     const {db: tx} = store;
-    const chosen = await findFacility(tx, form.values.facilityId);
+    const chosen = await findCentre(tx, form.values.facilityId);
     if (chosen) {
       requireDistrict(actor, chosen.districtId);
       await lockDistrict(tx, chosen.districtId);
     }
     // Read again, since it may have closed while the lock was awaited.
-    const centre = await findFacility(tx, chosen?.id);
+    const centre = await findCentre(tx, chosen?.id);
 
     const now = store.clock.now();
     const slotDate = form.values.slotDate ?? now.today;

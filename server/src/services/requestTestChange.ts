@@ -15,7 +15,7 @@ import {withLockedRequests} from './lockedRequests';
 import {authorOf, requireActorRoles} from './permissions';
 import {readRequest} from './readRequest';
 import {HttpError, found} from '../httpError';
-import {findFacility} from '../models/facilities';
+import {findCentre} from '../models/centres';
 import type {Store} from '../store';
 
 /** The test stands until staff answer. A second request replaces the first. */
@@ -33,7 +33,7 @@ export async function requestTestChange(
     const now = store.clock.now();
     const {preferredDate, note} = requireValid(validForm(input), [
       ...dayErrors(registrationDayRules, input, now.today),
-      ...closedDayErrors(await findFacility(tx, test.facilityId), input.preferredDate, now),
+      ...closedDayErrors(await findCentre(tx, test.facilityId), input.preferredDate, now),
       ...errorIf(input.preferredDate === test.slotDate, 'preferredDate', 'same_day'),
     ]);
     await save([

@@ -4,14 +4,14 @@ import type {Centre, QueueRow, RequestKind, RequestRecord} from '@covid-health/d
 import {found} from '../httpError';
 import {findUntoldIds} from '../models/alerts';
 import {findUnansweredIds} from '../models/events';
-import {findFacility, type FacilityWithListing} from '../models/facilities';
+import {findCentre, type CentreRow} from '../models/centres';
 import {findNames} from '../models/names';
 import type {TestRow} from '../models/registrations';
 import type {RequestRow, RequestWithMobile} from '../models/requests';
 import type {Store} from '../store';
 
-export function toCentre(facility: FacilityWithListing): Centre {
-  return {...facility, active: facility.isListed};
+export function toCentre(centre: CentreRow): Centre {
+  return {...centre, active: centre.isListed};
 }
 
 async function withCentres<Row extends TestRow>(
@@ -19,8 +19,8 @@ async function withCentres<Row extends TestRow>(
   tests: Row[],
 ): Promise<(Row & {facility: Centre})[]> {
   const ids = [...new Set(tests.map(({facilityId}) => facilityId))];
-  const facilities = await Promise.all(ids.map(id => findFacility(db, id)));
-  const centres = new Map(facilities.map(found).map(facility => [facility.id, toCentre(facility)]));
+  const rows = await Promise.all(ids.map(id => findCentre(db, id)));
+  const centres = new Map(rows.map(found).map(centre => [centre.id, toCentre(centre)]));
   return tests.map(test => Object.assign(test, {facility: found(centres.get(test.facilityId))}));
 }
 

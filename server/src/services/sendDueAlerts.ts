@@ -6,7 +6,7 @@ import {toIso} from '../db/columns';
 import {composeText, type Template} from '../gateways/texts/compose';
 import {found} from '../httpError';
 import {claimDueAlerts, deleteSentAlert, postponeAlert, type DueAlert} from '../models/alerts';
-import {findFacility} from '../models/facilities';
+import {findCentre} from '../models/centres';
 
 const textsAtOnce = 20;
 const quickTries = 3;
@@ -23,7 +23,7 @@ function templateFor(alert: DueAlert, centre: Centre, today: Day): Template {
 /** Resolves to whether the alert is done with. */
 async function sendAlert({store, settings, sendText}: Context, alert: DueAlert): Promise<boolean> {
   const {mobile, language, ref, slotDate, preferredDate} = alert;
-  const centre = toCentre(found(await findFacility(store.db, alert.facilityId)));
+  const centre = toCentre(found(await findCentre(store.db, alert.facilityId)));
   const template = templateFor(alert, centre, store.clock.now().today);
   const values = {ref, day: slotDate ?? preferredDate, centre: centre.name};
   const text = composeText(settings.smsName, template, language, values);

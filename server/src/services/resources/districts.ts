@@ -18,7 +18,7 @@ import {
   lockDistrictUses,
   updateDistrict,
 } from '../../models/districts';
-import {listCentres} from '../../models/facilities';
+import {listCentres} from '../../models/centres';
 import {recordCentreEdits} from '../announceCentreEdits';
 import {errorIf, requireValid} from '../forms';
 import {byName} from '../listings';
