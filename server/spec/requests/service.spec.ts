@@ -3,7 +3,7 @@ import path from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {describe, expect, test} from 'vitest';
 
-import {outcomeOf, tallyOf} from '../support/client';
+import {outcomeOf, tallyOf, type Client} from '../support/client';
 import {scratchPath} from '../support/databases';
 import {setUpServer} from '../support/testServer';
 
@@ -79,16 +79,17 @@ describe('bad calls', () => {
   });
 });
 
-test('personal replies are never stored, and the content policy admits only Sentry', async () => {
-  const {headers} = await (await server.nobody.signIn('9000000001')).get('/requests/mine');
-  expect(headers.get('cache-control')).toBe('no-store');
-  expect(headers.get('content-security-policy')).toMatch(
-    /^default-src 'self';(?!.*(http|upgrade))/,
-  );
-  await server.alongside({sentryOrigin: 'https://sentry.example'}, async ({nobody}) => {
-    const policy = (await nobody.get('/health')).headers.get('content-security-policy');
-    expect(policy).toMatch(/connect-src [^;]*https:\/\/sentry\.example/);
-  });
+test('personal replies are never stored, and can do nothing if opened as a page', async () => {
+  const resident = await server.nobody.signIn('9000000001');
+  for (const reply of [resident.get('/requests/mine'), server.nobody.get('/requests/mine')]) {
+    expect(Object.fromEntries((await reply).headers)).toMatchObject({
+      'cache-control': 'no-store',
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'cross-origin-resource-policy': 'same-origin',
+      'strict-transport-security': expect.stringContaining('max-age=31536000'),
+      'x-content-type-options': 'nosniff',
+    });
+  }
 });
 
 describe('the web app', () => {
@@ -96,6 +97,26 @@ describe('the web app', () => {
     expect(
       await tallyOf(['/app/', '/app/home'].map(address => server.nobody.get(address))),
     ).toEqual({not_found: 2});
+  });
+
+  test('has a content policy that admits only Sentry', async () => {
+    const webFolder = scratchPath();
+    mkdirSync(webFolder, {recursive: true});
+    writeFileSync(path.join(webFolder, 'index.html'), '<p>App</p>');
+    const policyAt = async (nobody: Client, address: string) =>
+      (await nobody.get(address)).headers.get('content-security-policy');
+
+    await server.alongside({webFolder}, async ({nobody}) => {
+      for (const address of ['/', '/app/', '/app/index.html', '/app/requests/7']) {
+        expect(await policyAt(nobody, address)).toMatch(/^default-src 'self';(?!.*(http|upgrade))/);
+      }
+    });
+    await server.alongside(
+      {webFolder, sentryOrigin: 'https://sentry.example'},
+      async ({nobody}) => {
+        expect(await policyAt(nobody, '/')).toMatch(/connect-src [^;]*https:\/\/sentry\.example/);
+      },
+    );
   });
 
   test('is served at every screen’s address, with hashed files kept for ever', async () => {

@@ -48,11 +48,7 @@ const readUntold = prepared('read_untold', db =>
     .from(alerts)
     .innerJoin(registrations, isItsTest)
     .where(
-      and(
-        anyOfGiven(registrationId, 'testIds'),
-        gte(lastDay, placeholder('today')),
-        isUnsampled,
-      ),
+      and(anyOfGiven(registrationId, 'testIds'), gte(lastDay, placeholder('today')), isUnsampled),
     ),
 );
 

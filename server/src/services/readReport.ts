@@ -11,9 +11,9 @@ import {byName} from './listings';
 import {districtInScope} from './permissions';
 import {toIso} from '../db/columns';
 import {countLoads} from '../models/centreLoads';
+import {listCentres} from '../models/centres';
 import {listDistricts} from '../models/districts';
 import {countTestEvents} from '../models/events';
-import {listCentres} from '../models/centres';
 import type {Store} from '../store';
 
 export interface Report {

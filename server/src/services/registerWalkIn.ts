@@ -18,9 +18,9 @@ import {readRequest} from './readRequest';
 import {newRequest} from './submitRequest';
 import {HttpError, found} from '../httpError';
 import {countLoads} from '../models/centreLoads';
+import {findCentre} from '../models/centres';
 import {lockDistrict} from '../models/districts';
 import {insertEvents, type NewEvent} from '../models/events';
-import {findCentre} from '../models/centres';
 import {insertWalkIn} from '../models/registrations';
 import {inOneTransaction, type Store} from '../store';
 

@@ -3,8 +3,8 @@ import type {Centre, QueueRow, RequestKind, RequestRecord} from '@covid-health/d
 
 import {found} from '../httpError';
 import {findUntoldIds} from '../models/alerts';
-import {findUnansweredIds} from '../models/events';
 import {findCentre, type CentreRow} from '../models/centres';
+import {findUnansweredIds} from '../models/events';
 import {findNames} from '../models/names';
 import type {TestRow} from '../models/registrations';
 import type {RequestRow, RequestWithMobile} from '../models/requests';

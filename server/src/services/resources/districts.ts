@@ -9,6 +9,7 @@ import {
 import {revisedListing, reviseList, showsHidden, type Resource} from './resource';
 import type {Db} from '../../db/database';
 import {HttpError, found} from '../../httpError';
+import {listCentres} from '../../models/centres';
 import {
   deleteDistrict,
   findDistrict,
@@ -18,7 +19,6 @@ import {
   lockDistrictUses,
   updateDistrict,
 } from '../../models/districts';
-import {listCentres} from '../../models/centres';
 import {recordCentreEdits} from '../announceCentreEdits';
 import {errorIf, requireValid} from '../forms';
 import {byName} from '../listings';
