@@ -7,9 +7,10 @@ import {setTimeout as sleep} from 'node:timers/promises';
 export function paced(everyMs: number): () => Promise<void> {
   let turn: Promise<void> | undefined;
   let lastMs = -Infinity;
-  return () =>
-    (turn ??= sleep(Math.max(0, lastMs + everyMs - performance.now())).then(() => {
-      turn = undefined;
-      lastMs = performance.now();
-    }));
+  const nextTurn = async (): Promise<void> => {
+    await sleep(Math.max(0, lastMs + everyMs - performance.now()));
+    turn = undefined;
+    lastMs = performance.now();
+  };
+  return () => (turn ??= nextTurn());
 }
