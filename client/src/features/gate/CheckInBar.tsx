@@ -83,7 +83,7 @@ export function CheckInBar({checkIns, onUndo}: Props): ReactElement {
         key={test.id}
         live
         tone={result.refused ? 'warning' : isSampled ? 'success' : 'info'}
-        text={describeStep({...result, step, name}, t, dates)}
+        text={describeStep({...result, step, test, name}, t, dates)}
       />
     );
   };

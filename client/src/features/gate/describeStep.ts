@@ -1,15 +1,23 @@
 import {tagRequest} from '@covid-health/domain';
 import type {TFunction} from 'i18next';
 
-import type {StepResult} from './gateApi';
+import type {StepResult, TestRow} from './gateApi';
 import type {DateFormats} from '../clock/useDates';
 import {standingOf} from '../requests/requestLabels';
 
 export type Step = 'sample' | 'undo';
 
-/** What a step came to, from the test as it now stands. `name` is what to call the test. */
+interface Outcome extends StepResult {
+  step: Step;
+  /** As it was shown when the step was taken. */
+  test: TestRow;
+  /** What to call the test. */
+  name: string;
+}
+
+/** What a step came to, from the test as it now stands. */
 export function describeStep(
-  {step, now, refused, name}: StepResult & {step: Step; name: string},
+  {step, test, now, refused, name}: Outcome,
   t: TFunction,
   dates: DateFormats,
 ): string {
@@ -18,7 +26,8 @@ export function describeStep(
     const isUndone = step === 'undo' && now.status === 'scheduled';
     return t(isUndone ? 'gate.undone' : 'request.nowIs', standing);
   }
-  if (now.status !== 'sampled') return t('request.changedMeanwhile', standing);
+  const isOvertaken = step === 'undo' && now.version !== test.version;
+  if (now.status !== 'sampled' || isOvertaken) return t('request.changedMeanwhile', standing);
   if (step === 'undo') return t('gate.tooLate', {name});
   const sampling = now.timeline.findLast(({to}) => to === 'sampled');
   return t('gate.alreadySampled', {

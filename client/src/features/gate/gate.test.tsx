@@ -209,3 +209,15 @@ test("a queue's row asks about another day's test, and a request's screen undoes
     'sampled',
   ]);
 });
+
+test("an Undo leaves alone a colleague's later sampling", async () => {
+  const test = await town.move(await booked('Anu'), 'sampled');
+  await openApp(town.officer);
+  await tap('Test registrations', /^Sampled/, 'Anu, 30');
+  const undo = await control('Undo');
+  await town.admin.post(`${test.path}/undo`, {});
+  await town.admin.change(test.path, {status: 'sampled'});
+  fireEvent.press(undo);
+  await see(`${test.ref} had already changed, so nothing was done. It is now: Sampled`);
+  expect((await stepsOf(test)).slice(2)).toEqual(['sampled', 'scheduled', 'sampled']);
+});

@@ -51,8 +51,8 @@ export function changeTest(
   return step(id, {path: urls.request('test', id), method: 'PATCH', key, body});
 }
 
-export function undoSampling({id}: TestRow, key: string): AppThunk<Promise<StepResult>> {
-  return step(id, {path: urls.undoSampling(id), method: 'POST', key, body: {}});
+export function undoSampling({id, version}: TestRow, key: string): AppThunk<Promise<StepResult>> {
+  return step(id, {path: urls.undoSampling(id), method: 'POST', key, body: {ifVersion: version}});
 }
 
 export function addWalkIn(body: WalkInInput, key: string): AppThunk<Promise<TestDetail>> {

@@ -36,7 +36,7 @@ export function useSampling(onRead?: (now: TestDetail) => void): Sampling {
       try {
         const result = await steps[step](test, {today});
         onRead?.(result.now);
-        toast.show(describeStep({...result, step, name: test.ref}, t, dates));
+        toast.show(describeStep({...result, step, test, name: test.ref}, t, dates));
       } catch (thrown) {
         toast.showError(thrown, () => attempt(step, test));
       }
