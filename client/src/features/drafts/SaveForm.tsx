@@ -91,7 +91,11 @@ export function SaveForm<Values extends FieldValues, Body>({
             />
           </>
         }>
-        {draft.resumed && <StartOver resumed onConfirm={draft.startOver} />}
+        <StartOver
+          resumed={draft.resumed}
+          hint={t('form.notSavedYet')}
+          onConfirm={draft.startOver}
+        />
         {draft.unsettled && !loading && <Notice tone="warning" text={t('form.unsettled')} />}
         {outcome}
         {children}

@@ -8,16 +8,20 @@ import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
 
 interface Choices {
+  /** What discarding means, if more than that the answers are lost. */
+  warning?: string;
   onConfirm: () => void;
   onClose: () => void;
 }
 
-export function DiscardDialog({onConfirm, onClose}: Choices): ReactElement {
+type ButtonProps = Omit<Choices, 'onClose'> & {disabled?: boolean};
+
+export function DiscardDialog({warning, onConfirm, onClose}: Choices): ReactElement {
   const {t} = useTranslation();
   return (
     <ConfirmDialog
       title={t('form.discardTitle')}
-      text={t('form.discardText')}
+      text={warning ?? t('form.discardText')}
       keepLabel={t('form.keepEditing')}
       confirm={{
         label: t('form.discard'),
@@ -33,27 +37,34 @@ export function DiscardDialog({onConfirm, onClose}: Choices): ReactElement {
 
 export function StartOverButton({
   variant,
-  onConfirm,
-}: Pick<Choices, 'onConfirm'> & {variant: 'text' | 'outlined'}): ReactElement {
+  disabled,
+  ...choices
+}: ButtonProps & {variant: 'text' | 'outlined'}): ReactElement {
   const {t} = useTranslation();
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button variant={variant} label={t('form.startOver')} onPress={() => setAsking(true)} />
-      {asking && <DiscardDialog onConfirm={onConfirm} onClose={() => setAsking(false)} />}
+      <Button
+        variant={variant}
+        disabled={disabled}
+        label={t('form.startOver')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && <DiscardDialog {...choices} onClose={() => setAsking(false)} />}
     </>
   );
 }
 
 export function StartOver({
   resumed,
-  onConfirm,
-}: Pick<Choices, 'onConfirm'> & {resumed: boolean}): ReactElement {
+  hint,
+  ...button
+}: ButtonProps & {resumed?: boolean; hint: string}): ReactElement {
   const {t} = useTranslation();
   return (
     <View style={layout.row}>
-      <Muted style={layout.fill}>{t(resumed ? 'form.resumed' : 'form.kept')}</Muted>
-      <StartOverButton variant="text" onConfirm={onConfirm} />
+      <Muted style={layout.fill}>{resumed ? t('form.resumed') : hint}</Muted>
+      <StartOverButton variant="text" {...button} />
     </View>
   );
 }

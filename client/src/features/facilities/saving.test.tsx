@@ -61,6 +61,19 @@ describe('Add a facility', () => {
     expect(await valueOf('Name')).toBe('');
   });
 
+  test('started over after a lost reply, says that it arrived and adds the next as well', async () => {
+    network.loseReply(/^POST \/facilities/);
+    await tap('Save');
+    await control('Retry');
+    await tap('Start over', 'Discard');
+    await see(/Amber Clinic.* did arrive/);
+    expect(await valueOf('Name')).toBe('');
+    await fill({...place, Name: 'Amber Camp'});
+    await tap('Save');
+    await see('Saved');
+    expect(await added()).toHaveLength(2);
+  });
+
   test('edited after a lost reply, shows what was saved and makes no second', async () => {
     network.loseReply(/^POST \/facilities/);
     await tap('Save');
@@ -109,6 +122,15 @@ describe("a hospital's", () => {
     await tap('Save');
     await see('Saved');
     expect((await stored()).beds).toMatchObject(beds(7, 40));
+  });
+
+  test('beds go back to their stored counts on Start over', async () => {
+    await tap('Update beds: City Hospital');
+    await fill({'General: occupied': '7'});
+    await tap('Start over', 'Discard');
+    expect(await valueOf('General: occupied')).toBe('0');
+    await tap('Back');
+    await control('Add a facility');
   });
 
   test("beds can be put back after one's own save whose reply was lost", async () => {

@@ -19,9 +19,9 @@ import {Button} from '../../components/ui/Button';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
 import {Notice} from '../../components/ui/Notice';
 import {Screen} from '../../components/ui/Screen';
-import {ConfirmDialog} from '../../components/ui/Sheet';
 import {useAppDispatch} from '../../utils/redux';
 import {useToday} from '../clock/useClock';
+import {DiscardDialog, StartOver} from '../drafts/StartOver';
 import {useAppNavigation} from '../navigation/routes';
 import {useCentres} from '../queues/useCentres';
 import {HealthSection} from '../registration/HealthSection';
@@ -30,10 +30,12 @@ import {PersonFields} from '../registration/PersonFields';
 interface Props {
   emptyValues: WalkInValues;
   onAdded: (test: TestDetail) => void;
+  /** Replaces this form with a new one, which has a key of its own. */
+  onStartOver: () => void;
 }
 
 /** Its answers and its key are in memory alone, since they are not the clerk's own. */
-export function WalkInForm({emptyValues, onAdded}: Props): ReactElement {
+export function WalkInForm({emptyValues, onAdded, onStartOver}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -67,6 +69,7 @@ export function WalkInForm({emptyValues, onAdded}: Props): ReactElement {
     return submit();
   };
 
+  const warning = unsettled || loading ? t('walkIn.leaveUnsettled') : undefined;
   const footer = !earlier && (
     <>
       {unsettled && !loading && <Notice live tone="warning" text={t('walkIn.unsettled')} />}
@@ -77,6 +80,12 @@ export function WalkInForm({emptyValues, onAdded}: Props): ReactElement {
   return (
     <FormProvider {...form}>
       <Screen footer={footer}>
+        <StartOver
+          hint={t('walkIn.notStored')}
+          warning={warning}
+          disabled={loading}
+          onConfirm={onStartOver}
+        />
         <FormSection title={t('register.person')}>
           <PersonFields />
           <TextField
@@ -97,11 +106,9 @@ export function WalkInForm({emptyValues, onAdded}: Props): ReactElement {
         {earlier && <EarlierWalkIn arrival={earlier} onKeep={onAdded} onSendAsWell={sendAsWell} />}
       </Screen>
       {leaving && (
-        <ConfirmDialog
-          title={t('form.discardTitle')}
-          text={t(unsettled || loading ? 'walkIn.leaveUnsettled' : 'form.discardText')}
-          keepLabel={t('form.keepEditing')}
-          confirm={{label: t('form.discard'), onPress: () => navigation.dispatch(leaving)}}
+        <DiscardDialog
+          warning={warning}
+          onConfirm={() => navigation.dispatch(leaving)}
           onClose={() => setLeaving(null)}
         />
       )}

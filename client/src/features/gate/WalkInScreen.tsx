@@ -12,6 +12,7 @@ import type {ScreenProps} from '../navigation/routes';
 export function WalkInScreen({route}: ScreenProps<'WalkIn'>): ReactElement {
   const centres = useGateCentre();
   const [added, setAdded] = useState<TestDetail | null>(null);
+  const [formNumber, setFormNumber] = useState(0);
   if (added) return <WalkInResult added={added} onAnother={() => setAdded(null)} />;
   if (!centres.data) return <QueryFallback {...centres} />;
 
@@ -19,8 +20,10 @@ export function WalkInScreen({route}: ScreenProps<'WalkIn'>): ReactElement {
   const centre = centres.data.length === 1 ? centres.centre : atCentre;
   return (
     <WalkInForm
+      key={formNumber}
       emptyValues={emptyWalkIn(centre?.id ?? null, atCentre !== undefined)}
       onAdded={setAdded}
+      onStartOver={() => setFormNumber(formNumber + 1)}
     />
   );
 }

@@ -97,3 +97,22 @@ test('a caller must be given a day, never a closed one, and a full one only on p
     mobile: '9888877777',
   });
 });
+
+test('Start over warns of a send that may have arrived, and the next person gets their own test', async () => {
+  await openAtGate();
+  await describePerson();
+  network.loseReply(/walk-ins/);
+  await tap('Submit');
+  await see(/could not confirm/);
+  await tap('Start over');
+  await see(/may already be registered/);
+  await tap('Discard');
+  expect(await valueOf('Full name')).toBe('');
+  await describePerson('Sita Paidal');
+  await tap('Submit');
+  await see(/Write this reference down/);
+  expect(await allTests()).toMatchObject([
+    {personName: 'Kamla Paidal'},
+    {personName: 'Sita Paidal'},
+  ]);
+});

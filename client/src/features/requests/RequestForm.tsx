@@ -63,7 +63,7 @@ export function RequestForm<Values extends FieldValues, Body>({
   return (
     <FormProvider {...form}>
       <Screen>
-        <StartOver resumed={draft.resumed} onConfirm={draft.startOver} />
+        <StartOver resumed={draft.resumed} hint={t('form.kept')} onConfirm={draft.startOver} />
         {children}
         <View style={layout.snug}>
           {unsettled && !loading && (
