@@ -83,6 +83,8 @@ export type ArticleInput = z.output<typeof articleInput>;
 export const articleChangeFields = {imageKey: z.string().nullish()};
 export const articleImageQuery = z.object({
   ifVersion: blankable(wholeNumber(0, 2 ** 31 - 1, 'invalid')),
+  /** A new key to store it under, by which a sender who gets no reply knows the image as theirs. */
+  imageKey: blankable(idField),
 });
 
 export const articleSchema = z.object({

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 
 import {districtForm} from '../factories/forms';
@@ -177,6 +178,23 @@ describe('articles', () => {
     expect(await outcomeOf(upload('latest'))).toBe('invalid');
     expect(await here.admin.items('/articles?all=true')).toEqual([first]);
     expect((await upload(first.version, aPicture().negate())).body.version).toBe(version + 2);
+  });
+
+  test("store an image under its sender's key, which never names another", async () => {
+    const {id} = await here.admin.create('/articles', article());
+    const imageKey = randomUUID();
+    const upload = async (picture = aPicture()) =>
+      here.admin.upload(
+        `/articles/${id}/image?imageKey=${imageKey}`,
+        'image',
+        await picture.png().toBuffer(),
+      );
+    const {body: first} = await upload();
+    expect(first.imageKey).toBe(imageKey);
+    expect((await upload()).body).toEqual(first);
+    expect((await upload(aPicture().negate())).body.errors).toMatchObject([
+      {field: 'imageKey', code: 'taken'},
+    ]);
   });
 
   test('have an image that is public only once they are', async () => {

@@ -10,8 +10,8 @@ export async function findImage(db: Db, key: string | null): Promise<Buffer | un
 }
 
 /** Resolves to a new key, so that a copy cached under an earlier one is never shown. */
-export async function insertImage(tx: Db, jpeg: Buffer): Promise<string> {
-  return onlyRow(await tx.insert(images).values({jpeg}).returning({key: images.key})).key;
+export async function insertImage(tx: Db, jpeg: Buffer, key?: string): Promise<string> {
+  return onlyRow(await tx.insert(images).values({key, jpeg}).returning({key: images.key})).key;
 }
 
 export async function deleteImage(tx: Db, key: string | null): Promise<void> {

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {FieldErrorText, Field, type FieldProps} from './Field';
 import {pickPhoto, type PickedPhoto} from '../../device/media/photoPicker';
+import {randomId} from '../../device/system/randomId';
 import {Button} from '../ui/Button';
 import {Photo} from '../ui/Photo';
 import {layout} from '../ui/layout';
@@ -24,7 +25,7 @@ export function PickPhotoButton({label, onPicked}: ButtonProps): ReactElement {
       const photo = await pickPhoto();
       if (!photo) return;
       setError(photo.size > maxImageBytes ? 'tooLarge' : null);
-      if (photo.size <= maxImageBytes) onPicked(photo);
+      if (photo.size <= maxImageBytes) onPicked({...photo, key: randomId()});
     } catch {
       setError('unreadable');
     }

@@ -3,7 +3,8 @@ import {launchImageLibraryAsync} from 'expo-image-picker';
 
 import {reducedCopy} from './reducedCopy';
 
-export type PickedPhoto = {uri: string; size: number};
+/** `key` is what a form has it stored under, so that its own upload is known from a colleague's. */
+export type PickedPhoto = {uri: string; size: number; key?: string};
 
 // The libraries leave their copies in the cache, which the system may empty under a draft.
 const folder = new Directory(Paths.document, 'picked-photos');

@@ -1,4 +1,3 @@
-import type {Article} from '@covid-health/domain';
 import {StackActions} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
@@ -35,6 +34,10 @@ function NewForm({resource}: {resource: AdminResource}): ReactElement {
   );
 }
 
+function imageFieldsOf({image, removeImage}: FieldValues): FieldValues | undefined {
+  return image || removeImage ? {imageKey: image ? image.key : null} : undefined;
+}
+
 function RecordForm<Name extends AdminResource>({
   resource,
   record,
@@ -47,13 +50,9 @@ function RecordForm<Name extends AdminResource>({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [deleted, setDeleted] = useState(false);
-  const replaceImage = async (
-    {image, removeImage}: FieldValues,
-    ifVersion?: number,
-  ): Promise<FieldValues> => {
-    if (!image) return removeImage ? {imageKey: null} : {};
-    const upload = uploadImage<Article>(urls.articleImage(id), 'image', image, ifVersion);
-    return {imageKey: (await dispatch(upload)).imageKey};
+  const replaceImage = async ({image}: FieldValues, ifVersion?: number): Promise<void> => {
+    const query = {ifVersion, imageKey: image?.key};
+    if (image) await dispatch(uploadImage(urls.articleImage(id), 'image', image, query));
   };
   return (
     <EditForm
@@ -64,7 +63,7 @@ function RecordForm<Name extends AdminResource>({
         ...formValuesOf(valuesOf?.(item) ?? item, emptyValues),
         ...('imageKey' in item && {imageKey: item.imageKey}),
       })}
-      prepare={replaceImage}
+      prepare={{write: replaceImage, fieldsOf: imageFieldsOf}}
       save={(body, key) => dispatch(saveResource({resource, id, body, key}))}
       reload={() => dispatch(reloadResource(resource, id))}
       leadsTo={(before, after) =>

@@ -11,6 +11,7 @@ import {
   network,
   openApp,
   replacePickedPhoto,
+  restartApp,
   see,
   settle,
   tap,
@@ -56,6 +57,34 @@ test('an article is public only with its image, and is one article however often
   await tap('Save', 'Retry');
   await control('Add an article');
   expect(await all('articles')).toMatchObject([{body: 'Cover your nose.'}]);
+});
+
+describe("after a lost reply to an article's new image,", () => {
+  let sent;
+
+  beforeEach(async () => {
+    await admin.create('/articles', {title: 'Masks', body: 'Wear a mask.', published: true});
+    await tap('Articles', 'Masks');
+    await addPhoto();
+    network.loseReply(/POST .*image/);
+    await tap('Save');
+    await control('Retry');
+    [{imageKey: sent}] = await all('articles');
+  });
+
+  test('another one is saved with no clash, through a restart too', async () => {
+    await restartApp();
+    await tap('Articles', 'Masks', 'Remove the photo');
+    await addPhoto(aPicture('notification-icon'));
+    await tap('Save');
+    await see('Saved');
+    expect([sent, null]).not.toContain((await all('articles'))[0].imageKey);
+  });
+
+  test('a save without it shows that the article has it', async () => {
+    await tap('Remove the photo', 'Save');
+    await see(/^Was: None\sNow: Another image/);
+  });
 });
 
 describe("an article's image, when a colleague has replaced it unseen,", () => {

@@ -5,6 +5,8 @@ import {api} from '../../api/api';
 import {photoPart, type PickedPhoto} from '../../device/media/photoPicker';
 import type {AppThunk} from '../../utils/redux';
 
+type UploadQuery = {ifVersion?: number; imageKey?: string};
+
 function toDataUri(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
@@ -24,10 +26,10 @@ const imagesApi = api.injectEndpoints({
         read: async response => toDataUri(await response.blob()),
       }),
     }),
-    uploadImage: build.mutation<unknown, {path: string; body: FormData; ifVersion?: number}>({
-      query: ({path, body, ifVersion}) => ({
+    uploadImage: build.mutation<unknown, {path: string; body: FormData; query?: UploadQuery}>({
+      query: ({path, body, query}) => ({
         path,
-        query: {ifVersion},
+        query,
         method: 'POST',
         body,
         extraMs: maxTransferMs,
@@ -39,23 +41,19 @@ const imagesApi = api.injectEndpoints({
 
 export const {usePrivateImageQuery} = imagesApi;
 
-/** Resolves to the record that holds the image. */
-export function uploadImage<Holder>(
+export function uploadImage(
   path: string,
   field: string,
   photo: PickedPhoto,
-  ifVersion?: number,
-): AppThunk<Promise<Holder>> {
+  query?: UploadQuery,
+): AppThunk<Promise<void>> {
   return async dispatch => {
     const body = new FormData();
     const part = await photoPart(photo).catch(() => {
       throw createApiError('photoGone');
     });
     body.append(field, part, field);
-    const upload = imagesApi.endpoints.uploadImage.initiate(
-      {path, body, ifVersion},
-      {track: false},
-    );
-    return (await dispatch(upload).unwrap()) as Holder;
+    const upload = imagesApi.endpoints.uploadImage.initiate({path, body, query}, {track: false});
+    await dispatch(upload).unwrap();
   };
 }
