@@ -116,6 +116,8 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const config = {connectionString, ...reach, query_timeout: 5000};
   const pool = new pg.Pool({
     ...config,
+    // A new connection must plan every query again, so a lull should not close it.
+    idleTimeoutMillis: 300_000,
     onConnect: client => client.on('error', ignore).query(servingSettings),
   });
   pool.on('error', ignore);
