@@ -111,3 +111,27 @@ test('the space bar ticks a row and chooses a status', async ({openApp, server, 
   await option(page, 'Closed').press('Space');
   await expect(option(page, 'Closed')).toBeChecked();
 });
+
+test('Tab goes down a queue in order, and scrolling leaves the focus on its person', async ({
+  openApp,
+  server,
+  state,
+}) => {
+  await fillQueue(server, state, 400);
+  const {items} = await state.admin('GET', '/test-registrations?limit=30');
+  const page = await openApp(server.url, desk, mobiles.officer);
+  await press(page, /^Test registrations/);
+  const tickBox = ({ref}: {ref: string}) => page.getByRole('checkbox', {name: `Select ${ref}`});
+
+  const stopsInRow = 3;
+  await tickBox(items[0]).focus();
+  for (const item of items.slice(1)) {
+    for (let stop = 0; stop < stopsInRow; stop++) await page.keyboard.press('Tab');
+    await expect(tickBox(item)).toBeFocused();
+  }
+  await tickBox(items.at(-1)).hover();
+  await page.mouse.wheel(0, 3000);
+
+  await expect(tickBox(items.at(-2))).not.toBeAttached();
+  await expect(tickBox(items.at(-1))).toBeFocused();
+});

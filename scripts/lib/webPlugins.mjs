@@ -26,7 +26,7 @@ const UNUSED_MODULES = [
   /^node:async_hooks$/,
   // Only the server turns zod's schemas into JSON Schema, or reads limits such as `maxLength` off them.
   /^\.\.\/core\/(json-schema-processors|to-json-schema)\.js$/,
-  // Our lists are FlashList, and our header is our own.
+  // Our lists and our header are our own.
   /^\.\/components\/Animated(Flat|Section)List$/,
   /^\.\/Header\/Header(BackButton)?\.js$/,
 ];

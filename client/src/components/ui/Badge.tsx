@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Text} from 'react-native-paper';
+import {StyleSheet} from 'react-native';
 
 import {layout} from './layout';
-import {Icon, type IconName} from '../../device/icons/Icon';
-import {useAppTheme, type Tone} from '../../utils/appTheme';
+import type {IconName} from '../../device/icons/Icon';
+import {PlainIcon, PlainText, PlainView} from '../../device/list/plainViews';
+import {themedStyles, useAppTheme, type Tone} from '../../utils/appTheme';
 
 export interface BadgeStyle {
   tone: Tone;
@@ -12,16 +12,17 @@ export interface BadgeStyle {
 }
 
 export function Badge({tone, icon, label}: BadgeStyle & {label: string}): ReactElement {
-  const {background, foreground} = useAppTheme().tones[tone];
+  const theme = useAppTheme();
+  const {background, foreground} = theme.tones[tone];
   return (
-    <View style={[styles.badge, {backgroundColor: background}]}>
-      <Icon name={icon} size={16} color={foreground} />
-      <Text variant="labelMedium" style={[layout.shrink, {color: foreground}]}>
-        {label}
-      </Text>
-    </View>
+    <PlainView style={[styles.badge, {backgroundColor: background}]}>
+      <PlainIcon name={icon} size={16} color={foreground} />
+      <PlainText style={[textStyles(theme).label, {color: foreground}]}>{label}</PlainText>
+    </PlainView>
   );
 }
+
+const textStyles = themedStyles(({fonts}) => ({label: {...fonts.labelMedium, ...layout.shrink}}));
 
 const styles = StyleSheet.create({
   badge: {

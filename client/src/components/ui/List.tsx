@@ -1,54 +1,39 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {gutter, layout} from './layout';
+import {VirtualList} from '../../device/list/VirtualList';
+import {PlainView} from '../../device/list/plainViews';
+import type {VirtualListProps} from '../../device/list/virtualListProps';
 
-export type ListRef<Item> = FlashListRef<Item>;
-export type VisibleRange = ReturnType<ListRef<unknown>['computeVisibleIndices']>;
-
-interface Props<Item> {
-  ref?: Ref<ListRef<Item>>;
-  items: readonly Item[];
-  renderItem: (item: Item) => ReactElement;
+interface Props<Item> extends Omit<VirtualListProps<Item>, 'header' | 'empty' | 'footer'> {
   header?: ReactNode;
   empty?: ReactElement;
   end?: ReactNode;
-  onEndReached?: () => void;
   wide?: boolean;
   /** Rows touch each other and a phone's edges, as in a table. */
   flush?: boolean;
 }
 
-const keepScrollOffset = {disabled: true};
-
 export function List<Item extends {id: string}>(props: Props<Item>): ReactElement {
-  const {ref, items, renderItem, header, empty, end, onEndReached, wide, flush} = props;
+  const {renderItem, header, empty, end, wide, flush, ...list} = props;
   const column = wide ? layout.wideColumn : layout.column;
   return (
-    <FlashList
-      ref={ref}
-      data={items}
-      tabIndex={0}
-      keyExtractor={({id}) => id}
-      keyboardShouldPersistTaps="handled"
-      // Otherwise a row that is added at the top, or a new sort order, scrolls the list by itself.
-      maintainVisibleContentPosition={keepScrollOffset}
-      renderItem={({item}) => (
-        <View style={[column, flush ? styles.flushItem : styles.item]}>{renderItem(item)}</View>
+    <VirtualList
+      {...list}
+      renderItem={item => (
+        <PlainView style={[column, flush ? styles.flushItem : styles.item]}>
+          {renderItem(item)}
+        </PlainView>
       )}
-      ListHeaderComponent={
+      header={
         <View
           style={[column, styles.header, !header && styles.noHeader, flush && styles.flushHeader]}>
           {header}
         </View>
       }
-      ListEmptyComponent={<View style={column}>{empty}</View>}
-      ListFooterComponent={<View style={[column, styles.end]}>{end}</View>}
-      // As on phones. The web's default is twice this, and a browser paints every mounted row.
-      drawDistance={250}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1.5}
+      empty={<View style={column}>{empty}</View>}
+      footer={<View style={[column, styles.end]}>{end}</View>}
     />
   );
 }

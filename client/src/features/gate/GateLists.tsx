@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,16 +6,13 @@ import {GateRow, type GateRowProps} from './GateRow';
 import type {TestRow} from './gateApi';
 import {useMatches} from './useMatches';
 import {Button} from '../../components/ui/Button';
-import {List, type ListRef} from '../../components/ui/List';
+import {List} from '../../components/ui/List';
 import {EmptyState, Loading, QueryFallback} from '../../components/ui/States';
 import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
-import {KeepsScroll} from '../../device/system/KeepsScroll';
+import {nothingInView, type ListRef} from '../../device/list/virtualListProps';
 import {RefreshError} from '../queues/RefreshError';
-import type {QueueEntry} from '../queues/listing';
 import {useQueue} from '../queues/useQueue';
-
-const nothingInView = {startIndex: 0, endIndex: -1};
 
 /** Below the list and not above it, where it would push the rows down. */
 function OutOfDate({
@@ -38,32 +34,30 @@ function OutOfDate({
 export function StillToCome(rowProps: GateRowProps): ReactElement {
   const {facilityId, today} = rowProps.gate;
   const {t} = useTranslation();
-  const list = useRef<ListRef<QueueEntry>>(null);
+  const list = useRef<ListRef>(null);
   const filter = useMemo(
     () => ({kind: 'test', status: 'scheduled', facilityId, slotDate: today}) as const,
     [facilityId, today],
   );
-  const queue = useQueue(filter, () => list.current?.computeVisibleIndices() ?? nothingInView);
+  const queue = useQueue(filter, () => list.current?.visibleRange() ?? nothingInView);
   const {entries, error} = queue;
   return (
     <>
-      <KeepsScroll covered={!useIsFocused()}>
-        <List
-          flush
-          ref={list}
-          items={entries ?? []}
-          onEndReached={queue.loadMore}
-          renderItem={({row}) => <GateRow {...rowProps} test={row as TestRow} />}
-          empty={
-            entries ? (
-              <EmptyState icon="check-all" title={t('gate.nobody')} hint={t('gate.nobodyHint')} />
-            ) : (
-              <QueryFallback error={error} refetch={queue.reload} />
-            )
-          }
-          end={queue.hasMore && !error && <Loading />}
-        />
-      </KeepsScroll>
+      <List
+        flush
+        ref={list}
+        items={entries ?? []}
+        onEndReached={queue.loadMore}
+        renderItem={({row}) => <GateRow {...rowProps} test={row as TestRow} />}
+        empty={
+          entries ? (
+            <EmptyState icon="check-all" title={t('gate.nobody')} hint={t('gate.nobodyHint')} />
+          ) : (
+            <QueryFallback error={error} refetch={queue.reload} />
+          )
+        }
+        end={queue.loadingMore && <Loading />}
+      />
       {entries && <OutOfDate error={error} onRetry={queue.refresh} />}
     </>
   );
@@ -92,25 +86,19 @@ export function Matches({districtId, onShowAll, ...rowProps}: MatchesProps): Rea
   );
   return (
     <>
-      <KeepsScroll covered={!useIsFocused()}>
-        <List
-          flush
-          items={rows ?? []}
-          renderItem={row => <GateRow {...rowProps} test={row} />}
-          empty={
-            rows ? (
-              <EmptyState
-                icon="magnify"
-                title={t('common.noMatches')}
-                hint={t('queue.searchHint')}
-              />
-            ) : (
-              <QueryFallback error={error} refetch={refresh} />
-            )
-          }
-          end={end}
-        />
-      </KeepsScroll>
+      <List
+        flush
+        items={rows ?? []}
+        renderItem={row => <GateRow {...rowProps} test={row} />}
+        empty={
+          rows ? (
+            <EmptyState icon="magnify" title={t('common.noMatches')} hint={t('queue.searchHint')} />
+          ) : (
+            <QueryFallback error={error} refetch={refresh} />
+          )
+        }
+        end={end}
+      />
       {rows && <OutOfDate error={error} onRetry={refresh} />}
     </>
   );

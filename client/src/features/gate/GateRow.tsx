@@ -7,17 +7,19 @@ import {
   waitingStatuses,
   type Gate,
 } from '@covid-health/domain';
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, Text} from 'react-native';
+import {Pressable} from 'react-native';
 
 import {RowUndo} from './UndoButtons';
 import type {TestRow} from './gateApi';
 import type {CheckIns} from './useCheckIns';
 import {layout} from '../../components/ui/layout';
+import {PlainText} from '../../device/list/plainViews';
 import {useAppTheme} from '../../utils/appTheme';
 import type {DateFormats} from '../clock/useDates';
 import {QueueRowItem} from '../queues/QueueRowItem';
+import {rowTextStyles} from '../queues/rowStyles';
 import {symptomsOf, titleOf} from '../requests/requestLabels';
 
 /** What all of the gate's rows share. */
@@ -26,6 +28,7 @@ export interface GateRowProps {
   /** The search that found the rows, if any. */
   q: string;
   checkIns: CheckIns;
+  t: TFunction;
   dates: DateFormats;
   stacked: boolean;
   guarded: boolean;
@@ -43,18 +46,15 @@ function GateFacts({
   test,
   gate,
   q,
+  t,
   dates,
   stacked,
   progress,
 }: Props & {progress?: string}): ReactElement {
-  const {t} = useTranslation();
-  const {colors, fonts} = useAppTheme();
+  const theme = useAppTheme();
+  const {title, small, warning} = rowTextStyles(theme);
   const request = tagRequest('test', test);
-  const line = {
-    numberOfLines: stacked ? 3 : 1,
-    style: [fonts.bodySmall, {color: colors.onSurfaceVariant}],
-  };
-  const warning = [layout.strong, {color: colors.error}];
+  const line = {numberOfLines: stacked ? 3 : 1, style: small};
   const isHere = test.facilityId === gate.facilityId;
   const isBooked = isBookedAt(test, gate);
   const byMobile = matchesOnlyMobile(test, q);
@@ -62,41 +62,44 @@ function GateFacts({
   const when = isDueAt(test, gate) ? t('gate.dueHere') : day;
   return (
     <>
-      <Text style={[fonts.titleSmall, {color: colors.onSurface}]}>{titleOf(request, t)}</Text>
-      <Text {...line}>
-        <Text>{test.ref}</Text>
+      <PlainText style={title}>{titleOf(request, t)}</PlainText>
+      <PlainText {...line}>
+        <PlainText>{test.ref}</PlainText>
         {test.mobile ? ' · ' : null}
-        <Text style={byMobile && [layout.strong, {color: colors.onSurface}]}>{test.mobile}</Text>
-      </Text>
-      <Text {...line}>
-        <Text style={test.slotDate !== gate.today && warning}>{progress ?? when}</Text>
-        {byMobile && <Text style={layout.strong}>{` · ${t('gate.byMobile')}`}</Text>}
-      </Text>
-      <Text {...line}>
+        <PlainText style={byMobile && [layout.strong, {color: theme.colors.onSurface}]}>
+          {test.mobile}
+        </PlainText>
+      </PlainText>
+      <PlainText {...line}>
+        <PlainText style={test.slotDate !== gate.today && warning}>{progress ?? when}</PlainText>
+        {byMobile && <PlainText style={layout.strong}>{` · ${t('gate.byMobile')}`}</PlainText>}
+      </PlainText>
+      <PlainText {...line}>
         {isBooked ? (
-          <Text style={test.symptoms.includes('breathlessness') && warning}>
+          <PlainText style={test.symptoms.includes('breathlessness') && warning}>
             {symptomsOf(test, t)}
-          </Text>
+          </PlainText>
         ) : (
-          <Text style={!isHere && warning}>{isHere ? t('gate.here') : test.facility.name}</Text>
+          <PlainText style={!isHere && warning}>
+            {isHere ? t('gate.here') : test.facility.name}
+          </PlainText>
         )}
-      </Text>
+      </PlainText>
     </>
   );
 }
 
 export function GateRow(props: Props): ReactElement {
-  const {checkIns, dates, stacked, guarded, onOpen, onSample, onUndo, onMiss} = props;
-  const {t} = useTranslation();
+  const {checkIns, t, dates, stacked, guarded, onOpen, onSample, onUndo, onMiss} = props;
   const {colors, fonts} = useAppTheme();
   const test = checkIns.latest(props.test);
   const unsettled = checkIns.all.find(each => each.test.id === test.id && !each.result);
   const isSending = unsettled !== undefined && !unsettled.error;
   const isWaiting = waitingStatuses.includes(test.status);
   const ending = !stacked && (
-    <Text aria-hidden numberOfLines={1} style={[fonts.titleSmall, {color: colors.primary}]}>
+    <PlainText aria-hidden numberOfLines={1} style={[fonts.titleSmall, {color: colors.primary}]}>
       {refEnding(test.ref)}
-    </Text>
+    </PlainText>
   );
   const progress = unsettled && t(isSending ? 'gate.sending' : 'gate.notConfirmed');
   return (
@@ -105,6 +108,7 @@ export function GateRow(props: Props): ReactElement {
         kind="test"
         row={test}
         listedStatus={isWaiting ? test.status : 'scheduled'}
+        t={t}
         dates={dates}
         rowLayout={stacked ? 'stacked' : 'compact'}
         leading={<RowUndo test={test} onUndo={onUndo} otherwise={ending} />}

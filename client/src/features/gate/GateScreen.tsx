@@ -93,7 +93,7 @@ function AtCentre({centre}: {centre: Facility}): ReactElement {
     setTimeout(focusBox);
   };
   const rowProps: GateRowProps = {
-    ...{gate, q, checkIns, dates, stacked, guarded},
+    ...{gate, q, checkIns, t, dates, stacked, guarded},
     onOpen: ({id}) => navigate('QueueItem', {kind: 'test', id}),
     onSample: test => {
       if (isDueAt(test, gate)) checkIn(test);

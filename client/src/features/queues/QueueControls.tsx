@@ -1,15 +1,15 @@
-import {openStatuses, statuses, type QueueCounts, type Status} from '@covid-health/domain';
+import type {QueueCounts} from '@covid-health/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {DayListSheet} from './DayListSheet';
 import {ActiveFilters, QueueFilters} from './QueueFilters';
-import type {FilterValues, QueueFilterState} from './useQueueFilter';
+import {StatusFilter} from './StatusFilter';
+import type {QueueFilterState} from './useQueueFilter';
 import {useRowLayout} from './useRowLayout';
 import type {SelectionState} from './useSelection';
 import {Button} from '../../components/ui/Button';
-import {RadioGroup, type Option} from '../../components/ui/Chip';
 import {IconButton} from '../../components/ui/IconButton';
 import {SearchBox} from '../../components/ui/SearchBox';
 import {Sheet} from '../../components/ui/Sheet';
@@ -29,19 +29,11 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
   const {values, updateValues, filter} = filterState;
   const {kind} = filter;
   const {t} = useTranslation();
-  const rowLayout = useRowLayout();
-  const desk = rowLayout === 'columns';
+  const desk = useRowLayout() === 'columns';
   const statewide = useAppSelector(selectUser)?.role === 'admin';
   const [sheet, setSheet] = useState<'filters' | 'dayList' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
-  const ofKind: readonly Status[] = statuses[kind];
-  const options: Option<FilterValues['status']>[] = ofKind.map(value => ({
-    value,
-    label: [t(`status.${value}`), counts?.[value]].filter(part => part !== undefined).join(' · '),
-  }));
-  if (openStatuses[kind].length > 1)
-    options.unshift({value: 'allOpen', label: t(filter.untold ? 'queue.all' : 'queue.allOpen')});
   const {districtId, facilityId, day, only} = values;
   const active = [districtId, facilityId, day, only].filter(Boolean).length;
   const hasFilters = !filter.q && (statewide || kind === 'test');
@@ -61,15 +53,7 @@ export function QueueControls({filterState, counts, selection, onReload}: Props)
         </View>
         <IconButton icon="refresh" label={t('common.refresh')} onPress={onReload} />
       </View>
-      {!filter.q && (
-        <RadioGroup
-          dense={rowLayout === 'compact'}
-          label={t('queue.status')}
-          options={options}
-          value={values.status}
-          onChange={status => updateValues({status})}
-        />
-      )}
+      {!filter.q && <StatusFilter {...filterState} counts={counts} />}
       {hasFilters && desk && filters}
       {hasFilters && !desk && active > 0 && <ActiveFilters {...filterState} />}
       {(kind === 'test' || (hasFilters && !desk)) && (

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -66,7 +66,7 @@ function TestFilters({values, updateValues}: QueueFilterState): ReactElement {
   );
 }
 
-export function QueueFilters({
+function Filters({
   statewide,
   ...filterState
 }: QueueFilterState & {statewide: boolean}): ReactElement {
@@ -91,6 +91,9 @@ export function QueueFilters({
     </View>
   );
 }
+
+/** Memoised, since the screen renders again with each page of rows. */
+export const QueueFilters = memo(Filters);
 
 /** Where the filters are in a sheet, this says what the list is narrowed to. */
 export function ActiveFilters({values, updateValues}: QueueFilterState): ReactElement {

@@ -1,25 +1,26 @@
 import {isOpen, tagRequest, type QueueRow, type RequestKind} from '@covid-health/domain';
+import type {TFunction} from 'i18next';
 import {memo, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {isUntold} from './RowBadges';
 import {DeskFacts, PhoneFacts} from './RowFacts';
-import {RowText, rowTextStyles} from './RowText';
 import type {QueueEntry} from './listing';
+import {rowColours, rowTextStyles} from './rowStyles';
 import {changeRequestAnswers, transitionsFrom, type StaffTransition} from './transitions';
 import type {RowLayout} from './useRowLayout';
 import {Badge} from '../../components/ui/Badge';
 import {CallIconButton} from '../../components/ui/CallButton';
 import {radius, touchTarget} from '../../components/ui/layout';
-import {pressedBySpaceBar} from '../../device/accessibility/spaceBar';
-import {Icon} from '../../device/icons/Icon';
+import {PlainButton, PlainIcon, PlainText, PlainView} from '../../device/list/plainViews';
 import {useAppTheme} from '../../utils/appTheme';
 import type {DateFormats} from '../clock/useDates';
-import {StatusChip} from '../requests/StatusChip';
+import {statusBadge} from '../requests/StatusChip';
 
 interface Props extends Pick<QueueEntry, 'row' | 'listedStatus'> {
   kind: RequestKind;
+  /** The list's own, since `useTranslation` copies all of i18next for each new row. */
+  t: TFunction;
   dates: DateFormats;
   rowLayout: RowLayout;
   selected?: boolean;
@@ -52,50 +53,42 @@ function stepOf(props: Props): {name: StaffTransition | 'told'; take: () => unkn
 }
 
 function Row(props: Props): ReactElement {
-  const {kind, row, listedStatus, dates, rowLayout, selected = false} = props;
+  const {kind, row, listedStatus, t, dates, rowLayout, selected = false} = props;
   const {leading, facts, onToggle, onOpen} = props;
   const calling = props.onTold !== undefined;
-  const {t} = useTranslation();
   const theme = useAppTheme();
-  const {colors} = theme;
+  const colours = rowColours(theme);
   const [desk, stacked] = [rowLayout === 'columns', rowLayout === 'stacked'];
   const asListed = row.status === listedStatus;
   const step = stepOf(props);
   const tickable = !calling && (selected || (asListed && isOpen(kind, row.status)));
-  const toggle = (): void => onToggle?.(row);
-  const resting = asListed ? colors.surface : colors.background;
-  const backgroundColor = selected ? colors.primaryContainer : resting;
+  const resting = asListed ? colours.listed : colours.changed;
   const Facts = desk ? DeskFacts : PhoneFacts;
   return (
-    <View
-      style={[
-        styles.row,
-        stacked && styles.stackedRow,
-        {backgroundColor, borderColor: colors.outlineVariant},
-      ]}>
+    <PlainView
+      style={[styles.row, stacked && styles.stackedRow, selected ? colours.selected : resting]}>
       {onToggle && tickable ? (
-        <Pressable
+        <PlainButton
           role="checkbox"
           aria-label={t('queue.select', {ref: row.ref})}
           aria-checked={selected}
-          onPress={toggle}
-          {...pressedBySpaceBar(toggle)}
-          style={({pressed}) => [styles.checkbox, pressed && styles.pressed]}>
-          <Icon
+          onPress={() => onToggle(row)}
+          style={styles.checkbox}>
+          <PlainIcon
             name={selected ? 'checkbox-marked' : 'checkbox-blank-outline'}
             size={24}
-            color={colors.primary}
+            color={theme.colors.primary}
           />
-        </Pressable>
+        </PlainButton>
       ) : (
-        <View style={onToggle || leading ? styles.checkbox : styles.inset}>
+        <PlainView style={onToggle || leading ? styles.checkbox : styles.inset}>
           {calling ? <CallIconButton phone={row.mobile} /> : leading}
-        </View>
+        </PlainView>
       )}
-      <Pressable
+      <PlainButton
         role="button"
         onPress={() => onOpen(row)}
-        style={({pressed}) => [styles.facts, desk && styles.columns, pressed && styles.pressed]}>
+        style={[styles.facts, desk && styles.columns]}>
         {facts ?? (
           <Facts
             request={tagRequest(kind, row)}
@@ -104,38 +97,36 @@ function Row(props: Props): ReactElement {
           />
         )}
         {desk && (
-          <View style={styles.status}>
-            <StatusChip status={row.status} />
-          </View>
+          <PlainView style={styles.status}>
+            <Badge {...statusBadge(row.status, t)} />
+          </PlainView>
         )}
-      </Pressable>
+      </PlainButton>
       {(kind === 'test' || !desk) && (
-        <View style={[styles.step, desk && styles.deskStep, stacked && styles.stackedStep]}>
+        <PlainView style={[styles.step, desk && styles.deskStep, stacked && styles.stackedStep]}>
           {step ? (
-            <Pressable
+            <PlainButton
               role="button"
               aria-label={`${t(`transition.${step.name}`)} ${row.ref}`}
               disabled={props.stepDisabled}
               onPress={() => void step.take()}
-              style={({pressed}) => [
-                styles.button,
-                {borderColor: colors.outline},
-                (pressed || props.stepDisabled) && styles.pressed,
-              ]}>
-              <RowText style={rowTextStyles(theme).button}>{t(`transition.${step.name}`)}</RowText>
-            </Pressable>
+              style={[styles.button, colours.button]}>
+              <PlainText style={rowTextStyles(theme).button}>
+                {t(`transition.${step.name}`)}
+              </PlainText>
+            </PlainButton>
           ) : calling ? (
             <Badge tone="success" icon="check" label={t('untold.told')} />
           ) : (
-            !desk && <StatusChip status={row.status} />
+            !desk && <Badge {...statusBadge(row.status, t)} />
           )}
-        </View>
+        </PlainView>
       )}
-    </View>
+    </PlainView>
   );
 }
 
-/** One request in a staff list. It uses plain views, since Paper's are too slow for a long scroll. */
+/** One request in a staff list. */
 export const QueueRowItem = memo(Row);
 
 const styles = StyleSheet.create({
@@ -156,5 +147,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius,
   },
-  pressed: {opacity: 0.5},
 });

@@ -8,7 +8,6 @@ import {QueueRowItem} from './QueueRowItem';
 import {RefreshError} from './RefreshError';
 import {SelectionBar} from './SelectionBar';
 import {TransitionSheet} from './TransitionSheet';
-import type {QueueEntry} from './listing';
 import {queueRefreshMs, useQueueCountsQuery} from './queueCountsApi';
 import {selectionOf} from './selection';
 import type {PendingTransition, StaffTransition} from './transitions';
@@ -18,16 +17,14 @@ import {useQueueFilter} from './useQueueFilter';
 import {useRowLayout} from './useRowLayout';
 import {useSelection} from './useSelection';
 import {ErrorNotice} from '../../components/ui/ErrorNotice';
-import {List, type ListRef} from '../../components/ui/List';
+import {List} from '../../components/ui/List';
 import {ScreenContainer} from '../../components/ui/Screen';
 import {EmptyState, Loading, QueryFallback} from '../../components/ui/States';
-import {KeepsScroll} from '../../device/system/KeepsScroll';
+import {nothingInView, type ListRef} from '../../device/list/virtualListProps';
 import {useDates} from '../clock/useDates';
 import {RowUndo} from '../gate/UndoButtons';
 import {useSampling} from '../gate/useSampling';
 import type {ScreenProps} from '../navigation/routes';
-
-const nothingInView = {startIndex: 0, endIndex: -1};
 
 export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactElement {
   const {kind} = route.params;
@@ -37,8 +34,8 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
   const focused = useIsFocused();
   const filterState = useQueueFilter(route.params);
   const {filter, statuses} = filterState;
-  const list = useRef<ListRef<QueueEntry>>(null);
-  const queue = useQueue(filter, () => list.current?.computeVisibleIndices() ?? nothingInView);
+  const list = useRef<ListRef>(null);
+  const queue = useQueue(filter, () => list.current?.visibleRange() ?? nothingInView);
   const {entries, update} = queue;
   const {currentData: counts, refetch: recount} = useQueueCountsQuery(
     {...filter, status: undefined},
@@ -97,46 +94,44 @@ export function QueueScreen({route, navigation}: ScreenProps<'Queue'>): ReactEle
 
   return (
     <ScreenContainer wide footer={footer}>
-      <KeepsScroll covered={!focused}>
-        <List
-          wide
-          flush
-          ref={list}
-          items={entries ?? []}
-          onEndReached={queue.loadMore}
-          header={<QueueControls {...{filterState, counts, selection}} onReload={reload} />}
-          renderItem={({id, row, listedStatus}) => (
-            <QueueRowItem
-              {...{kind, row, listedStatus, dates, rowLayout, answering}}
-              selected={selected.has(id)}
-              onToggle={kind === 'test' ? selection.toggle : undefined}
-              leading={row.status === 'sampled' && <RowUndo test={row} onUndo={undo} />}
-              onOpen={open}
-              onTold={filter.untold ? markTold : undefined}
-              onTransition={startTransition}
+      <List
+        wide
+        flush
+        ref={list}
+        items={entries ?? []}
+        onEndReached={queue.loadMore}
+        header={<QueueControls {...{filterState, counts, selection}} onReload={reload} />}
+        renderItem={({id, row, listedStatus}) => (
+          <QueueRowItem
+            {...{kind, row, listedStatus, t, dates, rowLayout, answering}}
+            selected={selected.has(id)}
+            onToggle={kind === 'test' ? selection.toggle : undefined}
+            leading={row.status === 'sampled' && <RowUndo test={row} onUndo={undo} />}
+            onOpen={open}
+            onTold={filter.untold ? markTold : undefined}
+            onTransition={startTransition}
+          />
+        )}
+        empty={
+          entries ? (
+            <EmptyState
+              icon={filter.q ? 'magnify' : 'check-all'}
+              title={t(filter.q ? 'common.noMatches' : 'queue.empty')}
+              hint={t(filter.q ? 'queue.searchHint' : 'queue.emptyHint')}
             />
-          )}
-          empty={
-            entries ? (
-              <EmptyState
-                icon={filter.q ? 'magnify' : 'check-all'}
-                title={t(filter.q ? 'common.noMatches' : 'queue.empty')}
-                hint={t(filter.q ? 'queue.searchHint' : 'queue.emptyHint')}
-              />
-            ) : (
-              <QueryFallback error={queue.error} refetch={reload} />
-            )
-          }
-          end={queue.hasMore && !isStale && <Loading />}
-        />
-      </KeepsScroll>
+          ) : (
+            <QueryFallback error={queue.error} refetch={reload} />
+          )
+        }
+        end={queue.loadingMore && <Loading />}
+      />
       {question}
       <TransitionSheet
         {...{kind, pending}}
         onRead={showStep}
         onBulkDone={() => {
           selection.clear();
-          list.current?.scrollToOffset({offset: 0, animated: false});
+          list.current?.scrollToTop();
           void queue.reload();
         }}
         onClose={() => setPending(null)}

@@ -1,10 +1,11 @@
 import type {QueueRow, TaggedRequest} from '@covid-health/domain';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {changeRequestText, flagsOf} from './RowBadges';
-import {RowText, rowTextStyles} from './RowText';
+import {rowTextStyles} from './rowStyles';
+import {PlainText, PlainView} from '../../device/list/plainViews';
 import type {AppTheme} from '../../utils/appTheme';
 import type {DateFormats} from '../clock/useDates';
 import {subjectOf, symptomsOf, titleOf, whenOf} from '../requests/requestLabels';
@@ -47,20 +48,20 @@ export function PhoneFacts(props: Props): ReactElement {
   const warnings = [...(isBreathless(request) ? [t('symptom.breathlessness')] : []), ...flags];
   return (
     <>
-      <RowText style={text.title}>{titleOf(request, t)}</RowText>
-      <RowText numberOfLines={lines} style={text.small}>
-        <RowText>{calling ? mobile : ref}</RowText>
+      <PlainText style={text.title}>{titleOf(request, t)}</PlainText>
+      <PlainText numberOfLines={lines} style={text.small}>
+        <PlainText>{calling ? mobile : ref}</PlainText>
         {request.kind === 'test' && ` · ${asked ? when : t(`status.${status}`)}`}
-      </RowText>
-      <RowText numberOfLines={lines} style={asked === null ? text.small : text.asked}>
+      </PlainText>
+      <PlainText numberOfLines={lines} style={asked === null ? text.small : text.asked}>
         {asked ?? when}
-      </RowText>
-      <RowText numberOfLines={calling ? 3 : lines} style={text.small}>
+      </PlainText>
+      <PlainText numberOfLines={calling ? 3 : lines} style={text.small}>
         {warnings.length > 0 && (
-          <RowText style={text.warning}>{`${warnings.join(' · ')} · `}</RowText>
+          <PlainText style={text.warning}>{`${warnings.join(' · ')} · `}</PlainText>
         )}
-        <RowText>{subjectOf(request)}</RowText>
-      </RowText>
+        <PlainText>{subjectOf(request)}</PlainText>
+      </PlainText>
     </>
   );
 }
@@ -72,32 +73,34 @@ export function DeskFacts(props: Props): ReactElement {
   const flags = [askedOf(props), ...flagTextsOf(props)].filter(Boolean);
   return (
     <>
-      <View style={styles.column}>
-        <RowText style={text.title}>{titleOf(request, t)}</RowText>
-        <RowText style={text.quiet}>
-          <RowText>{request.record.ref}</RowText>
+      <PlainView style={styles.column}>
+        <PlainText style={text.title}>{titleOf(request, t)}</PlainText>
+        <PlainText style={text.quiet}>
+          <PlainText>{request.record.ref}</PlainText>
           {mobile ? ` · ${mobile}` : null}
-        </RowText>
-      </View>
+        </PlainText>
+      </PlainView>
       {test && (
-        <View style={styles.column}>
-          <RowText style={isBreathless(request) ? text.alarming : text.plain}>
+        <PlainView style={styles.column}>
+          <PlainText style={isBreathless(request) ? text.alarming : text.plain}>
             {symptomsOf(test, t)}
-          </RowText>
-          <RowText style={text.quiet}>
+          </PlainText>
+          <PlainText style={text.quiet}>
             {t(test.contactWithPositive ? 'queue.hadContact' : 'queue.noContact')}
-          </RowText>
-        </View>
+          </PlainText>
+        </PlainView>
       )}
-      <View style={styles.wideColumn}>
-        <RowText numberOfLines={1} style={text.plain}>
+      <PlainView style={styles.wideColumn}>
+        <PlainText numberOfLines={1} style={text.plain}>
           {whenOf(request, t, dates)}
-          {flags.length > 0 && <RowText style={text.warning}>{` · ${flags.join(' · ')}`}</RowText>}
-        </RowText>
-        <RowText numberOfLines={1} style={text.quiet}>
+          {flags.length > 0 && (
+            <PlainText style={text.warning}>{` · ${flags.join(' · ')}`}</PlainText>
+          )}
+        </PlainText>
+        <PlainText numberOfLines={1} style={text.quiet}>
           {subjectOf(request)}
-        </RowText>
-      </View>
+        </PlainText>
+      </PlainView>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type {QueuePage, QueueRow, Status} from '@covid-health/domain';
 
-import type {VisibleRange} from '../../components/ui/List';
+import type {VisibleRange} from '../../device/list/virtualListProps';
 
 export type Cursor = string | null;
 

@@ -1,6 +1,6 @@
 import type {QueueRow} from '@covid-health/domain';
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 
 import {
   emptyListing,
@@ -15,13 +15,14 @@ import {
 import {queueRefreshMs, type QueueFilter} from './queueCountsApi';
 import {fetchPage, fetchRows} from './queuesApi';
 import {selectOnline} from '../../api/connectionSlice';
-import type {VisibleRange} from '../../components/ui/List';
+import type {VisibleRange} from '../../device/list/virtualListProps';
 import {useAppDispatch, useAppSelector} from '../../utils/redux';
 
 export interface Queue {
   /** Undefined until the first page has come. */
   entries?: QueueEntry[];
-  hasMore: boolean;
+  /** Show a spinner only then: it costs every frame, even out of sight. */
+  loadingMore: boolean;
   /** Why the rows could not be brought up to date. */
   error?: unknown;
   loadMore: () => void;
@@ -35,6 +36,7 @@ export interface Queue {
 interface State {
   filter: QueueFilter;
   listing?: Listing;
+  loadingMore?: boolean;
   error?: unknown;
 }
 
@@ -43,7 +45,11 @@ export function useQueue(filter: QueueFilter, visibleRange: () => VisibleRange):
   const dispatch = useAppDispatch();
   const [state, setState] = useState<State>({filter});
   if (state.filter !== filter) setState({filter});
-  const {listing, error} = state.filter === filter ? state : ({} as Partial<State>);
+  const {
+    listing,
+    loadingMore = false,
+    error,
+  } = state.filter === filter ? state : ({} as Partial<State>);
 
   const change = useCallback(
     (changeOf: (before: State) => Partial<State>) =>
@@ -99,16 +105,15 @@ export function useQueue(filter: QueueFilter, visibleRange: () => VisibleRange):
   }, [filter, focused, online]);
 
   const next = listing?.next ?? null;
-  const loadingMore = useRef(false);
   const loadMore = (): void => {
-    if (next === null || loadingMore.current) return;
-    loadingMore.current = true;
-    void attempt(readPage(next)).finally(() => (loadingMore.current = false));
+    if (next === null || loadingMore) return;
+    change(() => ({loadingMore: true}));
+    void attempt(readPage(next)).finally(() => change(() => ({loadingMore: false})));
   };
 
   return {
     entries: listing?.entries,
-    hasMore: next !== null,
+    loadingMore,
     error,
     loadMore,
     refresh,

@@ -7,7 +7,7 @@ import {
   type RequestKind,
   type Status,
 } from '@covid-health/domain';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 import type {QueueFilter} from './queueCountsApi';
 import {useDebounced} from '../../utils/useDebounced';
@@ -78,5 +78,9 @@ export function useQueueFilter(params: Routes['Queue']): QueueFilterState {
     };
     return {filter, statuses};
   }, [kind, q, status, districtId, facilityId, day, only]);
-  return {...settled, values, updateValues: change => setValues({...values, ...change})};
+  const updateValues = useCallback(
+    (change: Partial<FilterValues>) => setValues(before => ({...before, ...change})),
+    [],
+  );
+  return {...settled, values, updateValues};
 }

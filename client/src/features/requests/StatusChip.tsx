@@ -1,5 +1,6 @@
 import type {Status} from '@covid-health/domain';
-import {memo, type ReactElement} from 'react';
+import type {TFunction} from 'i18next';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Badge, type BadgeStyle} from '../../components/ui/Badge';
@@ -18,9 +19,11 @@ export const statusStyles: Record<Status, BadgeStyle> = {
   resolved: {tone: 'success', icon: 'check-circle'},
 };
 
-function StatusBadge({status}: {status: Status}): ReactElement {
-  const {t} = useTranslation();
-  return <Badge {...statusStyles[status]} label={t(`status.${status}`)} />;
+export function statusBadge(status: Status, t: TFunction): BadgeStyle & {label: string} {
+  return {...statusStyles[status], label: t(`status.${status}`)};
 }
 
-export const StatusChip = memo(StatusBadge);
+export function StatusChip({status}: {status: Status}): ReactElement {
+  const {t} = useTranslation();
+  return <Badge {...statusBadge(status, t)} />;
+}

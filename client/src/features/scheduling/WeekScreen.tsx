@@ -16,7 +16,6 @@ import {ScreenContainer} from '../../components/ui/Screen';
 import {EmptyState, QueryFallback} from '../../components/ui/States';
 import {Muted} from '../../components/ui/Text';
 import {layout} from '../../components/ui/layout';
-import {KeepsScroll} from '../../device/system/KeepsScroll';
 import {useAppTheme} from '../../utils/appTheme';
 import {dayNames} from '../../utils/dates';
 import {useAppSelector} from '../../utils/redux';
@@ -108,22 +107,20 @@ export function WeekScreen({route, navigation}: ScreenProps<'Week'>): ReactEleme
         </View>
       )}
       {rows[0] && rowLayout !== 'stacked' && <DayHeadings days={rows[0].days} desk={desk} />}
-      <KeepsScroll covered={!focused}>
-        <List
-          wide
-          flush
-          items={rows}
-          header={rows.length > 0 && <Legend desk={desk} />}
-          renderItem={({centre, days}) => <WeekRow {...{centre, days, dates, rowLayout}} />}
-          empty={
-            awaited ? (
-              <QueryFallback error={awaited.error} refetch={awaited.refetch} />
-            ) : (
-              <EmptyState icon="calendar" title={t('week.none')} hint={t('week.noneHint')} />
-            )
-          }
-        />
-      </KeepsScroll>
+      <List
+        wide
+        flush
+        items={rows}
+        header={rows.length > 0 && <Legend desk={desk} />}
+        renderItem={({centre, days}) => <WeekRow {...{centre, days, dates, rowLayout}} />}
+        empty={
+          awaited ? (
+            <QueryFallback error={awaited.error} refetch={awaited.refetch} />
+          ) : (
+            <EmptyState icon="calendar" title={t('week.none')} hint={t('week.noneHint')} />
+          )
+        }
+      />
     </ScreenContainer>
   );
 }
