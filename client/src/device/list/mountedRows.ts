@@ -1,6 +1,6 @@
 import type {VisibleRange} from './virtualListProps';
 
-const rowsBeyondView = 4;
+const rowsBeyondView = 6;
 
 /** Rows come and go in groups, which then share one render, one layout and one paint. */
 const groupSize = 4;
