@@ -1,8 +1,9 @@
 // An alert is staff's latest change to a test that its resident has not been told of.
-import {and, eq, gt, gte, inArray, lt, lte, ne, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gt, gte, inArray, lt, lte, ne, or, sql, type SQL} from 'drizzle-orm';
 
 import type {TestRow} from './registrations';
 import type {UserRow} from './users';
+import {batched} from '../db/batches';
 import type {Db} from '../db/database';
 import {inserts, write} from '../db/rows';
 import {users} from '../db/schema/accounts';
@@ -132,9 +133,11 @@ function isStill(alert: DueAlert): SQL | undefined {
   return and(eq(registrationId, alert.registrationId), eq(accountVersion, alert.accountVersion));
 }
 
-export async function deleteSentAlert(db: Db, alert: DueAlert): Promise<void> {
-  await db.delete(alerts).where(isStill(alert));
-}
+/** Together, or a day's texts would keep the embedded database from everyone else. */
+export const deleteSentAlert = batched(async (db, sent: DueAlert[]) => {
+  await deleteUnlocked(db, or(...sent.map(isStill)));
+  return sent;
+});
 
 export async function postponeAlert(db: Db, alert: DueAlert, until: string): Promise<void> {
   await db.update(alerts).set({dueAt: until}).where(isStill(alert));
