@@ -70,8 +70,9 @@ test('2,000 people are scheduled over 25 centres, one closes, and a pass follows
   await expect(sheet.getByText('81 of 81 will change')).toBeVisible();
   await press(officer, 'Confirm');
   await expect(sheet.getByText('81 of 81 changed')).toBeVisible();
-  await press(officer, 'Done');
   await expect(text(officer, 'Nobody needs to be moved')).toBeVisible();
+  await press(officer, 'Done');
+  await expect(sheet).toBeHidden();
   await expect(text(resident, /^Ward 1 Clinic$/).first()).toBeVisible();
   await expect(text(resident, /closed for your test/)).toBeHidden();
   await expect(text(resident, 'This is not the day you asked for')).toBeVisible();

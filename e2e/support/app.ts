@@ -1,4 +1,10 @@
-import {expect, test as base, type BrowserContextOptions, type Page} from '@playwright/test';
+import {
+  expect,
+  test as base,
+  type BrowserContextOptions,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import {startControllable} from './servers';
 import {setUpState} from './state';
@@ -7,16 +13,20 @@ export const phone = {viewport: {width: 360, height: 740}};
 export const desk = {viewport: {width: 1280, height: 800}};
 
 type Name = string | RegExp;
+type Scope = Page | Locator;
 
-export const button = (page: Page, name: Name) => page.getByRole('button', {name, exact: true});
+export const button = (scope: Scope, name: Name) => scope.getByRole('button', {name, exact: true});
 export const field = (page: Page, name: Name) => page.getByRole('textbox', {name, exact: true});
-export const option = (page: Page, name: Name) => page.getByRole('radio', {name, exact: true});
+export const option = (scope: Scope, name: Name) => scope.getByRole('radio', {name, exact: true});
 /** Screens further back in the stack stay in the page, hidden. */
 export const text = (page: Page, words: Name) =>
   page.locator('#root').getByText(words).filter({visible: true});
 
-export const press = (page: Page, name: Name) => button(page, name).first().click();
-export const choose = (page: Page, name: Name) => option(page, name).click();
+/** What can be pressed. The page under a sheet may have a button of the same name. */
+export const topLayer = (page: Page) => page.locator('body, [aria-modal]').last();
+
+export const press = (page: Page, name: Name) => button(topLayer(page), name).first().click();
+export const choose = (page: Page, name: Name) => option(topLayer(page), name).click();
 
 export async function fill(page: Page, answers: Record<string, string>) {
   for (const [name, answer] of Object.entries(answers)) await field(page, name).fill(answer);

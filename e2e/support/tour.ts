@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
-import {button, signIn} from './app';
+import {button, signIn, topLayer} from './app';
 import {mobiles} from './state';
 import en from '../../client/src/locales/en.json' with {type: 'json'};
 import hi from '../../client/src/locales/hi.json' with {type: 'json'};
@@ -12,8 +12,9 @@ type Visit = (screen: string) => Promise<void>;
 /** Walks the demo through every screen and sheet, as a citizen, an officer and the administrator. */
 export async function tour(page: Page, language: 'en' | 'hi', visit: Visit) {
   const t = catalogues[language];
-  const press = (name: string | RegExp) => page.getByRole('button', {name}).first().click();
-  const pressLast = (name: string) => button(page, name).last().click();
+  const press = (name: string | RegExp) =>
+    topLayer(page).getByRole('button', {name}).first().click();
+  const pressLast = (name: string) => button(topLayer(page), name).last().click();
   const back = () => pressLast(t.common.back);
   const close = () => pressLast(t.common.close);
   const see = async (screen: string, landmark: string | RegExp) => {
