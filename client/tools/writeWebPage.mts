@@ -27,11 +27,14 @@ const icons = await Promise.all(
 );
 await writeFile(join(folder, 'manifest.json'), JSON.stringify(webManifest(icons)));
 
-const page = firstPage(await readFile(join(client, 'public/index.html'), 'utf8'), [
+const links = [
   `<link rel="icon" href="${await drawIcon('favicon.png', 48)}" />`,
   '<link rel="apple-touch-icon" href="/app/icon-192.png" />',
   '<link rel="manifest" href="/app/manifest.json" />',
+];
+const scripts = [
   ...imports.map(address => `<link rel="modulepreload" href="${address}" />`),
   `<script type="module" src="${entry}"></script>`,
-]);
-await writeFile(join(folder, 'index.html'), page);
+];
+const template = await readFile(join(client, 'public/index.html'), 'utf8');
+await writeFile(join(folder, 'index.html'), firstPage(template, links, scripts));
